@@ -1,0 +1,87 @@
+import type { BackendClient, MediaFile } from '@toeboard/shared';
+
+export type Unsubscribe = () => void;
+
+/** The part of the API that AsyncStorage and `expo-sqlite/kv-store` share. */
+export interface KeyValueStore {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}
+
+/** Keys hold only letters, digits, `.`, `-` and `_`. Values stay under 2 KB. */
+export interface SecureStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface StoredFile {
+  relativePath: string;
+  sizeBytes: number;
+}
+
+/** Files under the document directory. Paths are relative, because iOS moves that directory. */
+export interface FileStore {
+  /** Moves the temporary file at `sourceUri` to `relativePath`, creating its directories. */
+  importFile: (sourceUri: string, relativePath: string) => Promise<StoredFile>;
+  /** Deletes a camera, gallery or image-processing output. A missing file is not an error. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** A URI for displaying the file during this run of the app. Never persist it. */
+  getUri: (relativePath: string) => string;
+  /** Resolves to null when the file does not exist. */
+  openMediaFile: (relativePath: string) => Promise<MediaFile | null>;
+  /** Lists the files directly inside `directory`. A missing directory is empty. */
+  listFiles: (directory: string) => Promise<StoredFile[]>;
+  /** A missing file is not an error. */
+  deleteFile: (relativePath: string) => Promise<void>;
+  getAvailableBytes: () => Promise<number>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state, then after each change. */
+  subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isForeground: () => boolean;
+  /** Calls `listener` after each change. */
+  subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
+}
+
+/** Keeps the screen on. Neither function throws. */
+export interface WakeLock {
+  acquire: () => void;
+  release: () => void;
+}
+
+export interface ImageCache {
+  clear: () => Promise<void>;
+}
+
+export interface Clock {
+  getTimeMs: () => number;
+  /** Returns a function that cancels the timer. */
+  setTimer: (callback: () => void, delayMs: number) => () => void;
+}
+
+/** What the store and the sync engine need from their platform. */
+export interface RuntimeDependencies {
+  backend: BackendClient;
+  secureStore: SecureStore;
+  /** Holds the only copy of the queue and the drafts. Its `multiSet` must be atomic. */
+  durableStore: KeyValueStore;
+  /** Holds the records and the configuration, which can be fetched again. */
+  cacheStore: KeyValueStore;
+  files: FileStore;
+  connectivity: Connectivity;
+  lifecycle: AppLifecycle;
+  wakeLock: WakeLock;
+  imageCache: ImageCache;
+  clock: Clock;
+  /** Returns a random UUID in lower case. */
+  generateId: () => string;
+  /** Receives each unexpected error from which the runtime recovered. */
+  logError: (error: unknown) => void;
+}

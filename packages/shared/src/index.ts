@@ -1,0 +1,5 @@
+export * from './api';
+export * from './errors';
+export * from './limits';
+export * from './rules';
+export * from './schemas';

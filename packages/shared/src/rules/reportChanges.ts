@@ -1,0 +1,99 @@
+import type { Report, ReportInput, ReportPatch } from '../schemas/report';
+import { getAnswer, mergeAnswers } from './answers';
+import type { Actor, ChangeContext } from './context';
+import { diffFields, diffMedia, type FieldDifference } from './history';
+import { addMedia, replaceOwnMedia, type MediaOwner } from './media';
+import { calculateSeverity } from './riskScore';
+
+// These functions validate nothing, so the phone can use them to show any queued change.
+
+const SCALAR_FIELDS = [
+  'type',
+  'template_version',
+  'title',
+  'description',
+  'occurred_at',
+  'site_id',
+  'lat',
+  'lng',
+  'likelihood',
+  'consequence',
+] as const;
+
+function getMediaOwner(reportId: string, actor: Actor): MediaOwner {
+  return { parent_type: 'report', parent_id: reportId, uploader_id: actor.id };
+}
+
+/** Builds a report with the status `submitted`, as it is before the server starts its review. */
+export function buildSubmittedReport(
+  id: string,
+  input: ReportInput,
+  context: ChangeContext,
+): Report {
+  const { actor, config, now } = context;
+  const levels = { likelihood: input.likelihood ?? null, consequence: input.consequence ?? null };
+  return {
+    id,
+    tenant_id: actor.tenant_id,
+    author_id: actor.id,
+    site_id: input.site_id,
+    type: input.type,
+    template_version: input.template_version,
+    title: input.title,
+    description: input.description,
+    occurred_at: input.occurred_at,
+    lat: input.lat ?? null,
+    lng: input.lng ?? null,
+    answers: mergeAnswers({}, input.answers),
+    ...levels,
+    ...calculateSeverity(levels, config?.severity_matrix),
+    status: 'submitted',
+    status_version: 0,
+    approval_chain: [],
+    approval_step: 0,
+    reject_reason: null,
+    created_at: input.created_at ?? now,
+    received_at: now,
+    updated_at: now,
+    media: addMedia([], input.media ?? [], getMediaOwner(id, actor)),
+    status_events: [],
+    field_changes: [],
+  };
+}
+
+/** Overwrites the fields that `patch` names. `created_at` is fixed at creation. */
+export function applyReportPatch(
+  report: Report,
+  patch: ReportPatch,
+  context: ChangeContext,
+): Report {
+  const { answers, media, created_at, ...scalarFields } = patch;
+  const mediaOwner = getMediaOwner(report.id, context.actor);
+  const patchedReport: Report = {
+    ...report,
+    ...scalarFields,
+    answers: answers ? mergeAnswers(report.answers, answers) : report.answers,
+    media: media ? replaceOwnMedia(report.media, media, mediaOwner) : report.media,
+  };
+  if (hasSameSeverityLevels(report, patchedReport)) return patchedReport;
+  return { ...patchedReport, ...calculateSeverity(patchedReport, context.config?.severity_matrix) };
+}
+
+export function hasSameSeverityLevels(before: Report, after: Report): boolean {
+  return before.likelihood === after.likelihood && before.consequence === after.consequence;
+}
+
+export function diffReports(before: Report, after: Report): FieldDifference[] {
+  const answerDifferences = Object.keys({ ...before.answers, ...after.answers })
+    .map((key) => ({
+      field: `answers.${key}`,
+      old_value: getAnswer(before.answers, key),
+      new_value: getAnswer(after.answers, key),
+    }))
+    .filter(({ old_value, new_value }) => old_value !== new_value);
+  return [
+    ...diffFields(SCALAR_FIELDS, before, after),
+    ...answerDifferences,
+    ...diffMedia(before.media, after.media),
+  ];
+}

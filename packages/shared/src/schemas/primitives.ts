@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+// With the u flag, the surrogate range matches unpaired surrogates only.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
+
+const EARLIEST_TIMESTAMP_MS = Date.parse('1000-01-01T00:00:00.000Z');
+const LATEST_TIMESTAMP_MS = Date.parse('9999-12-30T00:00:00.000Z');
+
+/** Drops NUL and unpaired surrogates, the only characters that PostgreSQL cannot store. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '');
+}
+
+/** Text that a user typed. Its length is counted in Unicode code points, as PostgreSQL counts it. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(removeUnstorableCharacters).max(maxLength);
+}
+
+/** Like `createTextSchema`, for text that is trimmed and must not be blank. */
+export function createRequiredTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z.string().overwrite(removeUnstorableCharacters).trim().min(minLength).max(maxLength);
+}
+
+function isStorableTimestamp(timestamp: string): boolean {
+  const timeMs = Date.parse(timestamp);
+  return timeMs >= EARLIEST_TIMESTAMP_MS && timeMs <= LATEST_TIMESTAMP_MS;
+}
+
+export const idSchema = z.guid().toLowerCase();
+
+/** A calendar date, `YYYY-MM-DD`. It stays a string so that no time zone can shift it. */
+export const dateSchema = z.iso.date({ abort: true }).refine(isStorableTimestamp, {
+  error: 'year must be between 1000 and 9999',
+});
+
+/** An ISO 8601 timestamp, normalised to UTC with milliseconds so that strings sort by time. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(isStorableTimestamp, { error: 'year must be between 1000 and 9999', abort: true })
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
