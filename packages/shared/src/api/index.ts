@@ -1,1 +1,2 @@
 export type * from './BackendClient';
+export { UPLOAD_CHUNK_BYTES } from './resumableUpload';

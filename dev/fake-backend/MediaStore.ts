@@ -1,0 +1,100 @@
+import {
+  assertCanUploadMedia,
+  assertMediaSize,
+  isFileForMedia,
+  mediaUploadSchema,
+  parseInput,
+  UPLOAD_CHUNK_BYTES,
+  type Media,
+  type MediaFile,
+  type MediaOwner,
+  type MediaUpload,
+  type MediaUploadResult,
+  type RuleContext,
+} from '@toeboard/shared';
+import { encodeDataUrl } from './dataUrl';
+
+export interface StoredMedia extends MediaUpload, MediaOwner, MediaUploadResult {
+  bytes: Uint8Array;
+}
+
+export interface Transfer {
+  upload: MediaUpload;
+  file: MediaFile;
+  isResumable: boolean;
+  onProgress?: (sentBytes: number) => void;
+  /** Throws when the network fails before `byteCount` more bytes arrive. */
+  sendBytes: (byteCount: number) => void;
+}
+
+interface PartialUpload {
+  bytes: Uint8Array;
+  offset: number;
+}
+
+export class MediaStore {
+  private readonly filesByKey = new Map<string, StoredMedia>();
+  private readonly partialUploadsByKey = new Map<string, PartialUpload>();
+  private readonly urlsById = new Map<string, string>();
+
+  listFiles(): StoredMedia[] {
+    return [...this.filesByKey.values()];
+  }
+
+  async receiveFile(transfer: Transfer, { actor, config }: RuleContext): Promise<StoredMedia> {
+    const upload = parseInput(mediaUploadSchema, transfer.upload);
+    assertCanUploadMedia(actor, config.tenant, upload);
+    assertMediaSize(upload.kind, transfer.file.sizeBytes);
+
+    const key = `${actor.tenant_id}/${actor.id}/${upload.id}`;
+    const bytes = await this.receiveBytes(key, transfer);
+    const file = this.filesByKey.get(key) ?? {
+      ...upload,
+      uploader_id: actor.id,
+      remote_key: key,
+      size_bytes: bytes.length,
+      bytes,
+    };
+    this.filesByKey.set(key, file);
+    return file;
+  }
+
+  /** Returns `media` with each item whose file has arrived marked as uploaded. */
+  attachFiles(media: Media[]): Media[] {
+    return media.map((item) => {
+      const file = this.listFiles().find((candidate) => isFileForMedia(candidate, item));
+      if (!file) return item;
+      const { remote_key, size_bytes } = file;
+      return { ...item, remote_key, size_bytes, upload_state: 'uploaded' };
+    });
+  }
+
+  /** A missing file gives an empty data URL, which fails to load as a 404 would. */
+  getUrl(mediaId: string): string {
+    const file = this.listFiles().find(({ id }) => id === mediaId);
+    if (!file) return 'data:,';
+    const url = this.urlsById.get(mediaId) ?? encodeDataUrl(file.kind, file.bytes);
+    this.urlsById.set(mediaId, url);
+    return url;
+  }
+
+  private async receiveBytes(key: string, transfer: Transfer): Promise<Uint8Array> {
+    const { file, isResumable, onProgress, sendBytes } = transfer;
+    const resumedUpload = isResumable ? this.partialUploadsByKey.get(key) : undefined;
+    const partialUpload = resumedUpload ?? { bytes: new Uint8Array(file.sizeBytes), offset: 0 };
+    if (isResumable) this.partialUploadsByKey.set(key, partialUpload);
+
+    const { bytes } = partialUpload;
+    onProgress?.(partialUpload.offset);
+    while (partialUpload.offset < bytes.length) {
+      const { offset } = partialUpload;
+      const length = Math.min(UPLOAD_CHUNK_BYTES, bytes.length - offset);
+      const chunk = await file.readChunk(offset, length);
+      sendBytes(length);
+      bytes.set(chunk, offset);
+      partialUpload.offset = offset + length;
+      onProgress?.(partialUpload.offset);
+    }
+    return bytes;
+  }
+}

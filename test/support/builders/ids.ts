@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+export function generateId(): string {
+  return randomUUID();
+}

@@ -1,0 +1,4 @@
+export * from './ids';
+export * from './media';
+export * from './records';
+export * from './tenants';
