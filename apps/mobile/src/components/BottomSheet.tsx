@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { ModalBackdrop } from './ModalBackdrop';
+import { SectionHeading } from './SectionHeading';
+
+interface BottomSheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Mounted only while the sheet is visible, so its state resets each time. */
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  title,
+  isVisible,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalBackdrop isVisible={isVisible} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <SectionHeading
+              title={title}
+              trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+            />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </ModalBackdrop>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingTop: spacing.sm, paddingStart: spacing.lg, paddingEnd: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, sizes, spacing, useTheme, type ColorPair, type Theme } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+type ButtonVariant = 'primary' | 'tinted' | 'danger' | 'text';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** 48 pt high instead of 56, for use inside a card. */
+  isCompact?: boolean;
+  isLoading?: boolean;
+  /** Disables the button, and is shown under it. */
+  disabledReason?: string;
+  /** Replaces `label` for screen readers, where several buttons share one label. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getVariantColors({ colors, tones }: Theme, variant: ButtonVariant): ColorPair {
+  return {
+    primary: { foreground: colors.onPrimary, background: colors.primary },
+    tinted: tones.info,
+    danger: tones.danger,
+    text: { foreground: tones.info.foreground, background: 'transparent' },
+  }[variant];
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = variant === 'text',
+  isLoading = false,
+  disabledReason,
+  'aria-label': accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const theme = useTheme();
+  const isDisabled = disabledReason !== undefined;
+  const { foreground, background } = isDisabled
+    ? theme.tones.neutral
+    : getVariantColors(theme, variant);
+
+  return (
+    <View style={[styles.container, style]}>
+      <AppPressable
+        aria-label={accessibilityLabel}
+        aria-busy={isLoading}
+        disabled={isDisabled || isLoading}
+        onPress={() => onPress()}
+        style={[
+          styles.button,
+          isCompact && styles.compactButton,
+          variant === 'text' && styles.textButton,
+          { backgroundColor: background },
+        ]}
+      >
+        {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
+        {!isLoading && icon && <Icon name={icon} color={foreground} size={isCompact ? 20 : 22} />}
+        <AppText
+          variant={isCompact ? 'buttonCompact' : 'button'}
+          style={[styles.label, { color: foreground }]}
+        >
+          {label}
+        </AppText>
+      </AppPressable>
+      {isDisabled && (
+        <AppText variant="caption" tone="neutral" style={styles.label}>
+          {disabledReason}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
+  compactButton: { minHeight: sizes.touchTarget },
+  textButton: { paddingHorizontal: spacing.xs },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, useTheme, type Tone } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeProps {
+  tone: Tone;
+  message: string;
+  title?: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
+  const { foreground, background } = useTheme().tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: background }]}>
+      {icon && <Icon name={icon} tone={tone} size={20} />}
+      <View style={styles.content}>
+        <View accessible role="alert" style={styles.text}>
+          {title !== undefined && (
+            <AppText variant="label" tone={tone}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="caption" tone={tone}>
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <AppPressable
+            onPress={() => action.onPress()}
+            style={[styles.action, { borderColor: foreground }]}
+          >
+            <AppText variant="buttonCompact" tone={tone}>
+              {action.label}
+            </AppText>
+          </AppPressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
+  content: { flex: 1, gap: spacing.sm },
+  text: { gap: 2 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.input,
+  },
+});

@@ -1,0 +1,23 @@
+import auth from './auth.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import media from './media.json';
+import profile from './profile.json';
+import records from './records.json';
+import reportDetail from './reportDetail.json';
+import reports from './reports.json';
+import sync from './sync.json';
+import terms from './terms.json';
+
+export default {
+  common,
+  terms,
+  auth,
+  dashboard,
+  reports,
+  media,
+  records,
+  reportDetail,
+  sync,
+  profile,
+};

@@ -1,0 +1,67 @@
+import { MEBIBYTE } from '@toeboard/shared';
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+/** An ISO 8601 timestamp, epoch milliseconds, or a `YYYY-MM-DD` date in the device's time zone. */
+type DateValue = string | number | Date;
+
+interface DateOptions {
+  /** Gives "today" instead of "Today", for the middle of a sentence. */
+  isInline?: boolean;
+}
+
+export interface Formatters {
+  /** "Today", "7 Jan", or "7 Jan 2025" in another year. */
+  formatDate: (value: DateValue, options?: DateOptions) => string;
+  /** "Today, 09:12" or "7 Jan, 14:05". */
+  formatDateTime: (value: DateValue, options?: DateOptions) => string;
+  /** "09:12" today, and otherwise as `formatDate`. */
+  formatTimeOrDate: (value: DateValue) => string;
+  /** "3.6 MB". */
+  formatSize: (sizeBytes: number) => string;
+}
+
+const RELATIVE_DAYS = [
+  { offset: -1, name: 'yesterday' },
+  { offset: 0, name: 'today' },
+  { offset: 1, name: 'tomorrow' },
+] as const;
+
+/** "09:12". */
+export function formatTime(value: DateValue): string {
+  return dayjs(value).format('HH:mm');
+}
+
+/** "0:18". */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+/** "3.6" or "100". Rounds up, so that a file over a limit never reads as equal to it. */
+export function formatMegabytes(sizeBytes: number): string {
+  return String(Math.ceil((sizeBytes * 10) / MEBIBYTE) / 10);
+}
+
+/** "Near miss · North Yard · 09:12". Absent parts are skipped. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function createFormatters(t: TFunction, currentTimeMs: number): Formatters {
+  const now = dayjs(currentTimeMs);
+
+  function formatDate(value: DateValue, { isInline }: DateOptions = {}): string {
+    const day = RELATIVE_DAYS.find(({ offset }) => now.add(offset, 'day').isSame(value, 'day'));
+    if (day) return t(`common.${isInline ? 'inlineDay' : 'day'}.${day.name}`);
+    return dayjs(value).format(now.isSame(value, 'year') ? 'D MMM' : 'D MMM YYYY');
+  }
+
+  return {
+    formatDate,
+    formatDateTime: (value, options) =>
+      t('common.dateTime', { date: formatDate(value, options), time: formatTime(value) }),
+    formatTimeOrDate: (value) => (now.isSame(value, 'day') ? formatTime(value) : formatDate(value)),
+    formatSize: (sizeBytes) => t('common.megabytes', { value: formatMegabytes(sizeBytes) }),
+  };
+}

@@ -1,0 +1,5 @@
+export { formatDuration, formatMegabytes, formatTime, joinDetails } from './formatters';
+export type { Formatters } from './formatters';
+export type { Terms } from './terms';
+export * from './useFormatters';
+export * from './useTerms';

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from './colors';
+import { useTheme } from './useTheme';
+
+/** Builds one `StyleSheet` for each theme, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const lightStyles = StyleSheet.create<Styles>(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create<Styles>(buildStyles(darkTheme));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

@@ -1,0 +1,7 @@
+export { fixedColors, markupColors, mediaColors, shadows } from './colors';
+export type { ColorPair, Theme, Tone } from './colors';
+export { getBandColors } from './contrast';
+export * from './createThemedStyles';
+export * from './metrics';
+export * from './typography';
+export * from './useTheme';
