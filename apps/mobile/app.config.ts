@@ -1,0 +1,83 @@
+// Lets this file import TypeScript modules and plugins.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { parseApiUrl } from './src/device/network/parseApiUrl';
+import { darkTheme, fixedColors, lightTheme } from './src/theme/colors';
+
+// Fails a release build whose app would otherwise throw the same error at launch.
+if (process.env.NODE_ENV === 'production') {
+  parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+}
+
+const APPLICATION_ID = 'app.toeboard.mobile';
+
+const cameraPermission =
+  'Toeboard uses the camera to take photos and videos for your safety reports.';
+const microphonePermission =
+  'Toeboard uses the microphone to record sound in the videos that you add to a report.';
+const photosPermission =
+  'Toeboard adds the photos and videos that you choose to your safety reports.';
+const locationWhenInUsePermission =
+  'Toeboard reads your location once for each report, to record where it happened. It never tracks you.';
+
+const config: ExpoConfig = {
+  name: 'Toeboard',
+  slug: 'toeboard',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Plain HTTP is allowed only on the local network, for the development server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: fixedColors.white,
+    },
+    // The system's photo picker needs no storage permission, and the app reads no Wi-Fi details.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-background-task',
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    // Its Android backup rules leave out the tokens, and every file and database.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: lightTheme.colors.header,
+        dark: { backgroundColor: darkTheme.colors.header },
+      },
+    ],
+    ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
+  ],
+};
+
+export default config;
