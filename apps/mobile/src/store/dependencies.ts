@@ -82,6 +82,8 @@ export interface RuntimeDependencies {
   clock: Clock;
   /** Returns a random UUID in lower case. */
   generateId: () => string;
+  /** Returns a random number in [0, 1), as `Math.random` does. */
+  generateRandom: () => number;
   /** Receives each unexpected error from which the runtime recovered. */
   logError: (error: unknown) => void;
 }

@@ -1,0 +1,82 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { QueueItem } from '../../sync/queueItem';
+import { sortQueueItems } from '../../sync/queueOrder';
+import { isItemFailed, isItemRefused } from '../../sync/retryPolicy';
+import type { RootState } from '../rootReducer';
+
+export type SyncState = 'queued' | 'syncing' | 'synced' | 'failed';
+
+const NO_ITEMS: QueueItem[] = [];
+
+/** The durably stored items, in sending order. */
+export const selectQueueItems = createSelector(
+  [
+    (state: RootState) => state.queue.entities,
+    (state: RootState) => state.drain.uncommittedItemIds,
+  ],
+  (itemsById, uncommittedItemIds) =>
+    sortQueueItems(Object.values(itemsById).filter(({ id }) => !uncommittedItemIds.includes(id))),
+);
+
+/** The map's keys are in sending order. */
+export const selectQueueItemsByRecordId = createSelector([selectQueueItems], (items) => {
+  const itemsByRecordId = new Map<string, QueueItem[]>();
+  for (const item of items) {
+    itemsByRecordId.set(item.record_id, [...(itemsByRecordId.get(item.record_id) ?? []), item]);
+  }
+  return itemsByRecordId;
+});
+
+export function selectRecordQueueItems(state: RootState, recordId: string): QueueItem[] {
+  return selectQueueItemsByRecordId(state).get(recordId) ?? NO_ITEMS;
+}
+
+/** Users count records: a report with two photos is one item waiting. */
+export function selectQueuedRecordCount(state: RootState): number {
+  return selectQueueItemsByRecordId(state).size;
+}
+
+export const selectFailedRecordIds = createSelector(
+  [selectQueueItemsByRecordId],
+  (itemsByRecordId) =>
+    [...itemsByRecordId]
+      .filter(([, items]) => items.some(isItemFailed))
+      .map(([recordId]) => recordId),
+);
+
+export const selectPendingRecordIds = createSelector(
+  [selectQueueItemsByRecordId],
+  (itemsByRecordId) =>
+    [...itemsByRecordId]
+      .filter(([, items]) => !items.some(isItemFailed))
+      .map(([recordId]) => recordId),
+);
+
+/** The item that is in flight. */
+export function selectActiveItem(state: RootState): QueueItem | undefined {
+  const { activeItemId } = state.drain;
+  return activeItemId === null ? undefined : state.queue.entities[activeItemId];
+}
+
+export function selectActiveSentBytes(state: RootState): number {
+  return state.drain.activeSentBytes;
+}
+
+export function selectRetryTimeMs(state: RootState, itemId: string): number | undefined {
+  return state.drain.retryTimeMsByItemId[itemId];
+}
+
+export function selectSyncState(state: RootState, recordId: string): SyncState {
+  const items = selectRecordQueueItems(state, recordId);
+  if (items.length === 0) return 'synced';
+  if (selectActiveItem(state)?.record_id === recordId) return 'syncing';
+  return items.some(isItemFailed) ? 'failed' : 'queued';
+}
+
+/** True for a report that the server refused to create. */
+export function selectCanEditAsDraft(state: RootState, recordId: string): boolean {
+  if (recordId in state.records.entities) return false;
+  return selectRecordQueueItems(state, recordId).some(
+    (item) => item.op === 'upsert' && item.table === 'reports' && isItemRefused(item),
+  );
+}

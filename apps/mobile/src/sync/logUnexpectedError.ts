@@ -1,0 +1,14 @@
+import { ApiError, TransportError } from '@toeboard/shared';
+import type { RuntimeDependencies } from '../store/dependencies';
+import { MissingFileError } from './retryPolicy';
+import { SessionEndedError } from './tokenManager';
+
+const EXPECTED_ERROR_CLASSES = [ApiError, TransportError, SessionEndedError, MissingFileError];
+
+/** Failed calls are routine in the field, so only other errors reach the log. */
+export function logUnexpectedError(
+  { logError }: Pick<RuntimeDependencies, 'logError'>,
+  error: unknown,
+): void {
+  if (!EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass)) logError(error);
+}

@@ -1,0 +1,56 @@
+import { isUploadItem, isWriteItem, type QueueItem } from './queueItem';
+import { isItemFailed, isItemRefused } from './retryPolicy';
+
+// Each function takes the whole queue, sorted by `sortQueueItems`.
+
+export function sortQueueItems(items: QueueItem[]): QueueItem[] {
+  return [...items].sort((first, second) => first.sequence_number - second.sequence_number);
+}
+
+/**
+ * Returns the item to send now, if any. The queue waits for an item that is in back-off until that
+ * item counts as failed. A failed write then holds back its partition; a failed upload, nothing.
+ */
+export function findNextQueueItem(
+  items: QueueItem[],
+  isInBackOff: (item: QueueItem) => boolean,
+): QueueItem | undefined {
+  const blockedPartitionKeys = new Set<string>();
+  for (const item of items) {
+    if (blockedPartitionKeys.has(item.partition_key)) continue;
+    if (!isItemRefused(item) && !isInBackOff(item)) return item;
+    if (!isItemFailed(item)) return undefined;
+    if (isWriteItem(item)) blockedPartitionKeys.add(item.partition_key);
+  }
+  return undefined;
+}
+
+/** Renumbers a partition to the front of the queue: its writes in order, then its uploads. */
+export function movePartitionToFront(items: QueueItem[], partitionKey: string): QueueItem[] {
+  const partition = items.filter((item) => item.partition_key === partitionKey);
+  const firstSequenceNumber = (items[0]?.sequence_number ?? 0) - partition.length;
+  return [...partition.filter(isWriteItem), ...partition.filter(isUploadItem)].map(
+    (item, index) => ({
+      ...item,
+      sequence_number: firstSequenceNumber + index,
+    }),
+  );
+}
+
+/** Renumbers `failedUpload` and its record's following uploads to behind that record's next write. */
+export function moveUploadsBehindWrite(items: QueueItem[], failedUpload: QueueItem): QueueItem[] {
+  const { partition_key, record_id, sequence_number } = failedUpload;
+  const laterItems = items.filter(
+    (item) => item.partition_key === partition_key && item.sequence_number >= sequence_number,
+  );
+  const writeIndex = laterItems.findIndex(
+    (item) => item.record_id === record_id && isWriteItem(item),
+  );
+  const segment = laterItems.slice(0, writeIndex + 1);
+  const uploads = segment.filter((item) => item.record_id === record_id && isUploadItem(item));
+  const reorderedSegment = [...segment.filter((item) => !uploads.includes(item)), ...uploads];
+  return reorderedSegment.map((item, index) => ({
+    ...item,
+    sequence_number: (segment[index] ?? item).sequence_number,
+  }));
+}

@@ -1,0 +1,66 @@
+import { LIMITS, listPageRecords } from '@toeboard/shared';
+import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
+import { recordActions } from '../store/slices/recordsSlice';
+import type { AppStore, SyncContext } from '../store/types';
+
+/** A record with queue items or a draft stays cached, because unsent work is shown on top of it. */
+function dropRecords(store: AppStore, recordIds: string[]): void {
+  const state = store.getState();
+  const itemsByRecordId = selectQueueItemsByRecordId(state);
+  const droppableIds = recordIds.filter(
+    (id) => !itemsByRecordId.has(id) && !(id in state.drafts.entities),
+  );
+  if (droppableIds.length > 0) store.dispatch(recordActions.recordsDropped(droppableIds));
+}
+
+async function loadRecordBatch(context: SyncContext, ids: string[]): Promise<void> {
+  const { backend, tokens, store, sessionSignal } = context;
+  const page = await tokens.callWithToken((accessToken) =>
+    backend.getWorkingSet({ ids }, { accessToken, signal: sessionSignal }),
+  );
+  const records = listPageRecords(page);
+  const receivedIds = new Set(records.map(({ record }) => record.id));
+  store.dispatch(recordActions.recordsReceived(records));
+  dropRecords(
+    store,
+    ids.filter((id) => !receivedIds.has(id)),
+  );
+}
+
+/** Caches the server's copy of each record, and drops those that the user may no longer see. */
+export async function loadRecords(context: SyncContext, recordIds: string[]): Promise<void> {
+  for (let startIndex = 0; startIndex < recordIds.length; startIndex += LIMITS.idsPerRequest) {
+    const ids = recordIds.slice(startIndex, startIndex + LIMITS.idsPerRequest);
+    await context.runRecordCall(() => loadRecordBatch(context, ids));
+  }
+}
+
+/** Drops the cached records that the manifest does not list, and returns the ids that differ. */
+async function compareWithManifest(context: SyncContext): Promise<string[]> {
+  const { backend, tokens, store, responseCache, sessionSignal } = context;
+  const response = await tokens.callWithToken((accessToken) =>
+    backend.getManifest(responseCache.manifest?.etag ?? null, {
+      accessToken,
+      signal: sessionSignal,
+    }),
+  );
+  responseCache.manifest = response ?? responseCache.manifest;
+  if (!responseCache.manifest) return [];
+
+  const { entries } = responseCache.manifest.body;
+  const cachedRecords = store.getState().records.entities;
+  const listedIds = new Set(entries.map(({ id }) => id));
+  dropRecords(
+    store,
+    Object.keys(cachedRecords).filter((id) => !listedIds.has(id)),
+  );
+  return entries
+    .filter(({ id, updated_at }) => cachedRecords[id]?.record.updated_at !== updated_at)
+    .map(({ id }) => id);
+}
+
+/** Makes the cache equal to the user's working set on the server. */
+export async function refreshRecords(context: SyncContext): Promise<void> {
+  const staleIds = await context.runRecordCall(() => compareWithManifest(context));
+  await loadRecords(context, staleIds);
+}

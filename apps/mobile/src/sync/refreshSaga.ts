@@ -1,0 +1,59 @@
+import { call, put, race, select, type SagaGenerator } from 'typed-redux-saga';
+import type { RootState } from '../store/rootReducer';
+import { selectCanSync } from '../store/selectors/syncSelectors';
+import { metadataActions } from '../store/slices/metadataSlice';
+import { refreshActions } from '../store/slices/refreshSlice';
+import type { SyncContext } from '../store/types';
+import { logUnexpectedError } from './logUnexpectedError';
+import { refreshConfig } from './refreshConfig';
+import { loadRecords, refreshRecords } from './refreshRecords';
+import { waitForDelay, waitForState } from './sagaEffects';
+
+const REFRESH_RETRY_DELAY_MS = 30_000;
+
+function selectIsRefreshDue(state: RootState): boolean {
+  return state.refresh.isDue && selectCanSync(state);
+}
+
+function selectChangedRecordIds(state: RootState): string[] {
+  return state.refresh.changedRecordIds;
+}
+
+/** Refreshes the configuration and the records whenever a refresh is due, until one succeeds. */
+export function* refreshWhenDue(context: SyncContext): SagaGenerator<void> {
+  while (true) {
+    yield* waitForState(selectIsRefreshDue);
+    yield* put(refreshActions.refreshStarted());
+    try {
+      yield* call(refreshConfig, context);
+      yield* call(refreshRecords, context);
+      yield* put(metadataActions.metadataChanged({ last_synced_at: context.getTimestamp() }));
+      yield* put(refreshActions.refreshFinished('succeeded'));
+    } catch (error) {
+      logUnexpectedError(context, error);
+      yield* put(refreshActions.refreshFinished('failed'));
+      yield* race([
+        call(waitForDelay, context.clock, REFRESH_RETRY_DELAY_MS),
+        call(waitForState, selectIsRefreshDue),
+      ]);
+      yield* put(refreshActions.refreshRequested());
+    }
+  }
+}
+
+/** Loads the records that realtime events name. A burst of events becomes one request. */
+export function* loadChangedRecords(context: SyncContext): SagaGenerator<void> {
+  while (true) {
+    yield* waitForState(
+      (state) => selectCanSync(state) && selectChangedRecordIds(state).length > 0,
+    );
+    const recordIds = yield* select(selectChangedRecordIds);
+    yield* put(refreshActions.changedRecordsRequested(recordIds));
+    try {
+      yield* call(loadRecords, context, recordIds);
+    } catch (error) {
+      logUnexpectedError(context, error);
+      yield* put(refreshActions.refreshRequested());
+    }
+  }
+}
