@@ -1,0 +1,23 @@
+import pg from 'pg';
+import { CommandError } from '../commandErrors';
+import { openDatabase, type Database } from '../db/database';
+import { readDatabaseUrl } from '../settings';
+
+const UNDEFINED_TABLE = '42P01';
+
+/** Runs one command against the database that DATABASE_URL names. */
+export async function withDatabase<Result>(
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = openDatabase(readDatabaseUrl(process.env));
+  try {
+    return await operation(database);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE) {
+      throw new CommandError('The database has pending migrations. Run: npm run admin -- migrate');
+    }
+    throw error;
+  } finally {
+    await database.destroy();
+  }
+}

@@ -1,0 +1,70 @@
+import type {
+  CorrectiveAction,
+  FieldChange,
+  Inspection,
+  Media,
+  MediaUpload,
+  RecordTable,
+  Report,
+  ReportType,
+  Site,
+  StatusEvent,
+  Tenant,
+  User,
+} from '@toeboard/shared';
+import type { ColumnType, Generated } from 'kysely';
+
+/** Written as JSON text, because pg would send a JavaScript array as a PostgreSQL array. */
+type JsonColumn = ColumnType<unknown, string, string>;
+
+type ConfigRow<Columns> = Omit<Columns, 'id'> & { id: Generated<string>; tenant_id: string };
+
+type RecordRow<Fields> = Omit<Fields, 'media' | 'status_events' | 'field_changes'> & {
+  finished_at: string | null;
+};
+
+/** The columns that link a row to a record in any of the three record tables. */
+export interface RecordLink {
+  tenant_id: string;
+  record_type: RecordTable;
+  record_id: string;
+}
+
+/** The tables of `migrations/` that queries built with Kysely use. */
+export interface Tables {
+  tenants: Omit<Tenant, 'id'> & { id: Generated<string>; config_version: Generated<number> };
+  users: ConfigRow<User & { password_hash: string }>;
+  sessions: { id: Generated<string>; tenant_id: string; user_id: string; expires_at: string };
+  sites: ConfigRow<Site>;
+  form_templates: ConfigRow<{ report_type: ReportType; version: number; fields: JsonColumn }>;
+  severity_matrices: ConfigRow<{
+    likelihood_levels: number;
+    consequence_levels: number;
+    bands: JsonColumn;
+  }>;
+  approval_chains: ConfigRow<{ report_type: ReportType; steps: JsonColumn }>;
+  checklists: ConfigRow<{ key: string; active: boolean }>;
+  checklist_versions: {
+    tenant_id: string;
+    checklist_id: string;
+    version: number;
+    name: string;
+    items: JsonColumn;
+  };
+  reports: RecordRow<Report>;
+  inspections: RecordRow<Omit<Inspection, 'answers'>>;
+  corrective_actions: RecordRow<CorrectiveAction>;
+  idempotency_keys: RecordLink & { user_id: string; key: string };
+  status_events: RecordLink & StatusEvent;
+  field_changes: RecordLink &
+    Omit<FieldChange, 'old_value' | 'new_value'> & { old_value: JsonColumn; new_value: JsonColumn };
+  media: RecordLink & Media & { listed_at: Generated<string> };
+  media_files: MediaUpload & {
+    tenant_id: string;
+    uploader_id: string;
+    remote_key: string;
+    content_type: string;
+    size_bytes: number;
+    received_at: Generated<string>;
+  };
+}

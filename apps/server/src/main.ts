@@ -1,0 +1,32 @@
+import { CommandError } from './commandErrors';
+import { runMigrations } from './db/migrations';
+import { createMediaDirectories, isStorageWritable } from './media/mediaStorage';
+import { reportFailure } from './reportFailure';
+import { startServer } from './server';
+import { readSettings } from './settings';
+
+async function assertMediaDirectoryWritable(mediaDirectory: string): Promise<void> {
+  const directories = await createMediaDirectories(mediaDirectory).catch(() => undefined);
+  if (directories && (await isStorageWritable(directories))) return;
+  throw new CommandError(`MEDIA_DIRECTORY is not a writable directory: ${mediaDirectory}`);
+}
+
+/** Later signals are ignored, because npm forwards a Ctrl-C that the process also receives. */
+function waitForStopSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', () => resolve());
+    process.on('SIGTERM', () => resolve());
+  });
+}
+
+async function runServer(): Promise<void> {
+  const settings = readSettings(process.env);
+  await assertMediaDirectoryWritable(settings.mediaDirectory);
+  await runMigrations(settings.databaseUrl);
+  const stopSignal = waitForStopSignal();
+  const server = await startServer(settings);
+  await stopSignal;
+  await server.stop();
+}
+
+await runServer().catch(reportFailure);

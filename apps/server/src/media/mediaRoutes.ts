@@ -1,0 +1,33 @@
+import fastifyMultipart from '@fastify/multipart';
+import fastifyStatic from '@fastify/static';
+import { idSchema } from '@toeboard/shared';
+import type { FastifyReply } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import { getOriginal, getThumbnail, type Download } from './downloadService';
+import { MULTIPART_OPTIONS, readMultipartUpload } from './multipartUpload';
+import { receiveFile } from './uploadService';
+
+const downloadSchema = { params: z.object({ id: idSchema }) };
+
+function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
+  return reply.type(download.contentType).sendFile(download.relativePath, download.directory);
+}
+
+export const mediaRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
+  await app.register(fastifyMultipart, MULTIPART_OPTIONS);
+  await app.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
+
+  app.post('/media', async (request) =>
+    receiveFile(dependencies, request.session, await readMultipartUpload(request)),
+  );
+
+  app.get('/media/:id', { schema: downloadSchema }, async ({ session, params }, reply) =>
+    sendDownload(reply, await getOriginal(dependencies, session, params.id)),
+  );
+
+  app.get('/media/:id/thumbnail', { schema: downloadSchema }, async ({ session, params }, reply) =>
+    sendDownload(reply, await getThumbnail(dependencies, session, params.id)),
+  );
+};

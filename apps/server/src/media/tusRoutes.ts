@@ -1,0 +1,66 @@
+import { idSchema, parseInput } from '@toeboard/shared';
+import { TUS_RESUMABLE } from '@tus/server';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import {
+  headHeadersSchema,
+  patchHeadersSchema,
+  postHeadersSchema,
+  uploadMetadataSchema,
+} from './tusHeaders';
+import { createTusHandler, TUS_PATH } from './tusService';
+
+const uploadSchema = { params: z.object({ id: idSchema }) };
+
+/** Builds a Fetch API request that has only the headers of `headersSchema`. */
+function toWebRequest(
+  request: FastifyRequest,
+  headersSchema: z.ZodType<Record<string, string>>,
+): Request {
+  const { method, raw } = request;
+  const headers = parseInput(headersSchema, request.headers);
+  // Node accepts an async iterable as a body, which the DOM's RequestInit type does not describe.
+  const body = method === 'PATCH' ? raw.iterator({ destroyOnReturn: false }) : undefined;
+  const init = { method, headers, body, duplex: 'half' } as RequestInit;
+  return new Request(new URL(TUS_PATH, 'http://localhost'), init);
+}
+
+async function sendWebResponse(reply: FastifyReply, response: Response): Promise<FastifyReply> {
+  response.headers.forEach((value, name) => {
+    // @tus/server allows every origin. The app's own CORS policy applies instead.
+    if (!name.startsWith('access-control-')) reply.header(name, value);
+  });
+  const body = await response.text();
+  return reply.code(response.status).send(body || undefined);
+}
+
+export const tusRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
+  const handleTusRequest = createTusHandler(dependencies);
+
+  // Bodies stay unread, for @tus/server to stream.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('tus-resumable', TUS_RESUMABLE);
+  });
+
+  app.post(TUS_PATH, async (request, reply) => {
+    const webRequest = toWebRequest(request, postHeadersSchema);
+    const { id } = parseInput(uploadMetadataSchema, request.headers['upload-metadata']);
+    return sendWebResponse(reply, await handleTusRequest(request.session, id, webRequest));
+  });
+
+  app.route({
+    method: ['HEAD', 'PATCH'],
+    url: `${TUS_PATH}/:id`,
+    schema: uploadSchema,
+    handler: async (request, reply) => {
+      const { method, session, params } = request;
+      const headersSchema = method === 'HEAD' ? headHeadersSchema : patchHeadersSchema;
+      const webRequest = toWebRequest(request, headersSchema);
+      return sendWebResponse(reply, await handleTusRequest(session, params.id, webRequest));
+    },
+  });
+};

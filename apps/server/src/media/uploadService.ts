@@ -1,0 +1,80 @@
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  assertCanUploadMedia,
+  assertMediaSize,
+  type MediaUpload,
+  type MediaUploadResult,
+} from '@toeboard/shared';
+import type { Session } from '../auth/session';
+import { lockMedia } from '../db/locks';
+import { withTenantTransaction } from '../db/tenantTransaction';
+import type { Dependencies } from '../dependencies';
+import { attachNewFile } from './attachment';
+import { detectFileType, enforceSizeLimit } from './fileValidation';
+import { insertFile, selectFiles, type StoredFile } from './mediaRepository';
+import { publishFile, withTemporaryFile } from './mediaStorage';
+
+export interface IncomingFile {
+  upload: MediaUpload;
+  /** A lower bound on the file's size, known before any of it is read. */
+  minSizeBytes: number;
+  content: AsyncIterable<Uint8Array>;
+}
+
+/** The checks that need none of the file's bytes. */
+export function assertUploadAllowed(
+  { user, config }: Session,
+  upload: MediaUpload,
+  minSizeBytes: number,
+): void {
+  assertCanUploadMedia(user, config.tenant, upload);
+  assertMediaSize(upload.kind, minSizeBytes);
+}
+
+/**
+ * The file is in place before its row commits. A crash between the two leaves a file that no route
+ * serves, and that the client's retry overwrites.
+ */
+function storeFile(
+  { database, mediaDirectories }: Dependencies,
+  { user }: Session,
+  upload: MediaUpload,
+  temporaryPath: string,
+): Promise<StoredFile> {
+  return withTenantTransaction(database, user.tenant_id, async (transaction) => {
+    await lockMedia(transaction, [{ id: upload.id, uploader_id: user.id }]);
+    const files = await selectFiles(transaction, [upload.id]);
+    const existingFile = files.find(({ uploader_id }) => uploader_id === user.id);
+    if (existingFile) return existingFile;
+
+    const fileType = await detectFileType(temporaryPath, upload.kind);
+    const file: StoredFile = {
+      ...upload,
+      tenant_id: user.tenant_id,
+      uploader_id: user.id,
+      remote_key: `${user.tenant_id}/${user.id}_${upload.id}.${fileType.ext}`,
+      content_type: fileType.mime,
+      size_bytes: (await stat(temporaryPath)).size,
+    };
+    await publishFile(temporaryPath, path.join(mediaDirectories.files, file.remote_key));
+    await insertFile(transaction, file);
+    await attachNewFile(transaction, file);
+    return file;
+  });
+}
+
+/** Stores a file from either upload route. No database connection is held while it streams. */
+export async function receiveFile(
+  dependencies: Dependencies,
+  session: Session,
+  { upload, minSizeBytes, content }: IncomingFile,
+): Promise<MediaUploadResult> {
+  assertUploadAllowed(session, upload, minSizeBytes);
+  const { id, remote_key, size_bytes } = await withTemporaryFile(
+    dependencies.mediaDirectories,
+    enforceSizeLimit(content, upload.kind),
+    (temporaryPath) => storeFile(dependencies, session, upload, temporaryPath),
+  );
+  return { id, remote_key, size_bytes };
+}

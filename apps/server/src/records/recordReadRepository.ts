@@ -1,0 +1,49 @@
+import { tableRecordSchema, type RecordTable, type TableRecord } from '@toeboard/shared';
+import { sql, type RawBuilder } from 'kysely';
+import type { Transaction } from '../db/database';
+
+/** The rows of `childTable` that meet `condition`, as a JSON array in insertion order. */
+function selectChildRows(childTable: string, condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`array(
+    select to_jsonb(child) from ${sql.table(childTable)} as child
+    where ${condition} order by sequence_number
+  )`;
+}
+
+function selectChildLists(table: RecordTable): RawBuilder<unknown> {
+  const isLinked = sql`child.record_type = ${table} and child.record_id = record.id`;
+  const commonLists = sql`jsonb_build_object(
+    'media', ${selectChildRows('media', isLinked)},
+    'status_events', ${selectChildRows('status_events', isLinked)},
+    'field_changes', ${selectChildRows('field_changes', isLinked)}
+  )`;
+  if (table !== 'inspections') return commonLists;
+  const answers = selectChildRows('inspection_answers', sql`child.inspection_id = record.id`);
+  return sql`${commonLists} || jsonb_build_object('answers', ${answers})`;
+}
+
+/** Reads whole records in one statement, so each matches its `updated_at`. Checks no visibility. */
+export async function selectRecords<Table extends RecordTable>(
+  transaction: Transaction,
+  table: Table,
+  ids: string[],
+): Promise<TableRecord<Table>[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await sql<{ record: unknown }>`
+    select to_jsonb(record) || ${selectChildLists(table)} as record
+    from ${sql.table(table)} as record
+    where id = any(${ids})
+    order by id
+  `.execute(transaction);
+  // Parsing drops the columns that the API does not expose, and normalises timestamps.
+  return rows.map(({ record }) => tableRecordSchema.parse({ table, record }) as TableRecord<Table>);
+}
+
+export async function findRecord<Table extends RecordTable>(
+  transaction: Transaction,
+  table: Table,
+  id: string,
+): Promise<TableRecord<Table> | undefined> {
+  const [tableRecord] = await selectRecords(transaction, table, [id]);
+  return tableRecord;
+}

@@ -1,0 +1,89 @@
+import {
+  getFinishedAt,
+  type FieldChange,
+  type RecordTable,
+  type StatusEvent,
+  type TableRecord,
+  type UpsertRequest,
+} from '@toeboard/shared';
+import type { Transaction } from '../db/database';
+import type { RecordLink, Tables } from '../db/tables';
+
+export type WritableTable = UpsertRequest['table'];
+
+function toRow(tableRecord: TableRecord<WritableTable>): Tables[WritableTable] {
+  const { media, status_events, field_changes, ...columns } = tableRecord.record;
+  return { ...columns, finished_at: getFinishedAt(tableRecord) };
+}
+
+/** Returns false when the id is in use by a row that row-level security hides. */
+export async function insertRecordRow(
+  transaction: Transaction,
+  tableRecord: TableRecord<WritableTable>,
+): Promise<boolean> {
+  const result = await transaction
+    .insertInto(tableRecord.table)
+    .values(toRow(tableRecord))
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export async function updateRecordRow(
+  transaction: Transaction,
+  tableRecord: TableRecord<WritableTable>,
+): Promise<void> {
+  const { id, ...columns } = toRow(tableRecord);
+  await transaction.updateTable(tableRecord.table).set(columns).where('id', '=', id).execute();
+}
+
+export async function setUpdatedAt(
+  transaction: Transaction,
+  table: RecordTable,
+  id: string,
+  updatedAt: string,
+): Promise<void> {
+  await transaction
+    .updateTable(table)
+    .set({ updated_at: updatedAt })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function insertStatusEvents(
+  transaction: Transaction,
+  link: RecordLink,
+  events: StatusEvent[],
+): Promise<void> {
+  if (events.length === 0) return;
+  const rows = events.map((event) => ({ ...event, ...link }));
+  await transaction.insertInto('status_events').values(rows).execute();
+}
+
+export async function insertFieldChanges(
+  transaction: Transaction,
+  link: RecordLink,
+  changes: FieldChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const rows = changes.map((change) => ({
+    ...change,
+    ...link,
+    old_value: JSON.stringify(change.old_value),
+    new_value: JSON.stringify(change.new_value),
+  }));
+  await transaction.insertInto('field_changes').values(rows).execute();
+}
+
+/** Returns false when the user has already used the key on this record. */
+export async function insertIdempotencyKey(
+  transaction: Transaction,
+  row: Tables['idempotency_keys'],
+): Promise<boolean> {
+  const result = await transaction
+    .insertInto('idempotency_keys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}

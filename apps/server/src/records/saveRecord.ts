@@ -1,0 +1,48 @@
+import { createRecordNotFoundError, type RecordByTable, type TableRecord } from '@toeboard/shared';
+import type { Transaction } from '../db/database';
+import { notifyRecordChanged } from '../events/notifications';
+import { attachStoredFiles } from '../media/attachment';
+import { deleteMediaItems, insertMediaItems } from '../media/mediaRepository';
+import {
+  insertFieldChanges,
+  insertRecordRow,
+  insertStatusEvents,
+  updateRecordRow,
+  type WritableTable,
+} from './recordWriteRepository';
+
+function excludeById<Item extends { id: string }>(items: Item[], excluded: Item[] = []): Item[] {
+  const excludedIds = new Set(excluded.map(({ id }) => id));
+  return items.filter(({ id }) => !excludedIds.has(id));
+}
+
+/**
+ * Writes the difference between `previous` and `next`, and announces it. Returns the record as
+ * stored, with the files that had already arrived for its new media items.
+ */
+export async function saveRecord<Table extends WritableTable>(
+  transaction: Transaction,
+  previous: TableRecord<Table> | undefined,
+  next: TableRecord<Table>,
+): Promise<RecordByTable[Table]> {
+  const { table, record } = next;
+  if (previous) {
+    await updateRecordRow(transaction, next);
+  } else if (!(await insertRecordRow(transaction, next))) {
+    throw createRecordNotFoundError(table, record.id);
+  }
+
+  const link = { tenant_id: record.tenant_id, record_type: table, record_id: record.id };
+  const newEvents = excludeById(record.status_events, previous?.record.status_events);
+  const newChanges = excludeById(record.field_changes, previous?.record.field_changes);
+  await insertStatusEvents(transaction, link, newEvents);
+  await insertFieldChanges(transaction, link, newChanges);
+
+  const previousMedia = previous?.record.media ?? [];
+  const newMedia = await attachStoredFiles(transaction, excludeById(record.media, previousMedia));
+  await deleteMediaItems(transaction, link, excludeById(previousMedia, record.media));
+  await insertMediaItems(transaction, link, newMedia);
+
+  await notifyRecordChanged(transaction, next, previous);
+  return { ...record, media: [...excludeById(record.media, newMedia), ...newMedia] };
+}
