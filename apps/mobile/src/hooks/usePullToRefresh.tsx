@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { requestSync, selectIsRefreshing } from '../store';
+import { useTheme } from '../theme';
+import { useAppDispatch, useAppSelector } from './storeHooks';
+
+/** Returns a `refreshControl` that requests a sync. Automatic refreshes do not show its spinner. */
+export function usePullToRefresh(): ReactElement<RefreshControlProps> {
+  const { colors, tones } = useTheme();
+  const dispatch = useAppDispatch();
+  const isRefreshing = useAppSelector(selectIsRefreshing);
+  const [isPulled, setIsPulled] = useState(false);
+  if (isPulled && !isRefreshing) setIsPulled(false);
+
+  function handleRefresh(): void {
+    dispatch(requestSync());
+    setIsPulled(true);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isPulled}
+      onRefresh={handleRefresh}
+      tintColor={tones.info.foreground}
+      colors={[tones.info.foreground]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { TabParamList } from './types';
+import { useTabOptions } from './useTabOptions';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function RootTabs(): ReactElement {
+  const getTabOptions = useTabOptions();
+  return (
+    <Tabs.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components';
+import { useAppSelector } from '../hooks';
+import { selectFailedRecordIds } from '../store';
+import { fontFamilies, typography, useTheme } from '../theme';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const ICON_BY_TAB = {
+  Dashboard: 'home',
+  Records: 'documents',
+  Sync: 'cloud-upload',
+  Profile: 'person',
+} as const;
+
+export function useTabOptions(): (tabName: keyof TabParamList) => BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const failedCount = useAppSelector((state) => selectFailedRecordIds(state).length);
+
+  return function getTabOptions(tabName) {
+    const title = t(`common.tabs.${tabName}`);
+    const icon = ICON_BY_TAB[tabName];
+    const hasBadge = tabName === 'Sync' && failedCount > 0;
+    return {
+      title,
+      headerShown: false,
+      tabBarAccessibilityLabel: hasBadge
+        ? t('common.syncTabWithFailures', { count: failedCount })
+        : title,
+      tabBarBadge: hasBadge ? failedCount : undefined,
+      tabBarBadgeStyle: { fontFamily: fontFamilies.semiBold },
+      tabBarIcon: ({ focused, color }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+      ),
+      tabBarInactiveTintColor: colors.textSecondary,
+      // The bar has a fixed height. At large text sizes, iOS magnifies a tab on long press.
+      tabBarAllowFontScaling: false,
+      tabBarLabelPosition: 'below-icon',
+      tabBarLabelStyle: typography.tab,
+      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    };
+  };
+}

@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { renderWithProviders } from '../../../../test/support/jest/renderWithProviders';
+import { Button } from '../components';
+import { useToast } from './ToastProvider';
+
+function ToastButtons() {
+  const { showToast } = useToast();
+  return (
+    <>
+      <Button label="Confirm" onPress={() => showToast({ message: 'Draft saved' })} />
+      <Button label="Warn" onPress={() => showToast({ variant: 'warning', message: 'Not sent' })} />
+    </>
+  );
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('useToast', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    renderWithProviders(<ToastButtons />);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('announces the message to screen readers', () => {
+    pressButton('Confirm');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Draft saved');
+  });
+
+  it.each([
+    [4999, 1],
+    [5000, 0],
+  ])('after %i ms, shows %i confirmation toasts', (elapsedMs, expectedCount) => {
+    pressButton('Confirm');
+
+    act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(screen.queryAllByText('Draft saved')).toHaveLength(expectedCount);
+  });
+
+  it('shows a warning again after a later confirmation expires', () => {
+    pressButton('Warn');
+    pressButton('Confirm');
+
+    act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Not sent');
+  });
+
+  it('removes a warning when it is dismissed', () => {
+    pressButton('Warn');
+
+    pressButton('Dismiss');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});

@@ -1,0 +1,204 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { RefreshControl } from 'react-native';
+import { CONSTRUCTION_TENANT, DEMO_USERS, QUARRY_USERS } from '../../../../../dev/demo';
+import { createDemoBackend } from '../../../../../dev/fake-backend';
+import { buildAction, buildReport, buildRuleContext } from '../../../../../test/support/builders';
+import {
+  createDraft,
+  enqueueReport,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/jest';
+import { lightTheme } from '../../theme/colors';
+
+const { supervisor, worker } = DEMO_USERS;
+
+function getTileLabels() {
+  return screen.getAllByLabelText(/: \d+, /).map((tile) => tile.props.accessibilityLabel);
+}
+
+function seedAction(backend, dueInDays) {
+  const record = buildAction(buildRuleContext('supervisor'), {
+    owner_id: backend.getUser(worker.email).id,
+    due_date: dayjs().add(dueInDays, 'day').format('YYYY-MM-DD'),
+  });
+  backend.seedRecord({ table: 'corrective_actions', record });
+}
+
+function renderWorkerWithActions(dueInDaysList) {
+  const backend = createDemoBackend();
+  dueInDaysList.forEach((dueInDays) => seedAction(backend, dueInDays));
+  return renderApp({ backend });
+}
+
+function renderSupervisorWithReport(ageInDays) {
+  const backend = createDemoBackend();
+  const context = { ...buildRuleContext(), now: dayjs().subtract(ageInDays, 'day').toISOString() };
+  backend.seedRecord({ table: 'reports', record: buildReport(context, { title: 'Loose board' }) });
+  return renderApp({ backend, user: supervisor });
+}
+
+async function renderWorkerWithRefusedReport() {
+  const app = await renderApp();
+  app.backend.injectFault('upsertRecord', { type: 'status', status: 400 });
+  await enqueueReport(app, 'Loose board');
+}
+
+async function pullToRefresh(app) {
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await app.waitForSync();
+}
+
+describe('count tiles', () => {
+  it.each([
+    [worker.name, worker, ['My open actions: 0, None overdue']],
+    [
+      supervisor.name,
+      supervisor,
+      ['My open actions: 0, None overdue', 'Approvals waiting: 0, Nothing to review'],
+    ],
+    [QUARRY_USERS.worker.name, QUARRY_USERS.worker, []],
+  ])('follow the role and modules of %s', async (_userName, user, expectedLabels) => {
+    await renderApp({ user });
+
+    expect(getTileLabels()).toEqual([...expectedLabels, 'Sync queue: 0, Everything is sent']);
+  });
+
+  it("use the tenant's terminology", async () => {
+    await renderApp({ user: QUARRY_USERS.supervisor });
+
+    expect(screen.getByText('My open tasks')).toBeOnTheScreen();
+  });
+
+  it('show the overdue count in red', async () => {
+    await renderWorkerWithActions([-1, 0, 1]);
+
+    expect(screen.getByText('1 overdue')).toHaveStyle({
+      color: lightTheme.tones.danger.foreground,
+    });
+  });
+
+  it.each([
+    [0, 'All from today'],
+    [2, 'Oldest 2 days'],
+  ])('describe an approval that is %i days old', async (ageInDays, expectedCaption) => {
+    await renderSupervisorWithReport(ageInDays);
+
+    expect(getTileLabels()).toContain(`Approvals waiting: 1, ${expectedCaption}`);
+  });
+
+  it.each(['My open actions', 'Approvals waiting', 'Sync queue'])('open %s', async (label) => {
+    await renderApp({ user: supervisor });
+
+    await pressButton(new RegExp(`^${label}: `));
+
+    expect(await screen.findByRole('heading', { name: label })).toBeOnTheScreen();
+  });
+});
+
+describe('offline banner', () => {
+  it.each([
+    [[], 'Offline — you can keep working'],
+    [['Loose board'], 'Offline — 1 items waiting'],
+    [['Loose board', 'Oil spill'], 'Offline — 2 items waiting'],
+  ])('counts the queued reports %j', async (titles, expectedText) => {
+    const app = await renderApp();
+    await app.setAirplaneMode(true);
+
+    for (const title of titles) await enqueueReport(app, title);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens the Sync queue', async () => {
+    const app = await renderApp();
+    await app.setAirplaneMode(true);
+
+    await pressButton(/^Offline/);
+
+    expect(await screen.findByRole('heading', { name: 'Sync queue' })).toBeOnTheScreen();
+  });
+
+  it('disappears on reconnect', async () => {
+    const app = await renderApp();
+    await app.setAirplaneMode(true);
+
+    await app.setAirplaneMode(false);
+
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+});
+
+describe('Up next', () => {
+  it('says when nothing is assigned', async () => {
+    await renderApp({ user: DEMO_USERS.newWorker });
+
+    expect(screen.getByText('Nothing assigned to you.')).toBeOnTheScreen();
+  });
+
+  it('lists the five actions that are due first', async () => {
+    await renderWorkerWithActions([30, 0, -2, 1, -9, -1]);
+
+    const subtitles = screen.getAllByText(/^Due |days? overdue/).map(({ props }) => props.children);
+
+    expect(subtitles).toEqual([
+      '9 days overdue',
+      '2 days overdue',
+      '1 day overdue',
+      'Due today',
+      'Due tomorrow',
+    ]);
+  });
+
+  it('opens a report that awaits review', async () => {
+    await renderSupervisorWithReport(0);
+
+    await pressButton(/Loose board/);
+
+    expect(await screen.findByText(/^Landed inside the barrier/)).toBeOnTheScreen();
+  });
+
+  it('resumes a draft', async () => {
+    await createDraft(await renderApp(), 'Loose board');
+
+    await pressButton(/Loose board/);
+
+    expect(await screen.findByDisplayValue('Loose board')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed sync', () => {
+  it('is listed under Up next', async () => {
+    await renderWorkerWithRefusedReport();
+
+    expect(screen.getByRole('button', { name: /Loose board/ })).toHaveTextContent(/Failed to sync/);
+  });
+
+  it('adds a badge to the Sync tab', async () => {
+    await renderWorkerWithRefusedReport();
+
+    expect(screen.getByLabelText('Sync, 1 failed')).toHaveTextContent(/1/);
+  });
+});
+
+describe('pull to refresh', () => {
+  it('hides New report once the role loses the reports module', async () => {
+    const app = await renderApp();
+    app.backend.applyTenant({ ...CONSTRUCTION_TENANT, role_modules: { worker: ['actions'] } });
+    expect(screen.getByRole('button', { name: 'New report' })).toBeOnTheScreen();
+
+    await pullToRefresh(app);
+
+    expect(screen.queryByRole('button', { name: 'New report' })).toBeNull();
+  });
+
+  it('says when the refresh failed', async () => {
+    const app = await renderApp();
+    app.backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
+
+    await pullToRefresh(app);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Could not check for updates/);
+  });
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConnectivityBanner, Notice, Screen, StatusNotices } from '../../components';
+import { useAppSelector, usePullToRefresh } from '../../hooks';
+import type { TabScreenProps } from '../../navigation/types';
+import {
+  selectCanSync,
+  selectConfig,
+  selectHasModule,
+  selectHasRefreshFailed,
+  type RootState,
+} from '../../store';
+import { CountTileGrid } from './CountTileGrid';
+import { DashboardHeader } from './DashboardHeader';
+import { UpNextList } from './UpNextList';
+
+/** With no configuration the modules are unknown, and New report explains what to do. */
+function selectCanOpenNewReport(state: RootState): boolean {
+  return selectConfig(state) === null || selectHasModule(state, 'reports');
+}
+
+/** Being offline and an ended session have messages of their own. */
+function selectHasUnexplainedRefreshFailure(state: RootState): boolean {
+  return selectCanSync(state) && selectHasRefreshFailed(state);
+}
+
+export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh();
+  const canOpenNewReport = useAppSelector(selectCanOpenNewReport);
+  const hasRefreshFailed = useAppSelector(selectHasUnexplainedRefreshFailure);
+
+  const newReportButton = (
+    <Button
+      icon="add-circle"
+      label={t('common.newReport')}
+      onPress={() => navigation.navigate('NewReport')}
+    />
+  );
+
+  return (
+    <Screen
+      header={<DashboardHeader />}
+      footer={canOpenNewReport ? newReportButton : undefined}
+      refreshControl={refreshControl}
+    >
+      <ConnectivityBanner onPress={() => navigation.navigate('Sync')} />
+      <StatusNotices />
+      {hasRefreshFailed && (
+        <Notice tone="warning" icon="warning" message={t('dashboard.refreshFailed')} />
+      )}
+      <CountTileGrid />
+      <UpNextList />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Screen, ScreenHeader } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { useFormatters, useTerms } from '../../i18n';
+import { selectConfig, selectMetadata, selectUser } from '../../store';
+import { ProfileRow } from './ProfileRow';
+import { SignOutButton } from './SignOutButton';
+import { UserCard } from './UserCard';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { getTerm } = useTerms();
+  const { formatDateTime } = useFormatters();
+  const user = useAppSelector(selectUser);
+  const config = useAppSelector(selectConfig);
+  const refreshedAt = useAppSelector((state) => selectMetadata(state).config_refreshed_at);
+
+  return (
+    <Screen header={<ScreenHeader title={t('profile.title')} />} footer={<SignOutButton />}>
+      <UserCard user={user} />
+      <ListCard>
+        <ProfileRow icon="id-card" label={t('profile.role')} value={getTerm(user.role)} />
+        {config && (
+          <ProfileRow
+            icon="business"
+            label={t('profile.organisation')}
+            value={config.tenant.name}
+          />
+        )}
+        <ProfileRow
+          icon="cloud-download"
+          label={t('profile.configRefreshed')}
+          value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './interactions';
+export * from './renderApp';
+export * from './renderWithProviders';
+export * from './reportFixtures';
+export * from './selectOption';
