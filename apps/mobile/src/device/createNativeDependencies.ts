@@ -26,6 +26,7 @@ export function createNativeDependencies(apiUrl: string): RuntimeDependencies {
     imageCache,
     clock: systemClock,
     generateId: randomUUID,
+    generateRandom: Math.random,
     logError,
   };
 }

@@ -10,12 +10,12 @@ export function createDurableStore(): KeyValueStore {
   const storage = new SQLiteStorage(DATABASE_NAME);
   // Each write opens its own connection with no busy timeout, so a call that overlaps one fails
   // with "database is locked".
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
 
   return {
-    getAllKeys: () => runExclusively(() => storage.getAllKeys()),
-    multiGet: (keys) => runExclusively(() => storage.multiGet(keys)),
-    multiSet: (entries) => runExclusively(() => storage.multiSet(entries)),
-    multiRemove: (keys) => runExclusively(() => storage.multiRemove(keys)),
+    getAllKeys: () => runExclusive(() => storage.getAllKeys()),
+    multiGet: (keys) => runExclusive(() => storage.multiGet(keys)),
+    multiSet: (entries) => runExclusive(() => storage.multiSet(entries)),
+    multiRemove: (keys) => runExclusive(() => storage.multiRemove(keys)),
   };
 }

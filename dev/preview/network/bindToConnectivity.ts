@@ -1,0 +1,90 @@
+import {
+  TransportError,
+  type BackendClient,
+  type ConnectionEvent,
+  type EventConnection,
+  type RequestOptions,
+} from '@toeboard/shared';
+import type { Connectivity } from '../../../apps/mobile/src/store/dependencies';
+
+/** Returns a client whose requests, uploads and socket fail whenever `connectivity` is offline. */
+export function bindToConnectivity(
+  client: BackendClient,
+  connectivity: Connectivity,
+): BackendClient {
+  // One controller spans each online period, and is aborted when that period ends.
+  let link = new AbortController();
+  connectivity.subscribe((isOnline) => {
+    if (isOnline) link = new AbortController();
+    else link.abort(new TransportError('no_response', 'The preview is offline'));
+  });
+
+  function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+    const { signal } = link;
+    return new Promise((resolve, reject) => {
+      signal.throwIfAborted();
+      const rejectRequest = (): void => reject(signal.reason);
+      signal.addEventListener('abort', rejectRequest);
+      void request()
+        .then(resolve, reject)
+        .finally(() => signal.removeEventListener('abort', rejectRequest));
+    });
+  }
+
+  function addLinkSignal<Options extends RequestOptions>(options: Options): Options {
+    const signal = options.signal ? AbortSignal.any([options.signal, link.signal]) : link.signal;
+    return { ...options, signal };
+  }
+
+  function connectEvents(
+    accessToken: string,
+    listener: (event: ConnectionEvent) => void,
+  ): EventConnection {
+    const { signal } = link;
+    if (signal.aborted) {
+      const timer = setTimeout(() => listener({ type: 'closed' }));
+      return { sendPing: () => undefined, close: () => clearTimeout(timer) };
+    }
+
+    const connection = client.connectEvents(accessToken, (event) => {
+      if (event.type === 'closed') signal.removeEventListener('abort', dropConnection);
+      listener(event);
+    });
+
+    function dropConnection(): void {
+      connection.close();
+      listener({ type: 'closed' });
+    }
+
+    signal.addEventListener('abort', dropConnection);
+    return {
+      sendPing: () => connection.sendPing(),
+      close: () => {
+        signal.removeEventListener('abort', dropConnection);
+        connection.close();
+      },
+    };
+  }
+
+  return {
+    checkHealth: () => sendRequest(() => client.checkHealth()).catch(() => false),
+    signIn: (credentials) => sendRequest(() => client.signIn(credentials)),
+    refreshSession: (refreshToken) => sendRequest(() => client.refreshSession(refreshToken)),
+    signOut: (refreshToken) => sendRequest(() => client.signOut(refreshToken)),
+    getConfig: (etag, options) => sendRequest(() => client.getConfig(etag, addLinkSignal(options))),
+    getManifest: (etag, options) =>
+      sendRequest(() => client.getManifest(etag, addLinkSignal(options))),
+    getWorkingSet: (query, options) =>
+      sendRequest(() => client.getWorkingSet(query, addLinkSignal(options))),
+    getRecord: (table, id, options) =>
+      sendRequest(() => client.getRecord(table, id, addLinkSignal(options))),
+    upsertRecord: (request, options) =>
+      sendRequest(() => client.upsertRecord(request, addLinkSignal(options))),
+    uploadMedia: (upload, file, options) =>
+      sendRequest(() => client.uploadMedia(upload, file, addLinkSignal(options))),
+    uploadMediaResumable: (upload, file, options) =>
+      sendRequest(() => client.uploadMediaResumable(upload, file, addLinkSignal(options))),
+    getMediaUrl: (mediaId, variant) => client.getMediaUrl(mediaId, variant),
+    connectEvents,
+  };
+}
