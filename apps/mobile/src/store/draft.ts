@@ -15,12 +15,15 @@ const reportDraftValuesSchema = z.object({
   title: z.string(),
   description: z.string(),
   occurred_at: z.string(),
-  /** Null until the user chooses a site. The form then shows the nearest or the last used one. */
   site_id: z.string().nullable(),
+  /** False while `site_id` is only preselected, in which case a new location may replace it. */
+  is_site_chosen: z.boolean(),
   location: z
     .object({ lat: z.number(), lng: z.number(), accuracy_m: z.number().nullable() })
     .nullable(),
-  /** A number field holds the text as typed. */
+  /** Set when the form first opens, so that a resumed draft does not take a second fix. */
+  has_requested_location: z.boolean(),
+  /** A number field holds the text as typed, or a number that came from a submitted report. */
   answers: z.record(z.string(), fieldValueSchema),
 });
 export type ReportDraftValues = z.infer<typeof reportDraftValuesSchema>;

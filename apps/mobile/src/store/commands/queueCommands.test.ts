@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createDeferred,
+  flushPromises,
+  startSignedInApp,
+} from '../../../../../test/support/runtime';
+import { discardRecordItems, selectRecords, sendRecordFirst } from '..';
+
+async function startAppWithStalledVideo() {
+  const app = await startSignedInApp();
+  app.backend.injectFault(
+    'uploadMediaResumable',
+    { type: 'delay', until: createDeferred().promise },
+    Infinity,
+  );
+  const videoReportId = await app.submitReport({ title: 'With video', media: ['video'] });
+  const injuryReportId = await app.submitReport({ title: 'Injury' });
+  return { app, videoReportId, injuryReportId };
+}
+
+describe('sendRecordFirst', () => {
+  it('sends a report past the video in flight', async () => {
+    const { app, injuryReportId } = await startAppWithStalledVideo();
+    app.store.dispatch(sendRecordFirst(injuryReportId));
+    await flushPromises();
+    expect(app.listServerTitles()).toEqual(['Injury']);
+  });
+
+  it('sends a report ahead of its own video', async () => {
+    const { app, videoReportId } = await startAppWithStalledVideo();
+    app.store.dispatch(sendRecordFirst(videoReportId));
+    await flushPromises();
+    expect(app.listServerTitles()).toEqual(['With video']);
+  });
+
+  it('does not count the interruption as a failure', async () => {
+    const { app, injuryReportId } = await startAppWithStalledVideo();
+    app.store.dispatch(sendRecordFirst(injuryReportId));
+    await flushPromises();
+    expect(app.queueItems.map((item) => item.attempts)).toEqual([0, 0]);
+  });
+
+  it('sends a report past an item that is in back-off', async () => {
+    const app = await startSignedInApp();
+    app.backend.injectFault('uploadMedia', { type: 'timeout' });
+    await app.submitReport({ media: ['photo'] });
+    app.store.dispatch(sendRecordFirst(await app.submitReport({ title: 'Injury' })));
+    await flushPromises();
+    expect(app.listServerTitles()).toEqual(['Injury']);
+  });
+});
+
+describe('discardRecordItems', () => {
+  it('removes a new report and its files permanently', async () => {
+    const app = await startSignedInApp({ isOnline: false });
+    await app.store.dispatch(discardRecordItems(await app.submitReport({ media: ['photo'] })));
+    await app.restartApp();
+    expect([selectRecords(app.state), app.phone.files.documents.size]).toEqual([[], 0]);
+  });
+
+  it('aborts the upload in flight, so that the queue moves on', async () => {
+    const { app, videoReportId } = await startAppWithStalledVideo();
+    await app.store.dispatch(discardRecordItems(videoReportId));
+    await flushPromises();
+    expect(app.listServerTitles()).toEqual(['Injury']);
+  });
+
+  it('keeps the report and its file when its rows cannot be deleted', async () => {
+    const app = await startSignedInApp({ isOnline: false });
+    const reportId = await app.submitReport({ media: ['photo'] });
+    app.phone.durableStore.injectFailure('multiRemove');
+    await expect(app.store.dispatch(discardRecordItems(reportId))).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+    await flushPromises();
+    expect([app.getSyncState(reportId), app.phone.files.documents.size]).toEqual(['queued', 1]);
+  });
+});
