@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useTheme, type Tone } from '../theme';
+import { getOutlineColor, radii, sizes, spacing, useTheme, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,9 +14,14 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
-  const { foreground, background } = useTheme().tones[tone];
+  const toneColors = useTheme().tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: background }]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: toneColors.background, borderColor: getOutlineColor(toneColors) },
+      ]}
+    >
       {icon && <Icon name={icon} tone={tone} size={20} />}
       <View style={styles.content}>
         <View accessible role="alert" style={styles.text}>
@@ -32,7 +37,7 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps): Rea
         {action && (
           <AppPressable
             onPress={() => action.onPress()}
-            style={[styles.action, { borderColor: foreground }]}
+            style={[styles.action, { borderColor: toneColors.foreground }]}
           >
             <AppText variant="buttonCompact" tone={tone}>
               {action.label}
@@ -45,7 +50,13 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps): Rea
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.input,
+  },
   content: { flex: 1, gap: spacing.sm },
   text: { gap: 2 },
   action: {

@@ -36,7 +36,7 @@ describe('StatusNotices', () => {
     await pressButton('Sign in again');
     fireEvent.changeText(await screen.findByLabelText('Password'), worker.password);
     await pressButton('Sign in');
-    await screen.findByText('Everything is sent');
+    await screen.findByText('Nothing to send');
 
     expect(app.backend.listReports()).toMatchObject([{ title: 'Loose board' }]);
   });

@@ -93,3 +93,8 @@ export const shadows = {
   card: '0 1px 4px rgba(0, 0, 0, 0.08)',
   floating: '0 6px 20px rgba(0, 0, 0, 0.24)',
 } as const;
+
+/** The foreground at 20% opacity. It outlines a tint, which is as light as the page behind it. */
+export function getOutlineColor({ foreground }: ColorPair): string {
+  return `${foreground}33`;
+}

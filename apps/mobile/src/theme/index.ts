@@ -1,4 +1,4 @@
-export { fixedColors, markupColors, mediaColors, shadows } from './colors';
+export { fixedColors, getOutlineColor, markupColors, mediaColors, shadows } from './colors';
 export type { ColorPair, Theme, Tone } from './colors';
 export { getBandColors } from './contrast';
 export * from './createThemedStyles';

@@ -28,10 +28,12 @@ export function SignInScreen({ endedSession }: SignInFormProps): ReactElement {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <View style={[styles.header, isShortWindow && styles.shortHeader]}>
-          <Logo />
-          <AppText role="heading" variant="count" style={styles.appName}>
-            {t('auth.appName')}
-          </AppText>
+          <View style={[styles.brand, isShortWindow && styles.shortBrand]}>
+            <Logo size={isShortWindow ? 44 : 84} />
+            <AppText role="heading" variant="count" allowFontScaling={false} style={styles.appName}>
+              {t('auth.appName')}
+            </AppText>
+          </View>
           <AppText style={styles.tagline}>{t('auth.tagline')}</AppText>
         </View>
         <View style={styles.column}>
@@ -61,7 +63,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.header,
   },
   shortHeader: { paddingTop: spacing.md, paddingBottom: CARD_OVERLAP + spacing.lg },
-  appName: { marginTop: spacing.lg, color: colors.onPrimary },
+  brand: { alignItems: 'center', gap: spacing.lg },
+  shortBrand: { flexDirection: 'row', gap: spacing.md },
+  appName: { color: colors.onPrimary },
   tagline: { marginTop: spacing.xs, textAlign: 'center', color: colors.onHeaderSecondary },
   column: {
     alignSelf: 'center',

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
   wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  description: { flexGrow: 1, flexShrink: 1 },
+  description: { flexGrow: 1, flexShrink: 1, marginEnd: -spacing.sm },
 });

@@ -4,8 +4,8 @@ import { spacing } from '../../theme';
 import { CountTile } from './CountTile';
 import { useCountTiles } from './useCountTiles';
 
-/** In points at the default text size. Below it, two columns would break words. */
-const MIN_TWO_COLUMN_WIDTH = 280;
+/** In points at the default text size. Below it, the labels of two columns would wrap. */
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 export function CountTileGrid(): ReactElement {
   const tiles = useCountTiles();

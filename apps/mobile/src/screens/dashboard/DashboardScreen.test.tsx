@@ -62,7 +62,7 @@ describe('count tiles', () => {
   ])('follow the role and modules of %s', async (_userName, user, expectedLabels) => {
     await renderApp({ user });
 
-    expect(getTileLabels()).toEqual([...expectedLabels, 'Sync queue: 0, Everything is sent']);
+    expect(getTileLabels()).toEqual([...expectedLabels, 'Sync queue: 0, Nothing to send']);
   });
 
   it("use the tenant's terminology", async () => {
@@ -99,7 +99,7 @@ describe('count tiles', () => {
 
 describe('offline banner', () => {
   it.each([
-    [[], 'Offline — you can keep working'],
+    [[], 'Offline — nothing waiting'],
     [['Loose board'], 'Offline — 1 items waiting'],
     [['Loose board', 'Oil spill'], 'Offline — 2 items waiting'],
   ])('counts the queued reports %j', async (titles, expectedText) => {

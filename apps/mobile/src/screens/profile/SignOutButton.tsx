@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText, Button, ConfirmDialog } from '../../components';
 import { useRuntime, useToast } from '../../hooks';
+import { createThemedStyles, getOutlineColor, radii } from '../../theme';
 import { useUnsentWork } from './useUnsentWork';
 
 export function SignOutButton(): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { showToast } = useToast();
   const runtime = useRuntime();
@@ -34,6 +35,7 @@ export function SignOutButton(): ReactElement {
         label={t('profile.signOut')}
         isLoading={status === 'signing_out'}
         onPress={hasUnsentWork ? () => setStatus('confirming') : signOut}
+        style={styles.button}
       />
       <ConfirmDialog
         isVisible={status === 'confirming'}
@@ -49,6 +51,11 @@ export function SignOutButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ tones }) => ({
   hint: { textAlign: 'center' },
-});
+  button: {
+    borderWidth: 1,
+    borderRadius: radii.card + 1,
+    borderColor: getOutlineColor(tones.danger),
+  },
+}));

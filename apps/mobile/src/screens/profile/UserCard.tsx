@@ -25,28 +25,31 @@ export function UserCard({ user }: UserCardProps): ReactElement {
           {getInitials(user.name)}
         </AppText>
       </View>
-      <AppText variant="title" style={styles.text}>
-        {user.name}
-      </AppText>
-      <AppText tone="neutral" style={styles.text}>
-        {user.email}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="heading">{user.name}</AppText>
+        <AppText variant="caption" tone="neutral">
+          {user.email}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: 0, paddingVertical: spacing.xl },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
   avatar: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: 72,
-    height: 72,
-    marginBottom: spacing.md,
+    width: 64,
+    height: 64,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
   initials: { color: colors.onPrimary },
-  text: { textAlign: 'center' },
+  text: { flex: 1 },
 }));
