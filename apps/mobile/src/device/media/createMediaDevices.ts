@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createVideoPoster } from './createVideoPoster';
 import { gallery } from './gallery';
 import type { MediaDevices } from './MediaDevices';
@@ -9,6 +10,8 @@ import { VideoPlayer } from './VideoPlayer';
 import { Viewfinder } from './Viewfinder';
 
 export function createMediaDevices(): MediaDevices {
+  // Each poster occupies a hardware video decoder, of which a phone has only a few.
+  const runSerially = pLimit(1);
   return {
     cameraPermission,
     microphonePermission,
@@ -16,7 +19,7 @@ export function createMediaDevices(): MediaDevices {
     gallery,
     processPhoto,
     PhotoCompositor,
-    createVideoPoster,
+    createVideoPoster: (videoUri) => runSerially(createVideoPoster, videoUri),
     resolveVideoSource,
     VideoPlayer,
   };
