@@ -1,14 +1,37 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { RecordListScreen } from '../screens/records/RecordListScreen';
+import { ReportDetailScreen } from '../screens/reports/detail/ReportDetailScreen';
+import {
+  CameraScreen,
+  DraftMediaViewerScreen,
+  PhotoMarkupEditor,
+  RecordMediaViewerScreen,
+  usePendingPickRecovery,
+} from '../screens/media';
 import { RootTabs } from './RootTabs';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
+  usePendingPickRecovery();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={RootTabs} />
+      <Stack.Screen name="RecordList" component={RecordListScreen} />
+      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}
+      <Stack.Group screenOptions={{ animation: 'fade', fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="DraftMediaViewer" component={DraftMediaViewerScreen} />
+        <Stack.Screen name="RecordMediaViewer" component={RecordMediaViewerScreen} />
+        <Stack.Screen
+          name="PhotoMarkup"
+          component={PhotoMarkupEditor}
+          options={{ gestureEnabled: false }}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

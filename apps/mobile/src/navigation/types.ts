@@ -1,6 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Media } from '@toeboard/shared';
+import type { DraftMedia } from '../store';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -16,6 +18,9 @@ export type RootStackParamList = {
   ReportDetail: { reportId: string };
   RecordList: { list: 'open_actions' | 'approvals' };
   Camera: { draftId: string };
+  DraftMediaViewer: { draftId: string; initialIndex: number };
+  RecordMediaViewer: { media: Media[]; initialIndex: number };
+  PhotoMarkup: { draftId: string; photo: DraftMedia };
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

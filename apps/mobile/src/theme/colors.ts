@@ -27,8 +27,6 @@ export const mediaColors = {
   overlay: 'rgba(0, 0, 0, 0.72)',
 } as const;
 
-export const markupColors = { red: '#f5222d', yellow: '#ffc53d', white: '#ffffff' } as const;
-
 const lightColors = {
   page: '#f5f5f5',
   surface: '#ffffff',

@@ -1,5 +1,5 @@
 /** Stroke colours for photo mark-up. They become part of the photo, so no theme changes them. */
-export const MARKUP_COLORS = {
+export const markupColors = {
   red: '#f5222d',
   yellow: '#ffc53d',
   green: '#52c41a',
@@ -7,7 +7,7 @@ export const MARKUP_COLORS = {
   white: '#ffffff',
 } as const;
 
-export type MarkupColorName = keyof typeof MARKUP_COLORS;
+export type MarkupColorName = keyof typeof markupColors;
 
 /** Keeps a stroke visible on a background of its own colour. */
 export const MARKUP_OUTLINE_COLOR = 'rgba(0, 0, 0, 0.45)';

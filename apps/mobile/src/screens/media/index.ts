@@ -1,0 +1,7 @@
+export { usePendingPickRecovery } from './attachment/usePendingPickRecovery';
+export { CameraScreen } from './camera/CameraScreen';
+export { DraftMediaField } from './DraftMediaField';
+export { PhotoMarkupEditor } from './markup/PhotoMarkupEditor';
+export { MediaGallery } from './MediaGallery';
+export { DraftMediaViewerScreen } from './viewer/DraftMediaViewerScreen';
+export { RecordMediaViewerScreen } from './viewer/RecordMediaViewerScreen';

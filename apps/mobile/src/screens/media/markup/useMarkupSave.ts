@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useAppDispatch, useDevice } from '../../../hooks';
+import { replaceDraftMedia } from '../../../store';
+import { classifyMediaError, storeCapturedMedia } from '../attachment/attachmentCommands';
+import { useFailureToast } from '../attachment/useFailureToast';
+
+interface MarkupSave {
+  status: 'editing' | 'saving' | 'saved';
+  startSave: () => void;
+  /** Replaces the original with the rendered copy at `uri`. Never rejects. */
+  storeCopy: (uri: string) => Promise<void>;
+  /** Tells the user, and returns to editing. */
+  handleSaveError: (error: unknown) => Promise<void>;
+}
+
+export function useMarkupSave(draftId: string, mediaId: string): MarkupSave {
+  const dispatch = useAppDispatch();
+  const { processPhoto } = useDevice().media;
+  const { showFailure } = useFailureToast();
+  const [status, setStatus] = useState<MarkupSave['status']>('editing');
+
+  async function handleSaveError(error: unknown): Promise<void> {
+    showFailure(await dispatch(classifyMediaError(error, 'markup_failed')));
+    setStatus('editing');
+  }
+
+  async function storeCopy(uri: string): Promise<void> {
+    try {
+      await dispatch(
+        storeCapturedMedia({ kind: 'photo', uri }, processPhoto, (source) =>
+          replaceDraftMedia(draftId, mediaId, source),
+        ),
+      );
+      setStatus('saved');
+    } catch (error) {
+      await handleSaveError(error);
+    }
+  }
+
+  return { status, startSave: () => setStatus('saving'), storeCopy, handleSaveError };
+}

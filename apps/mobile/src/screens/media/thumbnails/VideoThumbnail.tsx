@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon } from '../../../components';
+import { formatDuration } from '../../../i18n';
+import { mediaColors, spacing } from '../../../theme';
+import { useMediaLocation, type MediaItem } from '../display/mediaItem';
+import { UnavailableMedia } from '../display/UnavailableMedia';
+import { VideoPosterImage } from '../display/VideoPosterImage';
+
+interface VideoThumbnailProps {
+  item: MediaItem;
+  displaySize: 'compact' | 'tile';
+}
+
+/** The server has no video thumbnails, so only a local file gets a poster. */
+export function VideoThumbnail({ item, displaySize }: VideoThumbnailProps): ReactElement {
+  const location = useMediaLocation(item);
+  if (location.type === 'unavailable') {
+    return <UnavailableMedia reason={location.reason} displaySize={displaySize} />;
+  }
+
+  return (
+    <View style={styles.thumbnail}>
+      <Icon name="videocam" color={mediaColors.foregroundSecondary} size={26} />
+      {location.type === 'local' && (
+        <VideoPosterImage key={location.uri} videoUri={location.uri} contentFit="cover" />
+      )}
+      <View style={styles.badge}>
+        <Icon name="play" color={mediaColors.foreground} size={11} />
+        {displaySize === 'tile' && item.duration_ms !== null && (
+          <AppText variant="chip" style={styles.duration}>
+            {formatDuration(item.duration_ms)}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.sm,
+    backgroundColor: mediaColors.control,
+  },
+  badge: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    left: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: 6,
+    backgroundColor: mediaColors.overlay,
+  },
+  duration: { color: mediaColors.foreground },
+});
