@@ -3,6 +3,7 @@ export * from './context';
 export * from './history';
 export * from './media';
 export * from './modules';
+export * from './numberInput';
 export * from './overdue';
 export * from './reference';
 export * from './reportChanges';
