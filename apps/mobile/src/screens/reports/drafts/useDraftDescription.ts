@@ -1,0 +1,27 @@
+import { mediaKindSchema } from '@toeboard/shared';
+import { useTranslation } from 'react-i18next';
+import { joinDetails, useFormatters } from '../../../i18n';
+import type { Draft } from '../../../store';
+
+interface DraftDescription {
+  /** The draft's title, or "No title yet". */
+  title: string;
+  /** "Saved yesterday, 16:20". */
+  savedAt: string;
+  /** "2 photos · 1 video", or an empty string. */
+  mediaSummary: string;
+}
+
+export function useDraftDescription({ values, media, updated_at }: Draft): DraftDescription {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const mediaCounts = mediaKindSchema.options.map((kind) => {
+    const count = media.filter((item) => item.kind === kind).length;
+    return count > 0 && t(`common.${kind}Count`, { count });
+  });
+  return {
+    title: values.title.trim() || t('common.untitled'),
+    savedAt: t('reports.drafts.savedAt', { time: formatDateTime(updated_at, { isInline: true }) }),
+    mediaSummary: joinDetails(mediaCounts),
+  };
+}
