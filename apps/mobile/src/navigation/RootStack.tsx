@@ -9,6 +9,8 @@ import {
   RecordMediaViewerScreen,
   usePendingPickRecovery,
 } from '../screens/media';
+import { NewReportScreen } from '../screens/reports/NewReportScreen';
+import { ReportFormScreen } from '../screens/reports/ReportFormScreen';
 import { RootTabs } from './RootTabs';
 import type { RootStackParamList } from './types';
 
@@ -19,6 +21,8 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={RootTabs} />
+      <Stack.Screen name="NewReport" component={NewReportScreen} />
+      <Stack.Screen name="ReportForm" component={ReportFormScreen} />
       <Stack.Screen name="RecordList" component={RecordListScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
       {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { MyRecordsScreen } from '../screens/records/MyRecordsScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import type { TabParamList } from './types';
 import { useTabOptions } from './useTabOptions';
 
@@ -12,6 +14,8 @@ export function RootTabs(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+      <Tabs.Screen name="Records" component={MyRecordsScreen} />
+      <Tabs.Screen name="Sync" component={SyncScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

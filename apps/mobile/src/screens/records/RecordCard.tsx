@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, IconDisc, RECORD_APPEARANCE, type RecordKind } from '../../components';
+import { spacing } from '../../theme';
+
+interface RecordCardProps {
+  kind: RecordKind;
+  title: string;
+  details: string;
+  chips?: ReactNode;
+  /** Shown at the end of the line of chips. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** The layout that every kind of record has in a list. */
+export function RecordCard({
+  kind,
+  title,
+  details,
+  chips,
+  trailing,
+  onPress,
+}: RecordCardProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconDisc {...RECORD_APPEARANCE[kind]} />
+      <View style={styles.content}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="neutral">
+          {details}
+        </AppText>
+        <View style={styles.chips}>
+          {chips}
+          <View style={styles.trailing}>{trailing}</View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md },
+  content: { flex: 1 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  trailing: { flexGrow: 1, alignItems: 'flex-end' },
+});

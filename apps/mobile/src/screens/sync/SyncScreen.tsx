@@ -1,0 +1,87 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ConnectivityBanner,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  SectionHeading,
+  StatusNotices,
+} from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectFailedRecordIds, selectPendingRecordIds } from '../../store';
+import { spacing } from '../../theme';
+import { CardList } from '../records/CardList';
+import { DiscardDialog } from './DiscardDialog';
+import { QueueCard } from './QueueCard';
+import { SyncSummary } from './SyncSummary';
+
+interface QueueRow {
+  type: 'record' | 'failed_heading';
+  id: string;
+}
+
+const FAILED_HEADING_ROW: QueueRow = { type: 'failed_heading', id: 'failed_heading' };
+
+function createRecordRow(id: string): QueueRow {
+  return { type: 'record', id };
+}
+
+const selectQueueRows = createSelector(
+  [selectPendingRecordIds, selectFailedRecordIds],
+  (pendingIds, failedIds) => [
+    ...pendingIds.map(createRecordRow),
+    ...(failedIds.length > 0 ? [FAILED_HEADING_ROW] : []),
+    ...failedIds.map(createRecordRow),
+  ],
+);
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const rows = useAppSelector(selectQueueRows);
+  const [discardRecordId, setDiscardRecordId] = useState<string | null>(null);
+  const closeDialog = useCallback(() => setDiscardRecordId(null), []);
+
+  function renderRow({ type, id }: QueueRow): ReactElement {
+    if (type === 'record') return <QueueCard recordId={id} onDiscard={setDiscardRecordId} />;
+    return (
+      <View style={styles.heading}>
+        <SectionHeading title={t('sync.needsAttention')} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('sync.title')} />} isScrollable={false}>
+      <CardList
+        rows={rows}
+        renderRow={renderRow}
+        header={
+          <>
+            {/* While records wait, the summary gives their count and says that the phone is offline. */}
+            {rows.length === 0 && <ConnectivityBanner />}
+            <StatusNotices />
+            <SyncSummary />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="cloud-done"
+            tone="success"
+            title={t('sync.empty.title')}
+            message={t('sync.empty.message')}
+          />
+        }
+      />
+      {discardRecordId !== null && (
+        <DiscardDialog recordId={discardRecordId} onClose={closeDialog} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAppStore, useDevice, useToast } from '../../hooks';
+import {
+  editReportAsDraft,
+  logError,
+  retryRecordItems,
+  selectCanSync,
+  selectDraft,
+  sendRecordFirst,
+} from '../../store';
+import { useSyncNow } from './useSyncNow';
+
+interface QueueActions {
+  retryRecord: () => void;
+  sendFirst: () => void;
+  editAsDraft: () => Promise<void>;
+}
+
+export function useQueueActions(recordId: string): QueueActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dispatch, getState } = useAppStore();
+  const { haptics } = useDevice();
+  const { showToast } = useToast();
+  const syncNow = useSyncNow();
+
+  return {
+    retryRecord() {
+      dispatch(retryRecordItems(recordId));
+      // A paused queue would ignore the tap. This checks the connection and explains the pause.
+      if (!selectCanSync(getState())) void syncNow();
+    },
+    sendFirst() {
+      dispatch(sendRecordFirst(recordId));
+      haptics.playFeedback('selection');
+      showToast({ variant: 'info', message: t('sync.actions.movedToFront') });
+    },
+    async editAsDraft() {
+      // The draft exists already when this is the second tap of a double tap.
+      if (selectDraft(getState(), recordId)) return;
+      try {
+        await dispatch(editReportAsDraft(recordId));
+        navigation.navigate('ReportForm', { draftId: recordId });
+      } catch (error) {
+        dispatch(logError(error));
+        showToast({ variant: 'error', message: t('sync.actions.editFailed') });
+      }
+    },
+  };
+}
