@@ -16,12 +16,14 @@ export interface ReadResult {
 /** `removal_failed`: every entity is stored, but the rows of dropped entities remain. */
 export type WriteResult = 'complete' | 'removal_failed' | 'failed';
 
+export type WriteListener = (result: WriteResult) => void;
+
 export interface EntityStorageOptions<Entity> {
   store: KeyValueStore;
   keyPrefix: string;
   entitySchema: z.ZodType<Entity>;
   onRead: (result: ReadResult) => void;
-  onWrite: (result: WriteResult) => void;
+  onWrite: WriteListener;
   logError: (error: unknown) => void;
 }
 
@@ -30,8 +32,11 @@ export interface EntityStorage<Entity> {
   getItem: () => Promise<EntityState<Entity>>;
   setItem: (key: string, state: EntityState<Entity>) => Promise<WriteResult>;
   removeItem: (key: string) => Promise<WriteResult>;
-  /** Waits for earlier writes, and repeats whatever they failed to store. */
-  flush: () => Promise<WriteResult>;
+  /**
+   * Waits for the write in progress, then writes whatever is not stored yet. Calls that wait together
+   * share one write. `onResult` runs before the next write starts.
+   */
+  flush: (onResult?: WriteListener) => Promise<WriteResult>;
   /** Waits for earlier writes, and refuses later ones. */
   close: () => Promise<void>;
 }
@@ -46,6 +51,7 @@ export function createEntityStorage<Entity>(
   const { store, keyPrefix, entitySchema, onRead, onWrite, logError } = options;
   const runExclusive = pLimit(1);
   const storedEntities = new Map<string, Entity>();
+  const nextWriteListeners: WriteListener[] = [];
   let latestEntities: Record<string, Entity> = {};
   let isClosed = false;
 
@@ -104,13 +110,16 @@ export function createEntityStorage<Entity>(
     return (await attemptWrite(removeDroppedRows(entities))) ? 'complete' : 'removal_failed';
   }
 
-  function flush(): Promise<WriteResult> {
-    return runExclusive(async () => {
-      if (isClosed) return 'failed';
-      const result = await writeEntities(latestEntities);
-      onWrite(result);
-      return result;
-    });
+  async function writeLatestEntities(): Promise<void> {
+    const listeners = [onWrite, ...nextWriteListeners.splice(0)];
+    const result = isClosed ? 'failed' : await writeEntities(latestEntities);
+    for (const listener of listeners) listener(result);
+  }
+
+  function flush(onResult?: WriteListener): Promise<WriteResult> {
+    if (nextWriteListeners.length === 0) runExclusive(writeLatestEntities).catch(logError);
+    if (onResult) nextWriteListeners.push(onResult);
+    return new Promise((resolve) => nextWriteListeners.push(resolve));
   }
 
   function setItem(_key: string, state: EntityState<Entity>): Promise<WriteResult> {

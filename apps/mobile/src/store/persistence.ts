@@ -5,6 +5,7 @@ import { z } from 'zod';
 import {
   createEntityStorage,
   type EntityStorage,
+  type WriteListener,
   type WriteResult,
 } from '../storage/entityStorage';
 import { getUserKeyPrefix } from '../storage/userPaths';
@@ -30,6 +31,11 @@ export interface Persistence {
   rehydrateStore: (store: Store) => Promise<void>;
   /** Writes the slice's current state now. Unlike `persistor.flush`, it reports a failure. */
   flushSlice: (sliceName: PersistedSliceName) => Promise<WriteResult>;
+  /**
+   * Flushes a change that must be undone if it cannot be stored. No write starts between this one
+   * and `onResult`, so a change that `onResult` undoes never reaches the disk.
+   */
+  commitSlice: (sliceName: PersistedSliceName, onResult: WriteListener) => Promise<WriteResult>;
   flushAllSlices: () => Promise<void>;
   /** Flushes every slice, then stops writing. */
   close: () => Promise<void>;
@@ -93,6 +99,17 @@ export function createPersistence(userId: string, dependencies: RuntimeDependenc
     return storages[sliceName].flush();
   }
 
+  function commitSlice(
+    sliceName: PersistedSliceName,
+    onResult: WriteListener,
+  ): Promise<WriteResult> {
+    void persistor?.flush();
+    return storages[sliceName].flush((result) => {
+      onResult(result);
+      void persistor?.flush();
+    });
+  }
+
   async function flushAllSlices(): Promise<void> {
     void persistor?.flush();
     await Promise.all(Object.values(storages).map((storage) => storage.flush()));
@@ -104,5 +121,5 @@ export function createPersistence(userId: string, dependencies: RuntimeDependenc
     await Promise.all(Object.values(storages).map((storage) => storage.close()));
   }
 
-  return { persistSlice, rehydrateStore, flushSlice, flushAllSlices, close };
+  return { persistSlice, rehydrateStore, flushSlice, commitSlice, flushAllSlices, close };
 }

@@ -4,7 +4,7 @@ import {
   flushPromises,
   startSignedInApp,
 } from '../../../../../test/support/runtime';
-import { discardRecordItems, selectRecords, sendRecordFirst } from '..';
+import { discardRecordItems, flushDrafts, selectRecords, sendRecordFirst } from '..';
 
 async function startAppWithStalledVideo() {
   const app = await startSignedInApp();
@@ -74,5 +74,34 @@ describe('discardRecordItems', () => {
     });
     await flushPromises();
     expect([app.getSyncState(reportId), app.phone.files.documents.size]).toEqual(['queued', 1]);
+  });
+
+  it('does not let a later write delete the items that it reported as kept', async () => {
+    const app = await startSignedInApp({ isOnline: false });
+    const reportId = await app.submitReport({ media: ['photo'] });
+    app.phone.durableStore.injectFailure('multiRemove', 2);
+    await expect(app.store.dispatch(discardRecordItems(reportId))).rejects.toThrow();
+    await flushPromises();
+    await app.restartApp();
+    expect(app.getSyncState(reportId)).toBe('queued');
+  });
+});
+
+describe('enqueueItems', () => {
+  it('does not let a concurrent write store the items that it reported as not queued', async () => {
+    const app = await startSignedInApp({ isOnline: false });
+    const draftId = await app.createDraft();
+    const slowWrite = createDeferred();
+    await app.store.dispatch(flushDrafts());
+    app.phone.durableStore.injectDelay('multiSet', slowWrite.promise);
+    app.phone.durableStore.injectFailure('multiSet', 2);
+    const submission = app.submitDraft(draftId);
+    await flushPromises();
+    await app.setForeground(false);
+    slowWrite.resolve();
+    await expect(submission).rejects.toMatchObject({ code: 'storage_failed' });
+    await flushPromises();
+    await app.restartApp();
+    expect(app.queueItems).toEqual([]);
   });
 });

@@ -30,10 +30,11 @@ export function enqueueItems(operations: QueueOperation[]): AppThunk<Promise<voi
     }));
 
     dispatch(queueActions.itemsEnqueued(items));
-    const isStored = (await persistence.flushSlice('queue')) !== 'failed';
-    if (!isStored) dispatch(queueActions.itemsRemoved(listItemIds(items)));
-    dispatch(drainActions.enqueueFinished(listItemIds(items)));
-    if (!isStored)
+    const writeResult = await persistence.commitSlice('queue', (result) => {
+      if (result === 'failed') dispatch(queueActions.itemsRemoved(listItemIds(items)));
+      dispatch(drainActions.enqueueFinished(listItemIds(items)));
+    });
+    if (writeResult === 'failed')
       throw new CommandError('storage_failed', `could not store ${items.length} queue items`);
   };
 }
@@ -43,8 +44,10 @@ export function discardRecordItems(recordId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence }) => {
     const items = selectRecordQueueItems(getState(), recordId);
     dispatch(queueActions.itemsRemoved(listItemIds(items)));
-    if ((await persistence.flushSlice('queue')) === 'complete') return;
-    dispatch(queueActions.itemsReplaced(items));
+    const writeResult = await persistence.commitSlice('queue', (result) => {
+      if (result !== 'complete') dispatch(queueActions.itemsReplaced(items));
+    });
+    if (writeResult === 'complete') return;
     throw new CommandError(
       'storage_failed',
       `could not delete the queue items of record ${recordId}`,
