@@ -4,8 +4,10 @@ import { selectIsSyncIdle, type AppStore, type AppThunk } from '../../../apps/mo
 import { DEMO_USERS, type UserInput } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
 import { createFakeDevice, type FakeDevice } from '../../../dev/fakes/device/createFakeDevice';
+import { createFakeMediaDevices } from '../../../dev/fakes/media/createFakeMediaDevices';
 import { FakePhone } from '../../../dev/fakes/runtime';
 import { generateId } from '../builders/ids';
+import { waitForTabTransition } from './interactions';
 
 export interface RenderAppOptions {
   /** Null opens the sign-in screen. */
@@ -26,7 +28,7 @@ export async function renderApp({
   user = DEMO_USERS.worker,
   backend = createDemoBackend(),
   phone = new FakePhone({ backend, generateId }),
-  device = createFakeDevice(),
+  device = Object.assign(createFakeDevice(), { media: createFakeMediaDevices(phone.files) }),
 }: RenderAppOptions = {}) {
   let runtime = phone.launchApp();
   activePhones.push(phone);
@@ -57,18 +59,22 @@ export async function renderApp({
     await waitForSync();
   }
 
+  async function mountApp() {
+    render(<App runtime={runtime} device={device} />);
+    await waitForTabTransition();
+    await waitForSync();
+  }
+
   /** Kills the app with no chance to flush, then launches it on the same storage. */
   async function restartApp() {
     runtime = phone.launchApp();
     screen.unmount();
     await runtime.start();
-    render(<App runtime={runtime} device={device} />);
-    await waitForSync();
+    await mountApp();
   }
 
   await runtime.start();
   if (user) await runtime.signIn(user);
-  render(<App runtime={runtime} device={device} />);
-  await waitForSync();
+  await mountApp();
   return { backend, phone, device, getStore, dispatch, waitForSync, setAirplaneMode, restartApp };
 }
