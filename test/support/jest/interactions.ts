@@ -1,4 +1,15 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+/** The mocked native animation's timer, then the one that the tab navigator starts after it. */
+const TAB_TRANSITION_DELAYS_MS = [16, 32];
+
+/** Lets the tab navigator's delayed state update happen inside `act`. */
+export async function waitForTabTransition() {
+  await act(async () => {
+    for (const delayMs of TAB_TRANSITION_DELAYS_MS) await setTimeout(delayMs + 1);
+  });
+}
 
 export async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
@@ -8,4 +19,5 @@ export async function pressButton(name: string | RegExp) {
 export async function openTab(tabName: 'Dashboard' | 'Records' | 'Sync' | 'Profile') {
   const name = new RegExp(`^${tabName}(, \\d+ failed)?$`);
   await fireEventAsync.press(screen.getByRole(/^(tab|button)$/, { name }));
+  await waitForTabTransition();
 }

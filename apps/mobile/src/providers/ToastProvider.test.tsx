@@ -4,12 +4,16 @@ import { renderWithProviders } from '../../../../test/support/jest/renderWithPro
 import { Button } from '../components';
 import { useToast } from './ToastProvider';
 
+const WARNING = { variant: 'warning', message: 'Not sent' } as const;
+
 function ToastButtons() {
-  const { showToast } = useToast();
+  const { showToast, dismissToast } = useToast();
   return (
     <>
       <Button label="Confirm" onPress={() => showToast({ message: 'Draft saved' })} />
-      <Button label="Warn" onPress={() => showToast({ variant: 'warning', message: 'Not sent' })} />
+      <Button label="Warn" onPress={() => showToast(WARNING)} />
+      <Button label="Resolve" onPress={() => dismissToast(WARNING)} />
+      <Button label="Resolve another" onPress={() => dismissToast({ ...WARNING })} />
     </>
   );
 }
@@ -52,10 +56,21 @@ describe('useToast', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Not sent');
   });
 
-  it('removes a warning when it is dismissed', () => {
+  it('keeps a warning when a different one is dismissed', () => {
     pressButton('Warn');
 
-    pressButton('Dismiss');
+    pressButton('Resolve another');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Not sent');
+  });
+
+  it.each([
+    ['the user', 'Dismiss'],
+    ['its caller', 'Resolve'],
+  ])('removes a warning that %s dismisses', (_actorName, buttonName) => {
+    pressButton('Warn');
+
+    pressButton(buttonName);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });

@@ -13,6 +13,8 @@ import { useRequiredContext } from './useRequiredContext';
 interface ToastControls {
   /** Replaces the current toast. A warning that it hides returns afterwards. */
   showToast: (toast: ToastContent) => void;
+  /** Removes a warning that no longer applies. Pass the object that `showToast` received. */
+  dismissToast: (toast: ToastContent) => void;
 }
 
 const TOAST_DURATION_MS = 5000;
@@ -37,6 +39,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         setTimedToast(isWarning ? null : toast);
         const announcement = [toast.title, toast.message].filter(Boolean).join('. ');
         AccessibilityInfo.announceForAccessibility(announcement);
+      },
+      dismissToast(toast) {
+        setWarningToast((currentToast) => (currentToast === toast ? null : currentToast));
       },
     }),
     [],
