@@ -1,6 +1,7 @@
 import type { DeviceDependencies } from '../../../apps/mobile/src/device/DeviceDependencies';
 import type { HapticFeedback } from '../../../apps/mobile/src/device/haptics/Haptics';
 import { createFakeMediaDevices } from '../media/createFakeMediaDevices';
+import type { FakeFileStore } from '../runtime/FakeFileStore';
 import { createFakeDateTimePicker, type FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeLocationProvider } from './FakeLocationProvider';
 
@@ -15,10 +16,11 @@ export interface FakeDevice extends DeviceDependencies {
   isSettingsOpen: boolean;
 }
 
-export function createFakeDevice(): FakeDevice {
+/** The camera and the gallery write their temporary files to `fileStore`. */
+export function createFakeDevice(fileStore?: FakeFileStore): FakeDevice {
   const dateTimePicker = createFakeDateTimePicker();
   const device: FakeDevice = {
-    media: createFakeMediaDevices(),
+    media: createFakeMediaDevices(fileStore),
     location: new FakeLocationProvider(),
     dateTimePicker,
     DateTimePicker: dateTimePicker.Component,
