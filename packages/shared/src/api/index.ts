@@ -1,2 +1,3 @@
 export type * from './BackendClient';
+export * from './createHttpBackendClient';
 export { UPLOAD_CHUNK_BYTES } from './resumableUpload';

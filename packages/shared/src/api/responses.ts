@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { ApiError, type TransportError } from '../errors';
+import { errorResponseSchema } from '../schemas/errorResponse';
+import { mediaUploadResultSchema, type MediaUploadResult } from '../schemas/media';
+import type { RecordTable } from '../schemas/recordBase';
+import {
+  listPageRecords,
+  tableRecordSchema,
+  workingSetPageSchema,
+  type TableRecord,
+  type WorkingSetPage,
+} from '../schemas/records';
+import type { WorkingSetQuery } from './BackendClient';
+import { createTransportError, type HttpResponse } from './httpTransport';
+
+const recordBodySchema = z.object({ record: z.unknown() });
+
+export function createInvalidResponseError(
+  response: HttpResponse,
+  problem: string,
+): TransportError {
+  const description = `response with status ${response.status} ${problem}`;
+  return createTransportError('invalid_response', response.config, description);
+}
+
+/** Only an error in this API's format is a refusal. A captive portal's 403, for one, is not. */
+export function assertStatus(response: HttpResponse, expectedStatus: number): void {
+  if (response.status === expectedStatus) return;
+  const errorBody = errorResponseSchema.safeParse(response.data);
+  if (response.status >= 400 && errorBody.success)
+    throw new ApiError(response.status, errorBody.data);
+  throw createInvalidResponseError(response, 'is not an API error');
+}
+
+function parseValue<Value>(
+  response: HttpResponse,
+  schema: z.ZodType<Value>,
+  value: unknown,
+): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const path = result.error.issues[0]?.path.join('.') || 'body';
+  throw createInvalidResponseError(response, `has an invalid ${path}`);
+}
+
+export function parseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
+  assertStatus(response, 200);
+  return parseValue(response, schema, response.data);
+}
+
+function assertRequestedId(response: HttpResponse, id: string, requestedIds: string[]): void {
+  if (requestedIds.some((requestedId) => requestedId.toLowerCase() === id)) return;
+  throw createInvalidResponseError(response, `names id ${id}, which was not requested`);
+}
+
+export function parseRecord(response: HttpResponse, table: RecordTable, id: string): TableRecord {
+  const { record } = parseBody(response, recordBodySchema);
+  const tableRecord = parseValue(response, tableRecordSchema, { table, record });
+  assertRequestedId(response, tableRecord.record.id, [id]);
+  return tableRecord;
+}
+
+export function parseWorkingSetPage(
+  response: HttpResponse,
+  query: WorkingSetQuery,
+): WorkingSetPage {
+  const page = parseBody(response, workingSetPageSchema);
+  if ('ids' in query) {
+    for (const { record } of listPageRecords(page))
+      assertRequestedId(response, record.id, query.ids);
+  }
+  return page;
+}
+
+export function parseUploadResult(response: HttpResponse, mediaId: string): MediaUploadResult {
+  const result = parseBody(response, mediaUploadResultSchema);
+  assertRequestedId(response, result.id, [mediaId]);
+  return result;
+}
