@@ -6,6 +6,7 @@ export * from './Card';
 export * from './ChoiceButtons';
 export * from './ConfirmDialog';
 export * from './ConnectivityBanner';
+export * from './DateField';
 export * from './Divider';
 export * from './EmptyState';
 export * from './FilterChip';

@@ -1,5 +1,6 @@
 import { mediaKindSchema } from '@toeboard/shared';
 import { useTranslation } from 'react-i18next';
+import { useRecordTitles } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import type { Draft } from '../../../store';
 
@@ -12,7 +13,9 @@ interface DraftDescription {
   mediaSummary: string;
 }
 
-export function useDraftDescription({ values, media, updated_at }: Draft): DraftDescription {
+export function useDraftDescription(draft: Draft): DraftDescription {
+  const { media, updated_at } = draft;
+  const { getDraftTitle } = useRecordTitles();
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const mediaCounts = mediaKindSchema.options.map((kind) => {
@@ -20,7 +23,7 @@ export function useDraftDescription({ values, media, updated_at }: Draft): Draft
     return count > 0 && t(`common.${kind}Count`, { count });
   });
   return {
-    title: values.title.trim() || t('common.untitled'),
+    title: getDraftTitle(draft),
     savedAt: t('reports.drafts.savedAt', { time: formatDateTime(updated_at, { isInline: true }) }),
     mediaSummary: joinDetails(mediaCounts),
   };

@@ -1,0 +1,41 @@
+import type { Site } from '@toeboard/shared';
+import { describe, expect, it } from 'vitest';
+import { findDefaultSite, findNearestSite } from './sitePreselection';
+
+function buildSite(id: string, overrides: Partial<Site> = {}): Site {
+  return { id, key: id, name: id, lat: 0, lng: 0, active: true, ...overrides };
+}
+
+describe('findNearestSite', () => {
+  it('skips a retired site', () => {
+    const sites = [buildSite('retired', { active: false }), buildSite('active', { lat: 5 })];
+
+    expect(findNearestSite(sites, { lat: 0, lng: 0 })?.id).toBe('active');
+  });
+
+  it('measures across the antimeridian', () => {
+    const sites = [buildSite('far', { lng: 178 }), buildSite('near', { lng: -179.9 })];
+
+    expect(findNearestSite(sites, { lat: 0, lng: 179.9 })?.id).toBe('near');
+  });
+
+  it('allows for the shorter degree of longitude at high latitudes', () => {
+    const sites = [buildSite('far', { lat: 71 }), buildSite('near', { lat: 70, lng: 2 })];
+
+    expect(findNearestSite(sites, { lat: 70, lng: 0 })?.id).toBe('near');
+  });
+});
+
+describe('findDefaultSite', () => {
+  const retiredSite = buildSite('retired', { active: false });
+
+  it('returns the only active site', () => {
+    expect(findDefaultSite([retiredSite, buildSite('only')], undefined)?.id).toBe('only');
+  });
+
+  it('ignores a last used site that was retired', () => {
+    const sites = [retiredSite, buildSite('first'), buildSite('second')];
+
+    expect(findDefaultSite(sites, 'retired')).toBeUndefined();
+  });
+});

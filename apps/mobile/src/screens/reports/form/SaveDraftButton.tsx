@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '../../../components';
+import { useAppDispatch, useAppSelector, useToast } from '../../../hooks';
+import { flushDrafts } from '../../../store';
+import { selectHasDraftContent } from './selectHasDraftContent';
+
+interface SaveDraftButtonProps {
+  draftId: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export function SaveDraftButton({ draftId, style }: SaveDraftButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const hasContent = useAppSelector((state) => selectHasDraftContent(state, draftId));
+
+  async function saveDraft(): Promise<void> {
+    if (!hasContent) {
+      showToast({ variant: 'info', message: t('reports.drafts.nothingToSave') });
+      return leaveForm();
+    }
+    try {
+      await dispatch(flushDrafts());
+    } catch {
+      return showToast({ variant: 'error', message: t('reports.drafts.saveFailed') });
+    }
+    showToast({ message: t('reports.drafts.savedOnPhone') });
+    leaveForm();
+  }
+
+  function leaveForm(): void {
+    // A repeated tap must not also leave the previous screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Button
+      variant="tinted"
+      label={t('reports.drafts.save')}
+      onPress={() => void saveDraft()}
+      style={style}
+    />
+  );
+}
