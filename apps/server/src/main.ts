@@ -5,6 +5,9 @@ import { reportFailure } from './reportFailure';
 import { startServer } from './server';
 import { readSettings } from './settings';
 
+// The default of 10 frames ends inside the query builder, before any frame of this server.
+Error.stackTraceLimit = 25;
+
 async function assertMediaDirectoryWritable(mediaDirectory: string): Promise<void> {
   const directories = await createMediaDirectories(mediaDirectory).catch(() => undefined);
   if (directories && (await isStorageWritable(directories))) return;

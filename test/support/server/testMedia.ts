@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaUpload } from '@toeboard/shared';
 import { sendRequest } from './httpClient';
 import { createReport, type TestUser } from './testTenant';
+import { waitUntil } from './waitUntil';
 
 const JPEG_SIGNATURE = Buffer.from('ffd8ffe000104a46494600', 'hex');
 const MP4_SIGNATURE = Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isommp42', 'latin1');
@@ -102,4 +103,16 @@ export async function listMediaFiles(server: { mediaDirectory: string }, subdire
   return entries
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+/** Watches the upload's file, because a HEAD request would interrupt the PATCH in progress. */
+export function waitForTusBytes(server: { mediaDirectory: string }, id: string, sizeBytes: number) {
+  return waitUntil(async () => {
+    const filePath = (await listMediaFiles(server, 'uploads')).find((name) => name.endsWith(id));
+    return (await stat(filePath!)).size === sizeBytes;
+  });
+}
+
+export function waitForTemporaryFileCount(server: { mediaDirectory: string }, fileCount: number) {
+  return waitUntil(async () => (await listMediaFiles(server, 'temporary')).length === fileCount);
 }

@@ -1,4 +1,5 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
+import { createValidationError } from '@toeboard/shared';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies';
 import { EventHub } from './eventHub';
@@ -25,8 +26,15 @@ export const eventRoutes: FastifyPluginAsyncZod<Dependencies & { databaseUrl: st
   app.addHook('onReady', () => listener.connect());
   app.addHook('onClose', () => listener.close());
 
-  app.get('/events', { websocket: true }, (socket, request) => {
-    startHeartbeat(socket);
-    handleEventSocket(socket, { hub, jwt: dependencies.jwt, logger: request.log });
+  app.route({
+    method: 'GET',
+    url: '/events',
+    wsHandler: (socket, request) => {
+      startHeartbeat(socket);
+      handleEventSocket(socket, { hub, jwt: dependencies.jwt, logger: request.log });
+    },
+    handler: () => {
+      throw createValidationError({ upgrade: 'header must be websocket' });
+    },
   });
 };

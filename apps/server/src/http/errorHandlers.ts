@@ -35,14 +35,15 @@ function sendError(reply: FastifyReply, error: ApiError): FastifyReply {
 }
 
 export function handleError(
-  error: unknown,
+  error: Error & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
   const apiError = toApiError(error);
   if (apiError.status >= 500) request.log.error({ err: error }, apiError.message);
   else request.log.info({ code: apiError.code }, 'request refused');
-  return sendError(reply, apiError);
+  // A plugin's error can carry headers, such as the Content-Range of a 416.
+  return sendError(reply.headers(error.headers ?? {}), apiError);
 }
 
 export function handleUnknownRoute(request: FastifyRequest, reply: FastifyReply): FastifyReply {

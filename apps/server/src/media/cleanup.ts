@@ -20,7 +20,7 @@ async function removeUnmodifiedFiles(directory: string, retentionMs: number): Pr
 }
 
 /** Removes resumable uploads that nobody continues, and temporary files that a crash left. */
-async function removeAbandonedFiles(directories: MediaDirectories): Promise<void> {
+export async function removeAbandonedFiles(directories: MediaDirectories): Promise<void> {
   await removeUnmodifiedFiles(directories.uploads, UPLOAD_RETENTION_MS);
   await removeUnmodifiedFiles(directories.temporary, TEMPORARY_FILE_RETENTION_MS);
 }

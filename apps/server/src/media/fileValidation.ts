@@ -1,5 +1,5 @@
 import { assertMediaSize, createApiError, type MediaKind } from '@toeboard/shared';
-import { fileTypeFromFile, type FileTypeResult } from 'file-type';
+import type { FileTypeResult } from 'file-type';
 
 const CONTENT_TYPES_BY_KIND: Record<MediaKind, string[]> = {
   photo: ['image/jpeg', 'image/png'],
@@ -19,11 +19,12 @@ export async function* enforceSizeLimit(
   }
 }
 
-/** Reads the type from the file's bytes. Throws unless it is one that `kind` allows. */
-export async function detectFileType(filePath: string, kind: MediaKind): Promise<FileTypeResult> {
-  const fileType = await fileTypeFromFile(filePath);
+export function assertFileType(
+  fileType: FileTypeResult | undefined,
+  kind: MediaKind,
+): asserts fileType is FileTypeResult {
   const allowedTypes = CONTENT_TYPES_BY_KIND[kind];
-  if (fileType && allowedTypes.includes(fileType.mime)) return fileType;
+  if (fileType && allowedTypes.includes(fileType.mime)) return;
   const problem = `must be one of ${allowedTypes.join(', ')}, received ${fileType?.mime ?? 'unknown'}`;
   throw createApiError('unsupported_media_type', `file: ${problem}`, { file: problem });
 }

@@ -1,3 +1,5 @@
+import { access } from 'node:fs/promises';
+import path from 'node:path';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { idSchema } from '@toeboard/shared';
@@ -11,7 +13,9 @@ import { receiveFile } from './uploadService';
 
 const downloadSchema = { params: z.object({ id: idSchema }) };
 
-function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
+async function sendDownload(reply: FastifyReply, download: Download): Promise<FastifyReply> {
+  // A stored file that is missing is a server fault to log. sendFile would answer a silent 404.
+  await access(path.join(download.directory, download.relativePath));
   return reply.type(download.contentType).sendFile(download.relativePath, download.directory);
 }
 

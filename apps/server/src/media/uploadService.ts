@@ -6,12 +6,13 @@ import {
   type MediaUpload,
   type MediaUploadResult,
 } from '@toeboard/shared';
+import { fileTypeFromFile } from 'file-type';
 import type { Session } from '../auth/session';
 import { lockMedia } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
 import { attachNewFile } from './attachment';
-import { detectFileType, enforceSizeLimit } from './fileValidation';
+import { assertFileType, enforceSizeLimit } from './fileValidation';
 import { insertFile, selectFiles, type StoredFile } from './mediaRepository';
 import { publishFile, withTemporaryFile } from './mediaStorage';
 
@@ -36,26 +37,28 @@ export function assertUploadAllowed(
  * The file is in place before its row commits. A crash between the two leaves a file that no route
  * serves, and that the client's retry overwrites.
  */
-function storeFile(
+async function storeFile(
   { database, mediaDirectories }: Dependencies,
   { user }: Session,
   upload: MediaUpload,
   temporaryPath: string,
 ): Promise<StoredFile> {
+  const fileType = await fileTypeFromFile(temporaryPath);
+  const { size } = await stat(temporaryPath);
   return withTenantTransaction(database, user.tenant_id, async (transaction) => {
     await lockMedia(transaction, [{ id: upload.id, uploader_id: user.id }]);
     const files = await selectFiles(transaction, [upload.id]);
     const existingFile = files.find(({ uploader_id }) => uploader_id === user.id);
     if (existingFile) return existingFile;
 
-    const fileType = await detectFileType(temporaryPath, upload.kind);
+    assertFileType(fileType, upload.kind);
     const file: StoredFile = {
       ...upload,
       tenant_id: user.tenant_id,
       uploader_id: user.id,
       remote_key: `${user.tenant_id}/${user.id}_${upload.id}.${fileType.ext}`,
       content_type: fileType.mime,
-      size_bytes: (await stat(temporaryPath)).size,
+      size_bytes: size,
     };
     await publishFile(temporaryPath, path.join(mediaDirectories.files, file.remote_key));
     await insertFile(transaction, file);

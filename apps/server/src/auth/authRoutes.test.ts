@@ -1,0 +1,211 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { startTestServer, type TestServer } from '../../../../test/support/server';
+import { sendRequest, type TestResponse } from '../../../../test/support/server/httpClient';
+import { createTestTenant, signIn } from '../../../../test/support/server/testTenant';
+import { decodeClaims, reissueToken } from '../../../../test/support/server/testTokens';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.stop;
+});
+
+function postRefreshToken(path: string, token: string) {
+  return sendRequest(server, 'POST', path, { json: { refresh_token: token } });
+}
+
+function getConfig(accessToken?: string) {
+  return sendRequest({ url: server.url, accessToken }, 'GET', '/config');
+}
+
+function getOutcome({ status, body }: TestResponse) {
+  return [status, body?.error?.code];
+}
+
+describe('POST /auth/login', () => {
+  it('returns the user without the password hash', async () => {
+    const { worker } = await createTestTenant(server);
+    const { id, tenant_id, email } = worker;
+
+    const { body } = await signIn(server, email, worker.password);
+
+    expect(body.user).toEqual({
+      id,
+      tenant_id,
+      email,
+      name: 'worker',
+      role: 'worker',
+      active: true,
+    });
+  });
+
+  it('issues an access token for 15 minutes and a refresh token for 90 days', async () => {
+    const { worker } = await createTestTenant(server);
+
+    const lifetimes = [worker.accessToken, worker.refreshToken]
+      .map(decodeClaims)
+      .map(({ iat, exp }) => exp - iat);
+
+    expect(lifetimes).toEqual([15 * 60, 90 * 24 * 60 * 60]);
+  });
+
+  it('ignores the case of the email and spaces around it', async () => {
+    const { worker } = await createTestTenant(server);
+
+    const response = await signIn(server, ` ${worker.email.toUpperCase()} `, worker.password);
+
+    expect(response.status).toBe(200);
+  });
+
+  it('gives an unknown account the same 401 as a wrong password', async () => {
+    const { worker } = await createTestTenant(server);
+
+    const wrongPassword = await signIn(server, worker.email, randomUUID());
+    const unknownAccount = await signIn(server, 'unknown@example.test', randomUUID());
+
+    expect(getOutcome(wrongPassword)).toEqual([401, 'invalid_credentials']);
+    expect([unknownAccount.status, unknownAccount.body]).toEqual([401, wrongPassword.body]);
+  });
+
+  it.each([
+    { isPasswordCorrect: true, expected: [403, 'account_disabled'] },
+    { isPasswordCorrect: false, expected: [401, 'invalid_credentials'] },
+  ])(
+    'answers $expected for a disabled account when isPasswordCorrect is $isPasswordCorrect',
+    async ({ isPasswordCorrect, expected }) => {
+      const { worker } = await createTestTenant(server);
+      await server.setUserActive(worker.email, false);
+
+      const password = isPasswordCorrect ? worker.password : randomUUID();
+
+      expect(getOutcome(await signIn(server, worker.email, password))).toEqual(expected);
+    },
+  );
+});
+
+describe('POST /auth/refresh', () => {
+  it('issues a working access token', async () => {
+    const { worker } = await createTestTenant(server);
+
+    const { body } = await postRefreshToken('/auth/refresh', worker.refreshToken);
+
+    expect((await getConfig(body.access_token)).status).toBe(200);
+  });
+
+  it('accepts the same token again after a lost response', async () => {
+    const { worker } = await createTestTenant(server);
+    await postRefreshToken('/auth/refresh', worker.refreshToken);
+
+    expect((await postRefreshToken('/auth/refresh', worker.refreshToken)).status).toBe(200);
+  });
+
+  it('extends the session, so a later sign-in does not remove it as expired', async () => {
+    const { worker } = await createTestTenant(server);
+    await server.query(`update sessions set expires_at = now() where user_id = $1`, [worker.id]);
+
+    await postRefreshToken('/auth/refresh', worker.refreshToken);
+    await signIn(server, worker.email, worker.password);
+
+    expect((await getConfig(worker.accessToken)).status).toBe(200);
+  });
+
+  it('refuses an access token', async () => {
+    const { worker } = await createTestTenant(server);
+
+    const response = await postRefreshToken('/auth/refresh', worker.accessToken);
+
+    expect(getOutcome(response)).toEqual([401, 'invalid_token']);
+  });
+
+  it('answers account_disabled for a disabled user', async () => {
+    const { worker } = await createTestTenant(server);
+    await server.setUserActive(worker.email, false);
+
+    const response = await postRefreshToken('/auth/refresh', worker.refreshToken);
+
+    expect(getOutcome(response)).toEqual([403, 'account_disabled']);
+  });
+});
+
+describe('POST /auth/logout', () => {
+  it("invalidates both of the session's tokens", async () => {
+    const { worker } = await createTestTenant(server);
+
+    await postRefreshToken('/auth/logout', worker.refreshToken);
+
+    expect((await getConfig(worker.accessToken)).status).toBe(401);
+    expect((await postRefreshToken('/auth/refresh', worker.refreshToken)).status).toBe(401);
+  });
+
+  it("keeps the user's other sessions", async () => {
+    const { worker } = await createTestTenant(server);
+    const otherSession = await signIn(server, worker.email, worker.password);
+
+    await postRefreshToken('/auth/logout', worker.refreshToken);
+
+    expect((await getConfig(otherSession.body.access_token)).status).toBe(200);
+  });
+
+  it('answers 204 when it is repeated', async () => {
+    const { worker } = await createTestTenant(server);
+    await postRefreshToken('/auth/logout', worker.refreshToken);
+
+    expect((await postRefreshToken('/auth/logout', worker.refreshToken)).status).toBe(204);
+  });
+});
+
+describe('an authenticated route', () => {
+  const id = randomUUID();
+
+  it.each([
+    ['GET', '/config'],
+    ['GET', '/mine'],
+    ['GET', '/mine/manifest'],
+    ['GET', `/records/reports/${id}`],
+    ['PUT', `/records/reports/${id}`],
+    ['POST', '/media'],
+    ['GET', `/media/${id}`],
+    ['GET', `/media/${id}/thumbnail`],
+    ['POST', '/media/uploads'],
+    ['HEAD', `/media/uploads/${id}`],
+    ['PATCH', `/media/uploads/${id}`],
+  ])('answers 401 to %s %s without a token', async (method, path) => {
+    expect((await sendRequest(server, method, path)).status).toBe(401);
+  });
+
+  it('refuses a refresh token', async () => {
+    const { worker } = await createTestTenant(server);
+
+    expect(getOutcome(await getConfig(worker.refreshToken))).toEqual([401, 'invalid_token']);
+  });
+
+  it('refuses an expired token', async () => {
+    const { worker } = await createTestTenant(server);
+    const token = reissueToken(worker.accessToken, server.jwtSecret, -1);
+
+    expect(getOutcome(await getConfig(token))).toEqual([401, 'invalid_token']);
+  });
+
+  it('refuses a token signed with another secret', async () => {
+    const { worker } = await createTestTenant(server);
+    const token = reissueToken(worker.accessToken, randomUUID(), 60);
+
+    expect(getOutcome(await getConfig(token))).toEqual([401, 'invalid_token']);
+  });
+
+  it('answers account_disabled for a disabled user', async () => {
+    const { worker } = await createTestTenant(server);
+    await server.setUserActive(worker.email, false);
+
+    expect(getOutcome(await getConfig(worker.accessToken))).toEqual([403, 'account_disabled']);
+  });
+
+  it('refuses an earlier token after the user is enabled again', async () => {
+    const { worker } = await createTestTenant(server);
+    await server.setUserActive(worker.email, false);
+    await server.setUserActive(worker.email, true);
+
+    expect(getOutcome(await getConfig(worker.accessToken))).toEqual([401, 'invalid_token']);
+  });
+});

@@ -1,0 +1,27 @@
+import { rm } from 'node:fs/promises';
+import { beforeEach, expect, it } from 'vitest';
+import { startTestServer, type TestServer } from '../../../../test/support/server';
+import { sendRequest } from '../../../../test/support/server/httpClient';
+
+let server: TestServer;
+beforeEach(async () => {
+  server = await startTestServer({ logLevel: 'silent' });
+  return server.stop;
+});
+
+it.each([
+  ['GET', '/health'],
+  ['HEAD', '/health'],
+  ['GET', '/ready'],
+  ['HEAD', '/ready'],
+])('answers %s %s with 204 without a token', async (method, path) => {
+  expect((await sendRequest(server, method, path)).status).toBe(204);
+});
+
+it('is not ready when the media directory is gone', async () => {
+  await rm(server.mediaDirectory, { recursive: true });
+
+  const { status, body } = await sendRequest(server, 'GET', '/ready');
+
+  expect([status, body.error.message]).toEqual([503, 'media directory is not writable']);
+});

@@ -1,0 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const TIMEOUT_MS = 45_000;
+const POLL_INTERVAL_MS = 10;
+
+export async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (!(await condition())) {
+    if (Date.now() > deadline) throw new Error(`Timeout after ${TIMEOUT_MS} ms: ${condition}`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
