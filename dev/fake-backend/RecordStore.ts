@@ -15,12 +15,14 @@ import {
   type WorkingSetPage,
   type WorkingSetQuery,
 } from '@toeboard/shared';
+import { z } from 'zod';
 import { isSameJson } from './json';
 import type { MediaStore } from './MediaStore';
 import { buildPage, selectWorkingSet } from './workingSet';
 
 const PAGE_SIZE = 100;
-const idListSchema = idSchema.array().max(LIMITS.idsPerRequest);
+const idParameterSchema = z.object({ id: idSchema });
+const idsQuerySchema = z.object({ ids: z.array(idSchema).max(LIMITS.idsPerRequest) });
 
 export class RecordStore {
   private readonly entriesById = new Map<string, TableRecord>();
@@ -52,19 +54,19 @@ export class RecordStore {
   }
 
   getRecord(table: RecordTable, id: string, { actor, config }: RuleContext): TableRecord {
-    const entry = this.entriesById.get(parseInput(idSchema, id));
+    const entry = this.entriesById.get(parseInput(idParameterSchema, { id }).id);
     if (entry?.table === table && canViewRecord(actor, config.tenant, entry)) return entry;
     throw createRecordNotFoundError(table, id);
   }
 
   upsertRecord(request: UpsertRequest, context: RuleContext): TableRecord {
     const { table, idempotencyKey } = request;
-    const id = parseInput(idSchema, request.id);
+    const { id } = parseInput(idParameterSchema, request);
     const patch = parseInput(reportPatchSchema, request.fields);
     const requestKey = `${context.actor.id}/${id}/${idempotencyKey}`;
-    if (this.appliedRequestKeys.has(requestKey)) return this.getRecord(table, id, context);
-
     const existingEntry = this.entriesById.get(id);
+    if (existingEntry && this.appliedRequestKeys.has(requestKey)) return existingEntry;
+
     const existingReport = existingEntry?.table === table ? existingEntry.record : undefined;
     const record = upsertReport(id, existingReport, patch, context);
     if (record !== existingReport) this.saveRecord({ table, record });
@@ -83,7 +85,7 @@ export class RecordStore {
 
   getWorkingSet(query: WorkingSetQuery, context: RuleContext): WorkingSetPage {
     if ('ids' in query) {
-      const ids = parseInput(idListSchema, query.ids);
+      const { ids } = parseInput(idsQuerySchema, query);
       const entries = this.listVisibleRecords(context).filter(({ record }) =>
         ids.includes(record.id),
       );

@@ -2,6 +2,14 @@ import { ApiError, TransportError, type BackendClient, type ErrorCode } from '@t
 
 export type MethodName = Exclude<keyof BackendClient, 'getMediaUrl'>;
 
+/** The backend refuses the request. `code` defaults to the usual one for `status`. */
+export interface StatusFault {
+  type: 'status';
+  status: number;
+  code?: string;
+  message?: string;
+}
+
 export type Fault =
   /** The request never reaches the backend. */
   | { type: 'drop_request' }
@@ -11,8 +19,7 @@ export type Fault =
   | { type: 'timeout' }
   /** Something other than the backend answers. */
   | { type: 'captive_portal' }
-  /** The backend refuses the request. `code` defaults to the usual one for `status`. */
-  | { type: 'status'; status: number; code?: string; message?: string }
+  | StatusFault
   /** The connection is cut when an upload has sent more than `afterBytes` in this call. */
   | { type: 'cut'; afterBytes: number }
   /** The request stays in flight until the promise resolves or the call is aborted. */
@@ -31,6 +38,14 @@ const DEFAULT_CODE_BY_STATUS: Record<number, ErrorCode> = {
   503: 'service_unavailable',
 };
 
+export function createStatusError({ status, code, message }: StatusFault): ApiError {
+  const error = {
+    code: code ?? DEFAULT_CODE_BY_STATUS[status] ?? 'internal_error',
+    message: message ?? `injected fault with status ${status}`,
+  };
+  return new ApiError(status, { error });
+}
+
 /** Throws the error of a fault that stops a request before the backend handles it. */
 export function throwRequestFault(fault: Fault | undefined, methodName: MethodName): void {
   switch (fault?.type) {
@@ -40,10 +55,7 @@ export function throwRequestFault(fault: Fault | undefined, methodName: MethodNa
       throw new TransportError('timeout', `${methodName} timed out`);
     case 'captive_portal':
       throw new TransportError('invalid_response', `${methodName} received an HTML page`);
-    case 'status': {
-      const code = fault.code ?? DEFAULT_CODE_BY_STATUS[fault.status] ?? 'internal_error';
-      const message = fault.message ?? `${methodName} failed with status ${fault.status}`;
-      throw new ApiError(fault.status, { error: { code, message } });
-    }
+    case 'status':
+      throw createStatusError(fault);
   }
 }
