@@ -11,7 +11,8 @@ import { assertStatus, parseBody, parseRecord, parseWorkingSetPage } from './res
 import { sendResumableUpload } from './resumableUpload';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const HEALTH_TIMEOUT_MS = 5_000;
+/** A failed health check makes the phone count as offline, so a slow link must still pass it. */
+const HEALTH_TIMEOUT_MS = 15_000;
 
 export interface HttpBackendClientOptions {
   baseUrl: string;
