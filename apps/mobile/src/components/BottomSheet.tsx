@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -27,11 +26,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   return (
     <ModalBackdrop isVisible={isVisible} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-      >
+      <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
@@ -50,7 +45,7 @@ export function BottomSheet({
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </ModalBackdrop>
   );
 }

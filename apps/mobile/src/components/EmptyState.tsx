@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -22,9 +23,10 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={72} />
+      {!isShortWindow && <IconDisc icon={icon} tone={tone} size={72} />}
       <View style={styles.textBlock}>
         <AppText role="heading" variant="heading" style={styles.text}>
           {title}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
-import { useTheme } from '../theme';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme';
 
 interface ModalBackdropProps {
   isVisible: boolean;
@@ -10,7 +12,8 @@ interface ModalBackdropProps {
 }
 
 export function ModalBackdrop({ isVisible, onClose, children }: ModalBackdropProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -20,14 +23,24 @@ export function ModalBackdrop({ isVisible, onClose, children }: ModalBackdropPro
       visible={isVisible}
       onRequestClose={() => onClose()}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      {children}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { IconDisc, type IconAppearance } from './IconDisc';
+import type { IconAppearance } from './IconDisc';
 
 type ToastVariant = 'success' | 'info' | 'error' | 'warning';
 
@@ -28,6 +29,9 @@ const APPEARANCE_BY_VARIANT: Record<ToastVariant, IconAppearance> = {
   warning: { icon: 'warning', tone: 'warning' },
 };
 
+/** A toast does not scroll, so larger text would reach the main action on a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Appears at the top, because every screen pins its main action at the bottom. */
 export function Toast({
   title,
@@ -37,13 +41,26 @@ export function Toast({
 }: ToastProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const { icon, tone } = APPEARANCE_BY_VARIANT[variant];
+  const top = useSafeAreaInsets().top + spacing.xs;
   return (
     <View style={[styles.toast, !onDismiss && styles.passThrough, { top }]}>
-      <IconDisc {...APPEARANCE_BY_VARIANT[variant]} size={40} />
-      <View accessible role="alert" style={styles.text}>
-        {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
-        <AppText variant={title === undefined ? 'label' : 'caption'}>{message}</AppText>
+      <View style={styles.icon}>
+        <Icon name={icon} tone={tone} />
+      </View>
+      <View accessible role="alert" style={styles.content}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.title, onDismiss && styles.dismissibleTitle]}
+        >
+          {title ?? message}
+        </AppText>
+        {title !== undefined && (
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {message}
+          </AppText>
+        )}
       </View>
       {onDismiss && (
         <IconButton
@@ -62,10 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.chipBorder,
@@ -73,6 +86,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   passThrough: { pointerEvents: 'none' },
-  text: { flex: 1 },
-  dismissButton: { margin: -spacing.sm },
+  content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  icon: { position: 'absolute', top: spacing.md, start: spacing.lg },
+  title: { marginStart: 30 },
+  dismissibleTitle: { marginEnd: spacing.xl },
+  dismissButton: { position: 'absolute', top: 0, end: 0 },
 }));

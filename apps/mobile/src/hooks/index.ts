@@ -4,5 +4,6 @@ export { useToast } from '../providers/ToastProvider';
 export * from './storeHooks';
 export { useBottomInset } from './useBottomInset';
 export * from './useCurrentTime';
+export * from './useIsShortWindow';
 export * from './usePullToRefresh';
 export * from './useRecordTitles';

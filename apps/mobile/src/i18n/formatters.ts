@@ -28,7 +28,7 @@ const RELATIVE_DAYS = [
 ] as const;
 
 /** "09:12". */
-export function formatTime(value: DateValue): string {
+function formatTime(value: DateValue): string {
   return dayjs(value).format('HH:mm');
 }
 

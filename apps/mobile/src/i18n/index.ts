@@ -1,4 +1,4 @@
-export { formatDuration, formatMegabytes, formatTime, joinDetails } from './formatters';
+export { formatDuration, formatMegabytes, joinDetails } from './formatters';
 export type { Formatters } from './formatters';
 export type { Terms } from './terms';
 export * from './useFormatters';

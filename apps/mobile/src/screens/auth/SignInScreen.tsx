@@ -1,15 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card, Logo, SectionHeading } from '../../components';
+import { useIsShortWindow } from '../../hooks';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { SignInForm, type SignInFormProps } from './SignInForm';
 
 const CARD_OVERLAP = 48;
-const SHORT_WINDOW_HEIGHT = 740;
 /** Keeps the Sign in button above the keyboard while the password is typed. */
 const KEYBOARD_OFFSET = sizes.input + sizes.button + spacing.lg;
 
@@ -17,7 +17,7 @@ export function SignInScreen({ endedSession }: SignInFormProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />

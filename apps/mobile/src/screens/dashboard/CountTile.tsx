@@ -28,7 +28,11 @@ export function CountTile({
   onPress,
 }: CountTileProps): ReactElement {
   const iconDisc = <IconDisc icon={icon} tone={tone} />;
-  const countText = <AppText variant="count">{count}</AppText>;
+  const countText = (
+    <AppText variant="count" style={styles.count}>
+      {count}
+    </AppText>
+  );
   const description = (
     <View style={styles.description}>
       <AppText variant="label">{label}</AppText>
@@ -65,6 +69,7 @@ export function CountTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
   wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  count: { flexShrink: 0, minWidth: 22 },
   countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   description: { flexGrow: 1, flexShrink: 1, marginEnd: -spacing.sm },
 });

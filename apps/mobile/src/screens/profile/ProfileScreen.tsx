@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Screen, ScreenHeader } from '../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, ListCard, Screen, ScreenHeader } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useFormatters, useTerms } from '../../i18n';
 import { selectConfig, selectMetadata, selectUser } from '../../store';
@@ -34,6 +35,13 @@ export function ProfileScreen(): ReactElement {
           value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
         />
       </ListCard>
+      <AppText variant="caption" tone="neutral" style={styles.signOutHint}>
+        {t('profile.signOutHint')}
+      </AppText>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  signOutHint: { marginTop: 'auto', textAlign: 'center' },
+});

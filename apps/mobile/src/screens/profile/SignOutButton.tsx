@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, ConfirmDialog } from '../../components';
+import { Button, ConfirmDialog } from '../../components';
 import { useRuntime, useToast } from '../../hooks';
 import { createThemedStyles, getOutlineColor, radii } from '../../theme';
 import { useUnsentWork } from './useUnsentWork';
@@ -26,9 +26,6 @@ export function SignOutButton(): ReactElement {
 
   return (
     <>
-      <AppText variant="caption" tone="neutral" style={styles.hint}>
-        {t('profile.signOutHint')}
-      </AppText>
       <Button
         variant="danger"
         icon="log-out-outline"
@@ -52,7 +49,6 @@ export function SignOutButton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  hint: { textAlign: 'center' },
   button: {
     borderWidth: 1,
     borderRadius: radii.card + 1,
