@@ -68,10 +68,12 @@ export function applyReportPatch(
   context: ChangeContext,
 ): Report {
   const { answers, media, created_at, ...scalarFields } = patch;
+  // JSON drops undefined, so a queued patch must not clear a field that the server will keep.
+  const scalarEntries = Object.entries(scalarFields).filter(([, value]) => value !== undefined);
   const mediaOwner = getMediaOwner(report.id, context.actor);
   const patchedReport: Report = {
     ...report,
-    ...scalarFields,
+    ...Object.fromEntries(scalarEntries),
     answers: answers ? mergeAnswers(report.answers, answers) : report.answers,
     media: media ? replaceOwnMedia(report.media, media, mediaOwner) : report.media,
   };
