@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Notice } from '../../components';
 import { isUploadItem } from '../../sync/queueItem';
@@ -14,7 +14,10 @@ interface QueueCardProps {
   onDiscard: (recordId: string) => void;
 }
 
-export function QueueCard({ recordId, onDiscard }: QueueCardProps): ReactElement {
+export const QueueCard = memo(function QueueCard({
+  recordId,
+  onDiscard,
+}: QueueCardProps): ReactElement {
   const record = useQueuedRecord(recordId);
   const errorText = useSyncErrorText(recordId);
   const { title, items, activeItem } = record;
@@ -30,7 +33,7 @@ export function QueueCard({ recordId, onDiscard }: QueueCardProps): ReactElement
       <QueueCardActions recordId={recordId} title={title} onDiscard={() => onDiscard(recordId)} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Button } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectCanEditAsDraft } from '../../store';
@@ -8,8 +8,13 @@ import { spacing } from '../../theme';
 import { selectCanRetry, selectCanSendFirst, selectFrontRecordId } from './queueCardSelectors';
 import { useQueueActions } from './useQueueActions';
 
+/** Two buttons fit on a line at 320 pt. With large text, each wraps to a line of its own. */
+const MIN_BUTTON_WIDTH = 120;
+/** In a narrower window, an icon would make its label wrap. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+
 const APPEARANCE_BY_ACTION = {
-  discard: { variant: 'danger' },
+  discard: { variant: 'danger', icon: undefined },
   retry: { variant: 'tinted', icon: 'refresh-outline' },
   sendFirst: { variant: 'tinted', icon: 'arrow-up-outline' },
   editAsDraft: { variant: 'primary', icon: 'create-outline' },
@@ -23,15 +28,18 @@ interface ActionButtonProps {
 
 function ActionButton({ action, title, onPress }: ActionButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { variant, icon } = APPEARANCE_BY_ACTION[action];
   const label = t(`sync.actions.${action}`);
   return (
     <Button
-      {...APPEARANCE_BY_ACTION[action]}
       isCompact
+      variant={variant}
+      icon={width >= MIN_WINDOW_WIDTH_FOR_ICONS * fontScale ? icon : undefined}
       label={label}
       aria-label={t('sync.actions.label', { action: label, title })}
       onPress={onPress}
-      style={styles.button}
+      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale, maxWidth: '100%' }}
     />
   );
 }
@@ -75,6 +83,4 @@ export function QueueCardActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Two to a line. A button whose label needs more room, as with large text, wraps to its own line.
-  button: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
 });

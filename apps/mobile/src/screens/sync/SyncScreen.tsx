@@ -2,14 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  ConnectivityBanner,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  SectionHeading,
-  StatusNotices,
-} from '../../components';
+import { EmptyState, Screen, ScreenHeader, SectionHeading, StatusNotices } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectFailedRecordIds, selectPendingRecordIds } from '../../store';
 import { spacing } from '../../theme';
@@ -60,8 +53,6 @@ export function SyncScreen(): ReactElement {
         renderRow={renderRow}
         header={
           <>
-            {/* While records wait, the summary gives their count and says that the phone is offline. */}
-            {rows.length === 0 && <ConnectivityBanner />}
             <StatusNotices />
             <SyncSummary />
           </>

@@ -27,6 +27,7 @@ export function SyncSummary(): ReactElement {
   const syncNow = useSyncNow();
   const count = useAppSelector(selectQueuedRecordCount);
   const lastSyncedAt = useAppSelector((state) => selectMetadata(state).last_synced_at);
+  const isOffline = useAppSelector(selectIsOffline);
   const isWaitingForConnection = useAppSelector(selectIsWaitingForConnection);
   const [isSyncing, setIsSyncing] = useState(false);
 
@@ -40,7 +41,11 @@ export function SyncSummary(): ReactElement {
     <Card style={styles.card}>
       <View style={styles.row}>
         <View accessible style={styles.text}>
-          <AppText variant="bodyStrong">{t('sync.summary.waiting', { count })}</AppText>
+          <AppText variant="bodyStrong">
+            {isOffline && count === 0
+              ? t('sync.summary.offline')
+              : t('sync.summary.waiting', { count })}
+          </AppText>
           <AppText variant="caption" tone="neutral">
             {lastSyncedAt
               ? t('sync.summary.lastSynced', {

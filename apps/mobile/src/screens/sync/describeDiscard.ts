@@ -18,7 +18,7 @@ interface DiscardDescription {
 function hasUnconfirmedWrite({ items, activeItem }: QueuedRecord): boolean {
   return items
     .filter(isWriteItem)
-    .some((item) => item === activeItem || item.attempts > (isItemRefused(item) ? 1 : 0));
+    .some((item) => item === activeItem || (item.attempts > 0 && !isItemRefused(item)));
 }
 
 function describeReportDiscard(

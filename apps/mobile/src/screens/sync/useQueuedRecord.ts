@@ -1,5 +1,6 @@
 import { formatReference, type Report } from '@toeboard/shared';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks';
 import { selectRecordQueueItems, selectReport } from '../../store';
 import type { QueueItem } from '../../sync/queueItem';
@@ -18,7 +19,7 @@ export interface QueuedRecord {
 export function useQueuedRecord(id: string): QueuedRecord {
   const { t } = useTranslation();
   const report = useAppSelector((state) => selectReport(state, id));
-  const items = useAppSelector((state) => selectRecordQueueItems(state, id));
+  const items = useAppSelector((state) => selectRecordQueueItems(state, id), shallowEqual);
   const activeItem = useAppSelector((state) => selectRecordActiveItem(state, id));
   const isReceived = useAppSelector((state) => selectIsRecordReceived(state, id));
   const title = report?.title ?? t('sync.card.fallbackTitle', { reference: formatReference(id) });

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import { selectSitesById, selectUsersById } from '../../../store';
 import { spacing } from '../../../theme';
-import { MediaGallery } from '../../media/MediaGallery';
+import { MediaGallery } from '../../media';
 import { ReportStatusChip } from '../../records/ReportStatusChip';
 import { SyncStateLabel } from '../../sync/SyncStateLabel';
 import { SyncFailureNotice } from './SyncFailureNotice';
@@ -28,10 +28,6 @@ export function SummaryCard({ report, onOpenQueue }: SummaryCardProps): ReactEle
         <ReportStatusChip status={report.status} />
         <SyncStateLabel recordId={report.id} />
       </View>
-      <SyncFailureNotice recordId={report.id} onOpenQueue={onOpenQueue} />
-      {report.status === 'rejected' && report.reject_reason !== null && (
-        <Notice tone="danger" title={t('reportDetail.rejected')} message={report.reject_reason} />
-      )}
       <View>
         <AppText selectable role="heading" variant="heading" style={styles.title}>
           {report.title}
@@ -40,6 +36,10 @@ export function SummaryCard({ report, onOpenQueue }: SummaryCardProps): ReactEle
           {joinDetails([author?.name, site?.name, formatDateTime(report.occurred_at)])}
         </AppText>
       </View>
+      <SyncFailureNotice recordId={report.id} onOpenQueue={onOpenQueue} />
+      {report.status === 'rejected' && report.reject_reason !== null && (
+        <Notice tone="danger" title={t('reportDetail.rejected')} message={report.reject_reason} />
+      )}
       {report.description !== '' && <AppText selectable>{report.description}</AppText>}
       {report.media.length > 0 && <MediaGallery media={report.media} />}
     </Card>
