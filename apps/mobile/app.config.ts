@@ -5,11 +5,6 @@ import { version } from './package.json';
 import { parseApiUrl } from './src/device/network/parseApiUrl';
 import { darkTheme, fixedColors, lightTheme } from './src/theme/colors';
 
-// Fails a release build whose app would otherwise throw the same error at launch.
-if (process.env.NODE_ENV === 'production') {
-  parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
-}
-
 const APPLICATION_ID = 'app.toeboard.mobile';
 
 const cameraPermission =
@@ -80,4 +75,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, because Expo loads this module once, before it sets `NODE_ENV` and reads `.env`. */
+export default function getConfig(): ExpoConfig {
+  // Fails a release build whose app would otherwise throw the same error at launch.
+  if (process.env.NODE_ENV === 'production') {
+    parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+  }
+  return config;
+}
