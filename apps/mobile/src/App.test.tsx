@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../dev/demo';
 import { createDemoBackend } from '../../../dev/fake-backend';
 import { FakeClock, FakePhone } from '../../../dev/fakes/runtime';
-import { pressButton, renderApp } from '../../../test/support/jest';
+import { pressButton, renderApp, waitForTabTransition } from '../../../test/support/jest';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -36,6 +36,7 @@ describe('App', () => {
 
     app.phone.secureStore.isLocked = false;
     await pressButton('Try again');
+    await waitForTabTransition();
 
     expect(await screen.findByText('Nothing assigned to you.')).toBeOnTheScreen();
   });

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../dev/demo';
-import { createDraft, enqueueReport, pressButton, renderApp } from '../../../../test/support/jest';
+import {
+  createDraft,
+  enqueueReport,
+  pressButton,
+  renderApp,
+  waitForTabTransition,
+} from '../../../../test/support/jest';
 import { updateReportDraft } from '../store';
 
 const { worker } = DEMO_USERS;
@@ -36,6 +42,7 @@ describe('StatusNotices', () => {
     await pressButton('Sign in again');
     fireEvent.changeText(await screen.findByLabelText('Password'), worker.password);
     await pressButton('Sign in');
+    await waitForTabTransition();
     await screen.findByText('Nothing to send');
 
     expect(app.backend.listReports()).toMatchObject([{ title: 'Loose board' }]);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../dev/demo';
-import { pressButton, renderApp } from '../../../../../test/support/jest';
+import { pressButton, renderApp, waitForTabTransition } from '../../../../../test/support/jest';
 
 const { newWorker } = DEMO_USERS;
 
@@ -8,6 +8,7 @@ async function submitCredentials({ email, password }) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   await pressButton('Sign in');
+  await waitForTabTransition();
 }
 
 describe('SignInScreen', () => {
@@ -74,6 +75,7 @@ describe('SignInScreen', () => {
     await submitCredentials(newWorker);
 
     await pressButton('Sign in');
+    await waitForTabTransition();
 
     expect(await screen.findByText('Nothing assigned to you.')).toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ import {
   enqueueReport,
   pressButton,
   renderApp,
+  waitForTabTransition,
 } from '../../../../../test/support/jest';
 import { lightTheme } from '../../theme/colors';
 
@@ -92,6 +93,7 @@ describe('count tiles', () => {
     await renderApp({ user: supervisor });
 
     await pressButton(new RegExp(`^${label}: `));
+    await waitForTabTransition();
 
     expect(await screen.findByRole('heading', { name: label })).toBeOnTheScreen();
   });
@@ -116,6 +118,7 @@ describe('offline banner', () => {
     await app.setAirplaneMode(true);
 
     await pressButton(/^Offline/);
+    await waitForTabTransition();
 
     expect(await screen.findByRole('heading', { name: 'Sync queue' })).toBeOnTheScreen();
   });
