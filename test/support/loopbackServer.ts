@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 export interface LoopbackServer {
   url: string;
+  port: number;
   server: Server;
   close: () => Promise<void>;
 }
@@ -14,14 +15,22 @@ export async function startLoopbackServer(
 ): Promise<LoopbackServer> {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${port}`,
+    port,
     server,
     close: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');
     },
   };
+}
+
+export async function findFreePort(): Promise<number> {
+  const { port, close } = await startLoopbackServer();
+  await close();
+  return port;
 }
 
 export function sendJson(response: ServerResponse, status: number, body: unknown): void {
