@@ -47,11 +47,10 @@ function* uploadUnlessPreempted(context: SyncContext, item: UploadItem): SagaGen
 
 /** Removes `item` only after the server has acknowledged it. */
 function* deliverItem(context: SyncContext, item: QueueItem): SagaGenerator<void> {
-  if (isUploadItem(item)) {
-    if (!(yield* uploadUnlessPreempted(context, item))) return;
-  } else {
-    yield* call(sendWriteItem, context, item);
-  }
+  const isAcknowledged = isUploadItem(item)
+    ? yield* uploadUnlessPreempted(context, item)
+    : yield* call(sendWriteItem, context, item);
+  if (!isAcknowledged) return;
   yield* put(queueActions.itemsRemoved([item.id]));
   yield* put(metadataActions.metadataChanged({ last_synced_at: context.getTimestamp() }));
 }

@@ -5,8 +5,8 @@ import type { SyncContext } from '../store/types';
 import type { UploadItem, WriteItem } from './queueItem';
 import { MissingFileError } from './retryPolicy';
 
-/** Sends a write and caches the server's copy of its record. */
-export async function sendWriteItem(context: SyncContext, item: WriteItem): Promise<void> {
+/** Sends a write and caches the server's copy of its record. Returns false if it was not sent. */
+export async function sendWriteItem(context: SyncContext, item: WriteItem): Promise<boolean> {
   const { backend, tokens, store, persistence, runRecordCall, sessionSignal } = context;
   const request = {
     table: item.table,
@@ -14,20 +14,22 @@ export async function sendWriteItem(context: SyncContext, item: WriteItem): Prom
     fields: item.payload,
     idempotencyKey: item.id,
   };
-  await runRecordCall(() =>
+  const isSent = await runRecordCall(() =>
     tokens.callWithToken(async (accessToken) => {
       // The user can discard the item while it waits for another call or for a token.
-      if (!(item.id in store.getState().queue.entities)) return;
+      if (!(item.id in store.getState().queue.entities)) return false;
       const tableRecord = await backend.upsertRecord(request, {
         accessToken,
         signal: sessionSignal,
       });
       store.dispatch(recordActions.recordsReceived([tableRecord]));
+      return true;
     }),
   );
   // The copy is stored before the item is removed, so a restart always finds one of them. If this
   // write fails, the server still has the record, and the next refresh loads it.
   await persistence.flushSlice('records');
+  return isSent;
 }
 
 export async function sendUploadItem(

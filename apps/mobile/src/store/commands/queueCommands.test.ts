@@ -4,7 +4,7 @@ import {
   flushPromises,
   startSignedInApp,
 } from '../../../../../test/support/runtime';
-import { discardRecordItems, flushDrafts, selectRecords, sendRecordFirst } from '..';
+import { discardRecordItems, flushDrafts, requestSync, selectRecords, sendRecordFirst } from '..';
 
 async function startAppWithStalledVideo() {
   const app = await startSignedInApp();
@@ -84,6 +84,30 @@ describe('discardRecordItems', () => {
     await flushPromises();
     await app.restartApp();
     expect(app.getSyncState(reportId)).toBe('queued');
+  });
+
+  it('sends a report whose turn came during a discard that then failed', async () => {
+    const app = await startSignedInApp();
+    const [slowRefresh, slowRemoval, slowCacheWrite] = Array.from({ length: 3 }, createDeferred);
+    app.phone.cacheStore.injectFailure('multiSet');
+    await app.submitReport({ title: 'Not cached' });
+    app.backend.injectFault('getManifest', { type: 'delay', until: slowRefresh.promise });
+    app.store.dispatch(requestSync());
+    await flushPromises();
+    const reportId = await app.submitReport({ title: 'Kept' });
+    app.phone.cacheStore.injectDelay('multiSet', slowCacheWrite.promise);
+    app.phone.durableStore.injectDelay('multiRemove', slowRemoval.promise);
+    app.phone.durableStore.injectFailure('multiRemove', 1);
+
+    const discard = app.store.dispatch(discardRecordItems(reportId));
+    slowRefresh.resolve();
+    await flushPromises();
+    slowRemoval.resolve();
+    await expect(discard).rejects.toThrow();
+    slowCacheWrite.resolve();
+    await flushPromises();
+
+    expect(app.listServerTitles()).toEqual(['Not cached', 'Kept']);
   });
 });
 
