@@ -4,7 +4,6 @@ import { selectIsSyncIdle, type AppStore, type AppThunk } from '../../../apps/mo
 import { DEMO_USERS, type UserInput } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
 import { createFakeDevice, type FakeDevice } from '../../../dev/fakes/device/createFakeDevice';
-import { createFakeMediaDevices } from '../../../dev/fakes/media/createFakeMediaDevices';
 import { FakePhone } from '../../../dev/fakes/runtime';
 import { generateId } from '../builders/ids';
 import { waitForTabTransition } from './interactions';
@@ -28,7 +27,7 @@ export async function renderApp({
   user = DEMO_USERS.worker,
   backend = createDemoBackend(),
   phone = new FakePhone({ backend, generateId }),
-  device = Object.assign(createFakeDevice(), { media: createFakeMediaDevices(phone.files) }),
+  device = createFakeDevice(phone.files),
 }: RenderAppOptions = {}) {
   let runtime = phone.launchApp();
   activePhones.push(phone);

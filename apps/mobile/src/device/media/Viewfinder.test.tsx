@@ -1,8 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { createRef } from 'react';
 import type { ViewfinderHandle, ViewfinderProps } from './MediaDevices';
 import { Viewfinder } from './Viewfinder';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function renderViewfinder(props: Partial<ViewfinderProps> = {}) {
   const ref = createRef<ViewfinderHandle>();
@@ -53,6 +56,12 @@ describe('Viewfinder', () => {
       expect(renderViewfinder(props).cameraProps).toMatchObject({ flash, enableTorch });
     },
   );
+
+  it('keeps the screen awake', () => {
+    renderViewfinder();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
 
   it('reports a camera that fails to start', () => {
     const onError = jest.fn();

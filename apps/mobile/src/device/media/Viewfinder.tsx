@@ -1,5 +1,6 @@
 import { LIMITS, MEBIBYTE } from '@toeboard/shared';
 import { CameraView, type CameraRecordingOptions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CapturedPhoto, CapturedVideo, ViewfinderProps } from './MediaDevices';
@@ -42,6 +43,8 @@ export function Viewfinder({
   onError,
 }: ViewfinderProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  // The screen timeout can be shorter than a recording, and locking the phone ends the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useImperativeHandle(ref, () => ({
     takePhoto: () => takePhoto(cameraRef.current),

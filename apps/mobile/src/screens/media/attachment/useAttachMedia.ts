@@ -36,23 +36,27 @@ export function useAttachMedia(): (request: AttachmentRequest) => Promise<number
     }
   }
 
+  function startAttachment(draftId: string, item: PickedMedia): Promise<MediaFailure | null> {
+    return dispatch(trackMediaProcessing(draftId, () => runSerially(attachItem, draftId, item)));
+  }
+
   return async function attachMedia({ draftId, source, acquireItems }) {
-    let items: PickedMedia[];
+    let attachments: Promise<MediaFailure | null>[];
     try {
-      items = await dispatch(trackMediaProcessing(draftId, acquireItems));
+      // The attachments start inside this task, so the processing count never drops to 0 in between.
+      attachments = await dispatch(
+        trackMediaProcessing(draftId, async () =>
+          (await acquireItems()).map((item) => startAttachment(draftId, item)),
+        ),
+      );
     } catch (error) {
       showFailure(await dispatch(classifyMediaError(error, `${source}_failed`)));
       return 0;
     }
 
-    const results = await Promise.all(
-      items.map((item) =>
-        dispatch(trackMediaProcessing(draftId, () => runSerially(attachItem, draftId, item))),
-      ),
-    );
-    const failures = results.filter((failure) => failure !== null);
+    const failures = (await Promise.all(attachments)).filter((failure) => failure !== null);
     const isDraftDeleted = !selectDraft(store.getState(), draftId);
     if (failures.length > 0 && !isDraftDeleted) showItemFailures(failures);
-    return items.length - failures.length;
+    return attachments.length - failures.length;
   };
 }

@@ -8,7 +8,7 @@ interface AddMediaTileProps {
   label: string;
   /** Greys the tile. It stays pressable, so that a press can explain the limit. */
   isLimitReached: boolean;
-  onPress: () => void;
+  onPress: () => Promise<void>;
 }
 
 export function AddMediaTile({
@@ -22,7 +22,7 @@ export function AddMediaTile({
   return (
     <AppPressable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.tile, isLimitReached && styles.greyedTile]}
     >
       <TileContent tone={tone} label={label}>
