@@ -1,23 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Command } from 'commander';
-import { parse as parseYaml } from 'yaml';
-import { CommandError } from '../commandErrors';
 import { applyTenant } from './applyTenant';
+import { readTenantFile } from './readTenantFile';
 import { withDatabase } from './withDatabase';
-
-/** JSON is a subset of YAML, so one parser reads both. */
-async function readTenantFile(filePath: string): Promise<unknown> {
-  // npm runs scripts in the repository's root, and passes the caller's directory as INIT_CWD.
-  const absolutePath = path.resolve(process.env.INIT_CWD ?? '', filePath);
-  try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(absolutePath));
-    return parseYaml(text, { merge: true });
-  } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
-    throw new CommandError(`Cannot read ${filePath}: ${reason}`, { cause: error });
-  }
-}
 
 export function addTenantCommands(program: Command): void {
   const tenantCommand = program.command('tenant').description('manage organisations');
