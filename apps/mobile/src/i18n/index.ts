@@ -1,5 +1,6 @@
 export { formatDuration, formatMegabytes, joinDetails } from './formatters';
 export type { Formatters } from './formatters';
+export * from './listMediaCounts';
 export type { Terms } from './terms';
 export * from './useFormatters';
 export * from './useTerms';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useCurrentTime } from '../../hooks';
-import { joinDetails, useFormatters } from '../../i18n';
+import { joinDetails, listMediaCounts, useFormatters } from '../../i18n';
 import { selectRetryTimeMs } from '../../store';
 import { isUploadItem, type QueueItem } from '../../sync/queueItem';
 import { formatRetryDelay } from './formatRetryDelay';
-import { listMediaCounts } from './listMediaCounts';
 import { selectAttemptedItem, selectWaitReason } from './queueCardSelectors';
 import { UploadProgressText } from './UploadProgress';
 import type { QueuedRecord } from './useQueuedRecord';

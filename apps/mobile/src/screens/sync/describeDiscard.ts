@@ -1,9 +1,9 @@
 import type { Report } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
+import { listMediaCounts } from '../../i18n/listMediaCounts';
 import { createTerms } from '../../i18n/terms';
 import { isUploadItem, isWriteItem } from '../../sync/queueItem';
 import { isItemRefused } from '../../sync/retryPolicy';
-import { listMediaCounts } from './listMediaCounts';
 import type { QueuedRecord } from './useQueuedRecord';
 
 interface DiscardDescription {

@@ -1,7 +1,6 @@
-import { mediaKindSchema } from '@toeboard/shared';
 import { useTranslation } from 'react-i18next';
 import { useRecordTitles } from '../../../hooks';
-import { joinDetails, useFormatters } from '../../../i18n';
+import { joinDetails, listMediaCounts, useFormatters } from '../../../i18n';
 import type { Draft } from '../../../store';
 
 interface DraftDescription {
@@ -18,13 +17,9 @@ export function useDraftDescription(draft: Draft): DraftDescription {
   const { getDraftTitle } = useRecordTitles();
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const mediaCounts = mediaKindSchema.options.map((kind) => {
-    const count = media.filter((item) => item.kind === kind).length;
-    return count > 0 && t(`common.${kind}Count`, { count });
-  });
   return {
     title: getDraftTitle(draft),
     savedAt: t('reports.drafts.savedAt', { time: formatDateTime(updated_at, { isInline: true }) }),
-    mediaSummary: joinDetails(mediaCounts),
+    mediaSummary: joinDetails(listMediaCounts(t, media)),
   };
 }
