@@ -19,7 +19,7 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
   const navigation = useNavigation();
   const { getTerm } = useTerms();
   const form = useDraftForm(props);
-  const { isSubmitting, submitDraft } = useDraftSubmission(form, props);
+  const submission = useDraftSubmission(form, props);
   useEmptyDraftCleanup(draftId);
 
   return (
@@ -32,13 +32,7 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
           trailing={<DraftSaveStatus draftId={draftId} />}
         />
       }
-      footer={
-        <DraftFormFooter
-          draftId={draftId}
-          isSubmitting={isSubmitting}
-          onSubmit={() => void submitDraft()}
-        />
-      }
+      footer={<DraftFormFooter draftId={draftId} submission={submission} />}
     >
       <SaveFailureNotice />
       <DraftMediaField draftId={draftId} />

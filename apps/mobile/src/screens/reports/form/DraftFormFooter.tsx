@@ -6,18 +6,15 @@ import { useAppSelector } from '../../../hooks';
 import { selectHasModule, selectMediaProcessingCount } from '../../../store';
 import { spacing } from '../../../theme';
 import { SaveDraftButton } from './SaveDraftButton';
+import type { DraftSubmission } from './useDraftSubmission';
 
 interface DraftFormFooterProps {
   draftId: string;
-  isSubmitting: boolean;
-  onSubmit: () => void;
+  submission: DraftSubmission;
 }
 
-export function DraftFormFooter({
-  draftId,
-  isSubmitting,
-  onSubmit,
-}: DraftFormFooterProps): ReactElement {
+export function DraftFormFooter({ draftId, submission }: DraftFormFooterProps): ReactElement {
+  const { isSubmitting, failureMessage, submitDraft } = submission;
   const { t } = useTranslation();
   const hasReportsModule = useAppSelector((state) => selectHasModule(state, 'reports'));
   const isProcessingMedia = useAppSelector(
@@ -30,6 +27,11 @@ export function DraftFormFooter({
           {t('reports.submit.waitingForMedia')}
         </AppText>
       )}
+      {failureMessage !== null && (
+        <AppText role="alert" variant="captionStrong" tone="danger" style={styles.status}>
+          {failureMessage}
+        </AppText>
+      )}
       <View style={styles.buttons}>
         <SaveDraftButton draftId={draftId} style={styles.saveButton} />
         <Button
@@ -37,7 +39,7 @@ export function DraftFormFooter({
           label={t('reports.submit.label')}
           isLoading={isSubmitting}
           disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
-          onPress={onSubmit}
+          onPress={() => void submitDraft()}
           style={styles.submitButton}
         />
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useAppStore, useDevice, useToast } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { CommandError, logError, selectDraft, submitReportDraft } from '../../../store';
@@ -11,11 +11,12 @@ import { useDeliveryToasts } from './useDeliveryToasts';
 import type { DraftFormOptions } from './useDraftForm';
 import { waitForMedia } from './waitForMedia';
 
-/** `formLeft`: the user opened another screen while Submit was waiting for media. */
-type FailureReason = 'formLeft' | 'mediaFailed' | 'storageFailed' | 'unexpectedError';
+type FailureReason = 'mediaFailed' | 'storageFailed' | 'unexpectedError';
 
-interface DraftSubmission {
+export interface DraftSubmission {
   isSubmitting: boolean;
+  /** Why the last attempt failed, unless a field shows the reason. */
+  failureMessage: string | null;
   /** Never rejects. On any failure, the form stays open with its content. */
   submitDraft: () => Promise<void>;
 }
@@ -31,16 +32,15 @@ export function useDraftSubmission(
   const { showToast } = useToast();
   const showDeliveryToasts = useDeliveryToasts(initialDraft.id, initialDraft.type);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // Further taps can arrive before the render that disables the button.
   const isRunningRef = useRef(false);
 
   function showFailure(reason: FailureReason): void {
     haptics.playFeedback('error');
-    showToast({
-      variant: 'error',
-      title: t('reports.submit.failedTitle'),
-      message: t(`reports.submit.${reason}`),
-    });
+    const message = t(`reports.submit.${reason}`);
+    setFailureMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }
 
   async function enqueueReport(values: ReportFormValues): Promise<void> {
@@ -54,8 +54,11 @@ export function useDraftSubmission(
 
   async function validateAndEnqueue(): Promise<void> {
     const isMediaComplete = await waitForMedia(store, initialDraft.id);
+    // During the wait, the user can delete the draft or open another screen.
     if (!selectDraft(store.getState(), initialDraft.id)) return;
-    if (!navigation.isFocused()) return showFailure('formLeft');
+    if (!navigation.isFocused()) {
+      return showToast({ variant: 'error', message: t('reports.submit.formLeft') });
+    }
     if (!isMediaComplete) return showFailure('mediaFailed');
     await form.handleSubmit(enqueueReport, () => haptics.playFeedback('error'))();
   }
@@ -64,6 +67,7 @@ export function useDraftSubmission(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsSubmitting(true);
+    setFailureMessage(null);
     Keyboard.dismiss();
     try {
       await validateAndEnqueue();
@@ -77,5 +81,5 @@ export function useDraftSubmission(
     }
   }
 
-  return { isSubmitting, submitDraft };
+  return { isSubmitting, failureMessage, submitDraft };
 }

@@ -9,18 +9,18 @@ function listMediaIds(store: AppStore, draftId: string): string[] {
 export async function waitForMedia(store: AppStore, draftId: string): Promise<boolean> {
   const getPendingCount = (): number => selectMediaProcessingCount(store.getState(), draftId);
   const previousIds = listMediaIds(store, draftId);
-  let expectedCount = getPendingCount();
-  const unsubscribe = store.subscribe(() => {
-    expectedCount = Math.max(expectedCount, getPendingCount());
-  });
+  const initialCount = getPendingCount();
 
-  while (getPendingCount() > 0) {
-    await waitUntil(store, () => getPendingCount() === 0);
-    // The count is briefly 0 between a capture or pick and the processing of its files.
-    await new Promise((resolve) => setTimeout(resolve));
-  }
+  // A gallery pick counts as one task until it returns and starts a task for each of its files.
+  let startedCount = 0;
+  let previousCount = initialCount;
+  const unsubscribe = store.subscribe(() => {
+    startedCount += Math.max(getPendingCount() - previousCount, 0);
+    previousCount = getPendingCount();
+  });
+  await waitUntil(store, () => getPendingCount() === 0);
   unsubscribe();
 
   const attachedIds = listMediaIds(store, draftId).filter((id) => !previousIds.includes(id));
-  return attachedIds.length >= expectedCount;
+  return attachedIds.length >= Math.max(initialCount, startedCount);
 }
