@@ -71,15 +71,16 @@ export function startRecordTask(
   simulation.startTask(task.finally(() => busyRecordIds.delete(recordId)));
 }
 
-const storageFaultArbitrary = fc.oneof(
+const commandFaultArbitrary = fc.oneof(
   { withCrossShrink: true },
-  { weight: 2, arbitrary: fc.constant(null) },
-  { weight: 1, arbitrary: fc.constantFrom('write_failure', 'removal_failure') },
+  fc.constant(null),
+  fc.constantFrom('write_failure', 'removal_failure'),
+  fc.constantFrom('late_duplicate', 'response_lost', 'refusal_400', 'kill_after_effect'),
 );
 
 /**
- * Defines a command on one of the records or drafts that `listRecordIds` offers. A third of them
- * start with a storage failure planned, because independent faults rarely meet a short command.
+ * Defines a command on one of the records or drafts that `listRecordIds` offers. Most start with a
+ * fault of their own planned, because an independent fault rarely meets a short command.
  */
 export function defineRecordCommand<Parameters extends object>(
   options: CommandOptions<Parameters> & { listRecordIds: (context: SessionContext) => string[] },
@@ -89,7 +90,7 @@ export function defineRecordCommand<Parameters extends object>(
   const parameters = {
     ...options.parameters,
     recordIndex: fc.nat(3),
-    fault: storageFaultArbitrary,
+    fault: commandFaultArbitrary,
   };
   const allOptions = { ...options, parameters } as CommandOptions<AllParameters>;
   return defineSessionCommand(allOptions, (context, values) => {

@@ -92,7 +92,7 @@ const newReport = defineSessionCommand(
     weight: 16,
     parameters: {
       media: fc.array(mediaNameArbitrary, { maxLength: 2 }),
-      isSubmitted: fc.boolean(),
+      isSubmitted: fc.constantFrom(true, true, false),
     },
   },
   (context, parameters) => {

@@ -58,7 +58,7 @@ const severityArbitrary = fc.record({ likelihood: levelArbitrary, consequence: l
 const reviseReport = defineRecordCommand(
   {
     name: 'reviseReport',
-    weight: 14,
+    weight: 20,
     parameters: {
       // One update for each entry. With null, it changes only the answer.
       severities: fc.array(fc.option(severityArbitrary), { minLength: 1, maxLength: 3 }),

@@ -71,7 +71,8 @@ export function checkSavedDraftsAreIntact(simulation: Simulation): void {
     // A kill during Submit or Edit as draft can leave the report in the queue instead.
     if (!state || selectRecord(state, recordId)) continue;
     const draft = selectDraft(state, recordId);
-    assert(draft?.values.title === title, `draft ${recordId} or its title is missing`);
+    assert(draft, `saved draft ${recordId} is not a draft, not queued and not on the server`);
+    assert.equal(draft.values.title, title);
     for (const mediaId of mediaIds) {
       assert(
         draft.media.some(({ id }) => id === mediaId),
