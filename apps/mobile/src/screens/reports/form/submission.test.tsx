@@ -146,6 +146,22 @@ describe('Submit while a photo is processing', () => {
     expect(app.backend.listReports()).toMatchObject([{ media: [{ kind: 'photo' }] }]);
   });
 
+  it('submits a photo that is attached but whose write has not finished', async () => {
+    const app = await renderFilledForm();
+    const finishProcessing = await pickSlowPhoto(app);
+    let finishWrite: () => void;
+    const writeDelay = new Promise<void>((resolve) => (finishWrite = resolve));
+    app.phone.durableStore.injectDelay('multiSet', writeDelay);
+    await finishProcessing();
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+
+    await pressButton('Submit');
+    await act(async () => finishWrite());
+
+    await screen.findByText('Report sent');
+    expect(app.backend.listReports()).toMatchObject([{ media: [{ kind: 'photo' }] }]);
+  });
+
   it('also waits for a pick that the gallery has not returned yet', async () => {
     const app = await renderFilledForm();
     const finishPick = await startSlowPick(app);

@@ -9,7 +9,7 @@ import { CommandError, logError, selectDraft, submitReportDraft } from '../../..
 import { buildReportFields, type ReportFormValues } from '../fields/reportFormValues';
 import { useDeliveryToasts } from './useDeliveryToasts';
 import type { DraftFormOptions } from './useDraftForm';
-import { waitForMedia } from './waitForMedia';
+import { useWaitForMedia } from './useWaitForMedia';
 
 type FailureReason = 'mediaFailed' | 'storageFailed' | 'unexpectedError';
 
@@ -31,6 +31,7 @@ export function useDraftSubmission(
   const { haptics, getDecimalSeparator } = useDevice();
   const { showToast } = useToast();
   const showDeliveryToasts = useDeliveryToasts(initialDraft.id, initialDraft.type);
+  const waitForMedia = useWaitForMedia(initialDraft.id);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // Further taps can arrive before the render that disables the button.
@@ -53,7 +54,7 @@ export function useDraftSubmission(
   }
 
   async function validateAndEnqueue(): Promise<void> {
-    const isMediaComplete = await waitForMedia(store, initialDraft.id);
+    const isMediaComplete = await waitForMedia();
     // During the wait, the user can delete the draft or open another screen.
     if (!selectDraft(store.getState(), initialDraft.id)) return;
     if (!navigation.isFocused()) {
