@@ -44,7 +44,7 @@ export class SimulatedNetwork {
 
   canApplyFault(request: BackendRequest, fault: FaultName): boolean {
     if (getAbortSignal(request)?.aborted) return false;
-    // The server never refuses a request that it accepts on another attempt.
+    // The server does not refuse the replay of a request that it has accepted.
     return fault !== 'refusal_400' || !this.sentRequestKeys.has(getRequestKey(request));
   }
 
