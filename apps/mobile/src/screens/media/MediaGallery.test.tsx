@@ -28,14 +28,16 @@ async function openRemoteReport(kind: MediaKind, { isUploaded = true } = {}) {
   const options = { accessToken: (await backend.signIn(DEMO_USERS.worker)).access_token };
   const config = (await backend.getConfig(null, options))!.body;
   const upload = buildMediaUpload({ kind });
-  if (isUploaded) await backend.uploadMedia(upload, buildMediaFile(buildMediaBytes(kind)), options);
+  const uploadFile = () =>
+    backend.uploadMedia(upload, buildMediaFile(buildMediaBytes(kind)), options);
+  if (isUploaded) await uploadFile();
   const media = [{ id: upload.id, kind, duration_ms: kind === 'video' ? 24_000 : null }];
   const fields = buildReportInput(config, { title: TITLE, media });
   await backend.upsertRecord({ table: 'reports', id: upload.parent_id, fields }, options);
 
   const app = await renderApp({ backend });
   await openReportDetail();
-  return { app, serverClock, mediaId: upload.id };
+  return { app, serverClock, uploadFile, mediaId: upload.id };
 }
 
 async function findImageSource() {
@@ -165,4 +167,13 @@ it.each(['photo', 'video'] as const)('shows "Not received" for a pending %s', as
   await openRemoteReport(kind, { isUploaded: false });
 
   expect(screen.getByText('Not received')).toBeOnTheScreen();
+});
+
+it('shows a pending photo that arrives while the viewer is open', async () => {
+  const { mediaId, uploadFile } = await openRemoteReport('photo', { isUploaded: false });
+  await pressButton('Photo 1 of 1, Not received');
+
+  await act(uploadFile);
+
+  expect((await findImageSource()).cacheKey).toBe(`${mediaId}-original`);
 });

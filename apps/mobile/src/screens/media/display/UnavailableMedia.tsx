@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, Icon, type IconName } from '../../../components';
+import { mediaColors } from '../../../theme';
 import { FullScreenMessage } from '../fullScreen/FullScreenMessage';
 import { TileContent } from '../thumbnails/TileContent';
 import type { UnavailableReason } from './mediaItem';
 
-/** A `compact` thumbnail has no room for text. A `page` fills the viewer. */
+/** A `compact` thumbnail sits on a dark screen and has no text. A `page` fills the viewer. */
 export type MediaDisplaySize = 'compact' | 'tile' | 'page';
 
 interface UnavailableMediaProps {
@@ -41,9 +43,25 @@ export function UnavailableMedia({
       </FullScreenMessage>
     );
   }
+  if (displaySize === 'compact') {
+    return (
+      <View style={styles.compact}>
+        <Icon name={icon} color={mediaColors.foregroundSecondary} />
+      </View>
+    );
+  }
   return (
-    <TileContent tone="neutral" label={displaySize === 'tile' ? label : undefined}>
+    <TileContent tone="neutral" label={label}>
       <Icon name={icon} tone="neutral" />
     </TileContent>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: mediaColors.control,
+  },
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../components';
 import { formatDuration } from '../../../i18n';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, mediaColors } from '../../../theme';
 import { useMediaLocation, type MediaItem } from '../display/mediaItem';
 import { MediaPhoto } from '../display/MediaPhoto';
 import { VideoThumbnail } from './VideoThumbnail';
@@ -38,7 +38,7 @@ export function MediaThumbnail({
       aria-label={labelParts.join(', ')}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={styles.thumbnail}
+      style={styles[displaySize]}
     >
       {item.kind === 'photo' ? (
         <MediaPhoto item={item} displaySize={displaySize} />
@@ -50,5 +50,6 @@ export function MediaThumbnail({
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  thumbnail: { flex: 1, backgroundColor: tones.neutral.background },
+  compact: { flex: 1, backgroundColor: mediaColors.control },
+  tile: { flex: 1, backgroundColor: tones.neutral.background },
 }));

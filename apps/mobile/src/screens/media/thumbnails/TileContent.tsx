@@ -5,7 +5,7 @@ import { spacing, useTheme, type Tone } from '../../../theme';
 
 interface TileContentProps {
   tone: Tone;
-  label?: string;
+  label: string;
   /** An icon or an activity indicator, shown above the label. */
   children: ReactNode;
 }
@@ -15,11 +15,9 @@ export function TileContent({ tone, label, children }: TileContentProps): ReactE
   return (
     <View style={[styles.content, { backgroundColor: background }]}>
       {children}
-      {label !== undefined && (
-        <AppText variant="chip" tone={tone} numberOfLines={2} style={styles.label}>
-          {label}
-        </AppText>
-      )}
+      <AppText variant="chip" tone={tone} numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 }
