@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { ErrorResponse } from './schemas/errorResponse';
+import type { TableRecord } from './schemas/records';
 
 const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
@@ -10,6 +11,7 @@ const STATUS_BY_ERROR_CODE = {
   module_disabled: 403,
   not_found: 404,
   request_timeout: 408,
+  record_conflict: 409,
   upload_conflict: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
@@ -41,6 +43,20 @@ export class ApiError extends Error {
 
   toResponse(): ErrorResponse {
     return { error: { code: this.code, message: this.message, fields: this.fields } };
+  }
+}
+
+/** A transition that is no longer valid. Its response carries the server's copy of the record. */
+export class ConflictError extends ApiError {
+  readonly serverCopy: TableRecord;
+
+  constructor(message: string, serverCopy: TableRecord) {
+    super(STATUS_BY_ERROR_CODE.record_conflict, { error: { code: 'record_conflict', message } });
+    this.serverCopy = serverCopy;
+  }
+
+  override toResponse(): ErrorResponse & Pick<TableRecord, 'record'> {
+    return { ...super.toResponse(), record: this.serverCopy.record };
   }
 }
 

@@ -4,7 +4,8 @@ import type { ServerEvent } from '../schemas/events';
 import type { MediaUpload, MediaUploadResult } from '../schemas/media';
 import type { RecordTable } from '../schemas/recordBase';
 import type { Manifest, TableRecord, WorkingSetPage } from '../schemas/records';
-import type { ReportPatch } from '../schemas/report';
+import type { RecordTransition } from '../schemas/transition';
+import type { RecordUpsert } from '../schemas/upsert';
 
 /** React Native's FormData reads a file part from its URI, without loading it into JavaScript. */
 export interface NativeFormPart {
@@ -30,10 +31,11 @@ export interface UploadOptions extends RequestOptions {
   onProgress?: (sentBytes: number) => void;
 }
 
-export interface UpsertRequest {
-  table: 'reports';
+export type UpsertRequest = RecordUpsert & { idempotencyKey?: string };
+
+export interface TransitionRequest {
   id: string;
-  fields: ReportPatch;
+  body: RecordTransition;
   idempotencyKey?: string;
 }
 
@@ -82,6 +84,8 @@ export interface BackendClient {
   getWorkingSet: (query: WorkingSetQuery, options: RequestOptions) => Promise<WorkingSetPage>;
   getRecord: (table: RecordTable, id: string, options: RequestOptions) => Promise<TableRecord>;
   upsertRecord: (request: UpsertRequest, options: RequestOptions) => Promise<TableRecord>;
+  /** Rejects with a `ConflictError` when the transition is no longer valid. */
+  transitionRecord: (request: TransitionRequest, options: RequestOptions) => Promise<TableRecord>;
 
   /** Sends the file in one multipart request. */
   uploadMedia: (

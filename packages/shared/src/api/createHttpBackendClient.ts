@@ -94,6 +94,17 @@ export function createHttpBackendClient(clientOptions: HttpBackendClientOptions)
       return parseRecord(await transport.sendRequest(request, options), table, id);
     },
 
+    async transitionRecord({ id, body, idempotencyKey }, options) {
+      const url = `/records/${encodeURIComponent(id)}/transition`;
+      const request = {
+        method: 'POST',
+        url,
+        headers: { 'Idempotency-Key': idempotencyKey },
+        data: body,
+      };
+      return parseRecord(await transport.sendRequest(request, options), body.table, id);
+    },
+
     uploadMedia: (upload, file, options) => sendMultipartUpload(transport, upload, file, options),
 
     uploadMediaResumable: (upload, file, options) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError, type TransportError } from '../errors';
+import { ApiError, ConflictError, type TransportError } from '../errors';
 import { errorResponseSchema } from '../schemas/errorResponse';
 import { mediaUploadResultSchema, type MediaUploadResult } from '../schemas/media';
 import type { RecordTable } from '../schemas/recordBase';
@@ -14,6 +14,7 @@ import type { WorkingSetQuery } from './BackendClient';
 import { createTransportError, type HttpResponse } from './httpTransport';
 
 const recordBodySchema = z.object({ record: z.unknown() });
+const conflictBodySchema = errorResponseSchema.extend({ record: z.looseObject({}) });
 
 export function createInvalidResponseError(
   response: HttpResponse,
@@ -53,10 +54,14 @@ function assertRequestedId(response: HttpResponse, id: string, requestedIds: str
   throw createInvalidResponseError(response, `names id ${id}, which was not requested`);
 }
 
+/** Throws a `ConflictError` for a 409 that carries the server's copy of the record. */
 export function parseRecord(response: HttpResponse, table: RecordTable, id: string): TableRecord {
-  const { record } = parseBody(response, recordBodySchema);
+  const conflict =
+    response.status === 409 ? conflictBodySchema.safeParse(response.data).data : undefined;
+  const { record } = conflict ?? parseBody(response, recordBodySchema);
   const tableRecord = parseValue(response, tableRecordSchema, { table, record });
   assertRequestedId(response, tableRecord.record.id, [id]);
+  if (conflict) throw new ConflictError(conflict.error.message, tableRecord);
   return tableRecord;
 }
 

@@ -1,5 +1,5 @@
 import type { Media } from '../schemas/media';
-import type { FieldChange, FieldValue, RecordBase } from '../schemas/recordBase';
+import type { FieldChange, FieldValue, RecordBase, StatusEvent } from '../schemas/recordBase';
 import type { ChangeContext } from './context';
 
 export type FieldDifference = Pick<FieldChange, 'field' | 'old_value' | 'new_value'>;
@@ -46,5 +46,46 @@ export function appendFieldChanges<Target extends RecordBase>(
     ...record,
     updated_at: getNextUpdatedAt(record.updated_at, now),
     field_changes: [...record.field_changes, ...fieldChanges],
+  };
+}
+
+type StatusEventDetails = Pick<
+  StatusEvent,
+  'record_type' | 'transition' | 'from_status' | 'reason' | 'at'
+>;
+
+/** Adds the event that led to the record's current status. */
+export function appendStatusEvent<Target extends RecordBase & { status: string }>(
+  record: Target,
+  details: StatusEventDetails,
+  { actor, now, generateId }: ChangeContext,
+): Target {
+  const event: StatusEvent = {
+    ...details,
+    id: generateId(),
+    record_id: record.id,
+    to_status: record.status,
+    actor_id: actor.id,
+    received_at: now,
+  };
+  return { ...record, status_events: [...record.status_events, event] };
+}
+
+/** The common fields of a new record, which has no media or history yet. */
+export function buildRecordBase(
+  id: string,
+  createdAt: string | undefined,
+  { actor, now }: ChangeContext,
+): RecordBase {
+  return {
+    id,
+    tenant_id: actor.tenant_id,
+    status_version: 0,
+    created_at: createdAt ?? now,
+    received_at: now,
+    updated_at: now,
+    media: [],
+    status_events: [],
+    field_changes: [],
   };
 }

@@ -1,8 +1,10 @@
+import type { TenantConfig } from '../schemas/config';
 import type { Report, ReportInput, ReportPatch } from '../schemas/report';
 import { getAnswer, mergeAnswers } from './answers';
 import type { Actor, ChangeContext } from './context';
-import { diffFields, diffMedia, type FieldDifference } from './history';
+import { buildRecordBase, diffFields, diffMedia, type FieldDifference } from './history';
 import { addMedia, replaceOwnMedia, type MediaOwner } from './media';
+import { omitUndefined } from './patch';
 import { calculateSeverity } from './riskScore';
 
 // These functions validate nothing, so the phone can use them to show any queued change.
@@ -30,11 +32,10 @@ export function buildSubmittedReport(
   input: ReportInput,
   context: ChangeContext,
 ): Report {
-  const { actor, config, now } = context;
+  const { actor, config } = context;
   const levels = { likelihood: input.likelihood ?? null, consequence: input.consequence ?? null };
   return {
-    id,
-    tenant_id: actor.tenant_id,
+    ...buildRecordBase(id, input.created_at, context),
     author_id: actor.id,
     site_id: input.site_id,
     type: input.type,
@@ -48,16 +49,23 @@ export function buildSubmittedReport(
     ...levels,
     ...calculateSeverity(levels, config?.severity_matrix),
     status: 'submitted',
-    status_version: 0,
     approval_chain: [],
     approval_step: 0,
     reject_reason: null,
-    created_at: input.created_at ?? now,
-    received_at: now,
-    updated_at: now,
     media: addMedia([], input.media ?? [], getMediaOwner(id, actor)),
-    status_events: [],
-    field_changes: [],
+  };
+}
+
+/** Copies the tenant's chain onto the report and moves it to step 0. An empty chain approves it. */
+export function startReview(report: Report, config: TenantConfig | null): Report {
+  const chain = config?.approval_chains.find(({ report_type }) => report_type === report.type);
+  const steps = chain?.steps ?? report.approval_chain;
+  return {
+    ...report,
+    status: steps.length === 0 ? 'approved' : 'in_review',
+    approval_chain: steps,
+    approval_step: 0,
+    reject_reason: null,
   };
 }
 
@@ -68,12 +76,10 @@ export function applyReportPatch(
   context: ChangeContext,
 ): Report {
   const { answers, media, created_at, ...scalarFields } = patch;
-  // JSON drops undefined, so a queued patch must not clear a field that the server will keep.
-  const scalarEntries = Object.entries(scalarFields).filter(([, value]) => value !== undefined);
   const mediaOwner = getMediaOwner(report.id, context.actor);
   const patchedReport: Report = {
     ...report,
-    ...Object.fromEntries(scalarEntries),
+    ...omitUndefined(scalarFields),
     answers: answers ? mergeAnswers(report.answers, answers) : report.answers,
     media: media ? replaceOwnMedia(report.media, media, mediaOwner) : report.media,
   };

@@ -8,7 +8,12 @@ import {
   generateId,
 } from '../../../../test/support/builders';
 import type { Report, ReportPatch } from '../schemas';
-import { upsertReport } from './reportUpsert';
+import { upsertRecord } from './recordUpsert';
+
+function upsertReport(id, report, fields, context) {
+  const current = report && { table: 'reports', record: report };
+  return upsertRecord(current, { table: 'reports', id, fields }, context).record;
+}
 
 const author = buildRuleContext('worker');
 const supervisor = buildRuleContext('supervisor');

@@ -2,14 +2,9 @@ import type { FieldErrors } from '../errors';
 import type { SeverityMatrix, TenantConfig } from '../schemas/config';
 import type { Report } from '../schemas/report';
 import { validateAnswers } from './answers';
+import { validateSite } from './fieldValidation';
 import { validateMediaCount } from './media';
 import { findTemplate } from './templates';
-
-/** A retired site is accepted, because work recorded offline can arrive after its retirement. */
-export function validateSite(siteId: string, config: TenantConfig): FieldErrors {
-  if (config.sites.some((site) => site.id === siteId)) return {};
-  return { site_id: `no site with id ${siteId}` };
-}
 
 function validateTemplateAnswers(report: Report, config: TenantConfig): FieldErrors {
   const template = findTemplate(config, report.type, report.template_version);
@@ -45,14 +40,4 @@ export function validateReportContent(report: Report, config: TenantConfig): Fie
     ...validateMediaCount(report.media),
     ...validateTemplateAnswers(report, config),
   };
-}
-
-/** A report keeps the type and the template version that it was started on. */
-export function validateFixedFields(before: Report, after: Report): FieldErrors {
-  const changedFields = (['type', 'template_version'] as const).filter(
-    (field) => before[field] !== after[field],
-  );
-  return Object.fromEntries(
-    changedFields.map((field) => [field, `cannot change from ${before[field]} to ${after[field]}`]),
-  );
 }

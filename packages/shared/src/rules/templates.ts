@@ -1,4 +1,4 @@
-import type { FormTemplate, ReportType, TenantConfig } from '../schemas/config';
+import type { Checklist, FormTemplate, ReportType, TenantConfig } from '../schemas/config';
 
 export function findTemplate(
   config: TenantConfig,
@@ -17,5 +17,25 @@ export function findLatestTemplate(
 ): FormTemplate | undefined {
   return config.form_templates
     .filter((template) => template.report_type === reportType)
+    .sort((first, second) => second.version - first.version)[0];
+}
+
+export function findChecklist(
+  config: TenantConfig,
+  checklistId: string,
+  version: number,
+): Checklist | undefined {
+  return config.checklists.find(
+    (checklist) => checklist.id === checklistId && checklist.version === version,
+  );
+}
+
+/** The version that a new run of the checklist starts on. */
+export function findLatestChecklist(
+  config: TenantConfig,
+  checklistId: string,
+): Checklist | undefined {
+  return config.checklists
+    .filter((checklist) => checklist.id === checklistId)
     .sort((first, second) => second.version - first.version)[0];
 }

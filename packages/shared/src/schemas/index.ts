@@ -9,4 +9,6 @@ export * from './primitives';
 export * from './recordBase';
 export * from './records';
 export * from './report';
+export * from './transition';
+export * from './upsert';
 export * from './user';

@@ -11,11 +11,31 @@ export const inspectionStatusSchema = z.enum([
 ]);
 export type InspectionStatus = z.infer<typeof inspectionStatusSchema>;
 
+const inspectionKindSchema = z.enum(['scheduled', 'ad_hoc']);
+
+export const answerResultSchema = z.enum(['pass', 'fail', 'na']);
+export type AnswerResult = z.infer<typeof answerResultSchema>;
+
+/** The body of the PUT that schedules an inspection or creates an ad hoc one. */
+export const inspectionInputSchema = z.object({
+  checklist_id: idSchema,
+  checklist_version: z.int32().min(1),
+  site_id: idSchema,
+  assignee_id: idSchema,
+  kind: inspectionKindSchema,
+  scheduled_for: dateSchema.nullish(),
+  created_at: timestampSchema.optional(),
+});
+export type InspectionInput = z.infer<typeof inspectionInputSchema>;
+
+export const inspectionPatchSchema = inspectionInputSchema.partial();
+export type InspectionPatch = z.infer<typeof inspectionPatchSchema>;
+
 export const inspectionAnswerSchema = z.object({
   id: idSchema,
   inspection_id: idSchema,
   item_id: z.string(),
-  result: z.enum(['pass', 'fail', 'na']),
+  result: answerResultSchema,
   note: z.string().nullable(),
 });
 export type InspectionAnswer = z.infer<typeof inspectionAnswerSchema>;
@@ -26,7 +46,7 @@ export const inspectionSchema = recordBaseSchema.extend({
   site_id: idSchema,
   assignee_id: idSchema,
   scheduled_for: dateSchema.nullable(),
-  kind: z.enum(['scheduled', 'ad_hoc']),
+  kind: inspectionKindSchema,
   status: inspectionStatusSchema,
   answers: z.array(inspectionAnswerSchema),
   completed_at: timestampSchema.nullable(),

@@ -1,0 +1,129 @@
+import type { CorrectiveAction } from '../schemas/correctiveAction';
+import type { Inspection } from '../schemas/inspection';
+import type { RecordBase } from '../schemas/recordBase';
+import type { TableRecord } from '../schemas/records';
+import type { Report } from '../schemas/report';
+import type {
+  ActionTransition,
+  InspectionTransition,
+  RecordTransition,
+  ReportTransition,
+} from '../schemas/transition';
+import { getActionMediaOwner } from './actionChanges';
+import type { ChangeContext } from './context';
+import { appendStatusEvent, getNextUpdatedAt } from './history';
+import { addMedia } from './media';
+import { startReview } from './reportChanges';
+
+// These functions validate nothing, so the phone can use them to show a queued transition.
+
+function transitionReport(
+  report: Report,
+  request: ReportTransition,
+  context: ChangeContext,
+): Report {
+  switch (request.transition) {
+    case 'approve': {
+      const nextStep = report.approval_step + 1;
+      const status = nextStep < report.approval_chain.length ? 'in_review' : 'approved';
+      return { ...report, status, approval_step: nextStep };
+    }
+    case 'reject':
+      return { ...report, status: 'rejected', reject_reason: request.reason };
+    case 'resubmit':
+      return startReview(report, context.config);
+    case 'close':
+      return { ...report, status: 'closed' };
+  }
+}
+
+function transitionAction(
+  action: CorrectiveAction,
+  request: ActionTransition,
+  { actor, now }: ChangeContext,
+): CorrectiveAction {
+  switch (request.transition) {
+    case 'complete':
+      return {
+        ...action,
+        status: 'done_pending_verification',
+        completion_note: request.completion_note,
+        completed_by: actor.id,
+        media: addMedia(action.media, request.media ?? [], getActionMediaOwner(action.id, actor)),
+      };
+    case 'close':
+      return { ...action, status: 'closed', closed_at: request.transitioned_at ?? now };
+    case 'reopen':
+      return { ...action, status: 'reopened' };
+  }
+}
+
+function transitionInspection(
+  inspection: Inspection,
+  request: InspectionTransition,
+  { actor, now }: ChangeContext,
+): Inspection {
+  const deviceTime = request.transitioned_at ?? now;
+  if (request.transition === 'cancel')
+    return { ...inspection, status: 'cancelled', cancelled_at: deviceTime };
+  return {
+    ...inspection,
+    status: 'completed',
+    completed_at: deviceTime,
+    checklist_version: request.checklist_version,
+    answers: request.answers.map(({ id, item_id, result, note }) => ({
+      id,
+      inspection_id: inspection.id,
+      item_id,
+      result,
+      note: note || null,
+    })),
+    media: request.answers.flatMap(({ id, media = [] }) =>
+      addMedia([], media, {
+        parent_type: 'inspection_answer',
+        parent_id: id,
+        uploader_id: actor.id,
+      }),
+    ),
+  };
+}
+
+/** What the user wrote. A completion note goes into the history too, so a second one replaces nothing. */
+export function getTransitionNote(request: RecordTransition): string | null {
+  if ('completion_note' in request) return request.completion_note;
+  return ('reason' in request && request.reason) || null;
+}
+
+/** Returns the record after `request`, with its next `status_version` and a status event. */
+export function applyTransition(
+  current: TableRecord,
+  request: RecordTransition,
+  context: ChangeContext,
+): TableRecord {
+  function addHistory<Target extends RecordBase & { status: string }>(record: Target): Target {
+    const details = {
+      record_type: current.table,
+      transition: request.transition,
+      from_status: current.record.status,
+      reason: getTransitionNote(request),
+      at: request.transitioned_at ?? context.now,
+    };
+    return {
+      ...appendStatusEvent(record, details, context),
+      status_version: record.status_version + 1,
+      updated_at: getNextUpdatedAt(record.updated_at, context.now),
+    };
+  }
+
+  const { table, record } = current;
+  if (table === 'reports' && request.table === table) {
+    return { table, record: addHistory(transitionReport(record, request, context)) };
+  }
+  if (table === 'corrective_actions' && request.table === table) {
+    return { table, record: addHistory(transitionAction(record, request, context)) };
+  }
+  if (table === 'inspections' && request.table === table) {
+    return { table, record: addHistory(transitionInspection(record, request, context)) };
+  }
+  return current;
+}
