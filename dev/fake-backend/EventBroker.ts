@@ -11,7 +11,7 @@ import type { FakeNetwork } from './FakeNetwork';
 import type { SessionStore } from './SessionStore';
 
 interface BrokerEvents {
-  recordChanged: [entry: TableRecord];
+  recordChanged: [entry: TableRecord, previousEntry: TableRecord];
   accessChanged: [];
 }
 
@@ -24,8 +24,9 @@ export class EventBroker {
     private readonly sessions: SessionStore,
   ) {}
 
-  publishChange(entry: TableRecord): void {
-    this.emitter.emit('recordChanged', entry);
+  /** A user who could see `previousEntry` is told too, so that their phone drops the record. */
+  publishChange(entry: TableRecord, previousEntry = entry): void {
+    this.emitter.emit('recordChanged', entry, previousEntry);
   }
 
   /** Closes each connection that is unreachable or whose token is no longer accepted. */
@@ -50,9 +51,11 @@ export class EventBroker {
       if (!context) sendEvent({ type: 'closed' });
       return context;
     };
-    const sendChange = (entry: TableRecord): void => {
+    const sendChange = (entry: TableRecord, previousEntry: TableRecord): void => {
       const context = verifyAccess();
-      if (!context || !canViewRecord(context.actor, context.config.tenant, entry)) return;
+      if (!context) return;
+      const { actor, config } = context;
+      if (![entry, previousEntry].some((copy) => canViewRecord(actor, config.tenant, copy))) return;
       sendEvent({ type: 'record_changed', record_type: entry.table, record_id: entry.record.id });
     };
     const sendPing = (): void => {

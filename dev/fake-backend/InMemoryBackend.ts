@@ -15,6 +15,7 @@ import {
   type TableRecord,
   type TaggedResponse,
   type TenantConfig,
+  type TransitionRequest,
   type UploadOptions,
   type UpsertRequest,
   type WorkingSetPage,
@@ -43,7 +44,9 @@ export class InMemoryBackend implements BackendClient {
     this.tenants = new TenantStore(environment);
     this.sessions = new SessionStore(environment, this.tenants);
     this.events = new EventBroker(this.network, this.sessions);
-    this.records = new RecordStore(this.media, (entry) => this.events.publishChange(entry));
+    this.records = new RecordStore(this.media, (entry, previousEntry) =>
+      this.events.publishChange(entry, previousEntry),
+    );
   }
 
   checkHealth(): Promise<boolean> {
@@ -98,6 +101,12 @@ export class InMemoryBackend implements BackendClient {
   upsertRecord(request: UpsertRequest, options: RequestOptions): Promise<TableRecord> {
     return this.sendUserRequest('upsertRecord', options, (context) =>
       this.records.upsertRecord(copyJson(request), context),
+    );
+  }
+
+  transitionRecord(request: TransitionRequest, options: RequestOptions): Promise<TableRecord> {
+    return this.sendUserRequest('transitionRecord', options, (context) =>
+      this.records.transitionRecord(copyJson(request), context),
     );
   }
 

@@ -5,12 +5,17 @@ import {
   idSchema,
   LIMITS,
   parseInput,
-  reportPatchSchema,
-  upsertReport,
+  parseRecordUpsert,
+  recordTransitionSchema,
+  transitionRecord,
+  upsertRecord,
+  type ActionSource,
   type Manifest,
   type RecordTable,
+  type RecordUpsert,
   type RuleContext,
   type TableRecord,
+  type TransitionRequest,
   type UpsertRequest,
   type WorkingSetPage,
   type WorkingSetQuery,
@@ -30,7 +35,7 @@ export class RecordStore {
 
   constructor(
     private readonly media: MediaStore,
-    private readonly onChange: (entry: TableRecord) => void,
+    private readonly onChange: (entry: TableRecord, previousEntry?: TableRecord) => void,
   ) {}
 
   listRecords(): TableRecord[] {
@@ -39,8 +44,9 @@ export class RecordStore {
 
   saveRecord(entry: TableRecord): void {
     entry.record.media = this.media.attachFiles(entry.record.media);
+    const previousEntry = this.entriesById.get(entry.record.id);
     this.entriesById.set(entry.record.id, entry);
-    this.onChange(entry);
+    this.onChange(entry, previousEntry);
   }
 
   /** Updates each record that lists `mediaId` and was waiting for its file. */
@@ -60,18 +66,25 @@ export class RecordStore {
   }
 
   upsertRecord(request: UpsertRequest, context: RuleContext): TableRecord {
-    const { table, idempotencyKey } = request;
     const { id } = parseInput(idParameterSchema, request);
-    const patch = parseInput(reportPatchSchema, request.fields);
-    const requestKey = `${context.actor.id}/${id}/${idempotencyKey}`;
-    const existingEntry = this.entriesById.get(id);
-    if (existingEntry && this.appliedRequestKeys.has(requestKey)) return existingEntry;
+    const upsert = parseRecordUpsert(request.table, id, request.fields);
+    const actionSource = this.findActionSource(upsert, context);
+    return this.writeRecord(id, request.idempotencyKey, context, (current) =>
+      upsertRecord(current, upsert, { ...context, actionSource }),
+    );
+  }
 
-    const existingReport = existingEntry?.table === table ? existingEntry.record : undefined;
-    const record = upsertReport(id, existingReport, patch, context);
-    if (record !== existingReport) this.saveRecord({ table, record });
-    if (idempotencyKey) this.appliedRequestKeys.add(requestKey);
-    return this.getRecord(table, id, context);
+  transitionRecord(request: TransitionRequest, context: RuleContext): TableRecord {
+    const { id } = parseInput(idParameterSchema, request);
+    const body = parseInput(recordTransitionSchema, request.body);
+    const linkedActions = this.listRecords().flatMap(({ table, record }) =>
+      table === 'corrective_actions' && record.source_type === 'report' && record.source_id === id
+        ? [record]
+        : [],
+    );
+    return this.writeRecord(id, request.idempotencyKey, context, (current) =>
+      transitionRecord(id, current, body, { ...context, linkedActions }),
+    );
   }
 
   getManifest(context: RuleContext): Manifest {
@@ -94,6 +107,38 @@ export class RecordStore {
     const { cursor = '' } = query;
     const entries = this.listWorkingSet(context).filter(({ record }) => record.id >= cursor);
     return buildPage(entries.slice(0, PAGE_SIZE), entries[PAGE_SIZE]?.record.id ?? null);
+  }
+
+  private writeRecord(
+    id: string,
+    idempotencyKey: string | undefined,
+    { actor }: RuleContext,
+    applyRule: (current: TableRecord | undefined) => TableRecord,
+  ): TableRecord {
+    const requestKey = `${actor.id}/${id}/${idempotencyKey}`;
+    const current = this.entriesById.get(id);
+    if (current && this.appliedRequestKeys.has(requestKey)) return current;
+    const next = applyRule(current);
+    if (next.record !== current?.record) this.saveRecord(next);
+    if (idempotencyKey) this.appliedRequestKeys.add(requestKey);
+    return next;
+  }
+
+  private findActionSource(
+    { table, fields }: RecordUpsert,
+    { actor }: RuleContext,
+  ): ActionSource | undefined {
+    if (table !== 'corrective_actions') return undefined;
+    const { source_type, source_id } = fields;
+    return this.listRecords()
+      .filter((entry) => entry.table !== 'corrective_actions')
+      .filter(({ record }) => record.tenant_id === actor.tenant_id)
+      .find((entry) =>
+        entry.table === 'reports'
+          ? source_type === 'report' && entry.record.id === source_id
+          : source_type === 'inspection_answer' &&
+            entry.record.answers.some(({ id }) => id === source_id),
+      );
   }
 
   private listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {

@@ -80,6 +80,8 @@ export function bindToConnectivity(
       sendRequest(() => client.getRecord(table, id, addLinkSignal(options))),
     upsertRecord: (request, options) =>
       sendRequest(() => client.upsertRecord(request, addLinkSignal(options))),
+    transitionRecord: (request, options) =>
+      sendRequest(() => client.transitionRecord(request, addLinkSignal(options))),
     uploadMedia: (upload, file, options) =>
       sendRequest(() => client.uploadMedia(upload, file, addLinkSignal(options))),
     uploadMediaResumable: (upload, file, options) =>

@@ -1,5 +1,5 @@
 import {
-  upsertReport,
+  createReport,
   type CorrectiveAction,
   type Inspection,
   type RecordBase,
@@ -31,7 +31,7 @@ export function buildReportInput(
 export function buildReport(context: RuleContext, overrides: Partial<Report> = {}): Report {
   const id = overrides.id ?? generateId();
   return {
-    ...upsertReport(id, undefined, buildReportInput(context.config), context),
+    ...createReport(id, buildReportInput(context.config), context),
     ...overrides,
   };
 }

@@ -2,6 +2,7 @@ import type {
   CorrectiveAction,
   FieldChange,
   Inspection,
+  InspectionAnswer,
   Media,
   MediaUpload,
   RecordTable,
@@ -53,6 +54,7 @@ export interface Tables {
   };
   reports: RecordRow<Report>;
   inspections: RecordRow<Omit<Inspection, 'answers'>>;
+  inspection_answers: InspectionAnswer & { tenant_id: string };
   corrective_actions: RecordRow<CorrectiveAction>;
   idempotency_keys: RecordLink & { user_id: string; key: string };
   status_events: RecordLink & StatusEvent;

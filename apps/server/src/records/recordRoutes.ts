@@ -1,13 +1,21 @@
-import { idSchema, LIMITS, recordTableSchema, reportPatchSchema } from '@toeboard/shared';
+import {
+  idSchema,
+  LIMITS,
+  parseRecordUpsert,
+  recordTableSchema,
+  recordTransitionSchema,
+} from '@toeboard/shared';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { sendWithEtag } from '../http/etag';
 import { cursorSchema } from './cursor';
 import { getManifest, getRecord, getRecordsByIds, getWorkingSetPage } from './recordReadService';
-import { putReport } from './recordWriteService';
+import { postTransition, putRecord } from './recordWriteService';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+const recordParamsSchema = z.object({ table: recordTableSchema, id: idSchema });
 
 const writeHeadersSchema = z.object({
   'idempotency-key': z.string().min(1).max(MAX_IDEMPOTENCY_KEY_LENGTH).optional(),
@@ -27,19 +35,29 @@ const workingSetQuerySchema = z
 
 export const recordRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
   app.put(
-    '/records/reports/:id',
+    '/records/:table/:id',
+    { schema: { params: recordParamsSchema, headers: writeHeadersSchema } },
+    async ({ session, params, headers, body }) => ({
+      record: await putRecord(dependencies, session, {
+        ...parseRecordUpsert(params.table, params.id, body),
+        idempotencyKey: headers['idempotency-key'],
+      }),
+    }),
+  );
+
+  app.post(
+    '/records/:id/transition',
     {
       schema: {
-        params: z.object({ id: idSchema }),
+        params: recordParamsSchema.pick({ id: true }),
         headers: writeHeadersSchema,
-        body: reportPatchSchema,
+        body: recordTransitionSchema,
       },
     },
     async ({ session, params, headers, body }) => ({
-      record: await putReport(dependencies, session, {
-        table: 'reports',
+      record: await postTransition(dependencies, session, {
         id: params.id,
-        fields: body,
+        body,
         idempotencyKey: headers['idempotency-key'],
       }),
     }),
@@ -47,7 +65,7 @@ export const recordRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dep
 
   app.get(
     '/records/:table/:id',
-    { schema: { params: z.object({ table: recordTableSchema, id: idSchema }) } },
+    { schema: { params: recordParamsSchema } },
     async ({ session, params }) => ({
       record: await getRecord(dependencies, session, params.table, params.id),
     }),

@@ -1,25 +1,28 @@
 import {
   getFinishedAt,
   type FieldChange,
+  type InspectionAnswer,
   type RecordTable,
   type StatusEvent,
   type TableRecord,
-  type UpsertRequest,
 } from '@toeboard/shared';
 import type { Transaction } from '../db/database';
 import type { RecordLink, Tables } from '../db/tables';
 
-export type WritableTable = UpsertRequest['table'];
-
-function toRow(tableRecord: TableRecord<WritableTable>): Tables[WritableTable] {
+function toRow(tableRecord: TableRecord): Tables[RecordTable] {
+  const finished_at = getFinishedAt(tableRecord);
+  if (tableRecord.table === 'inspections') {
+    const { media, status_events, field_changes, answers, ...columns } = tableRecord.record;
+    return { ...columns, finished_at };
+  }
   const { media, status_events, field_changes, ...columns } = tableRecord.record;
-  return { ...columns, finished_at: getFinishedAt(tableRecord) };
+  return { ...columns, finished_at };
 }
 
 /** Returns false when the id is in use by a row that row-level security hides. */
 export async function insertRecordRow(
   transaction: Transaction,
-  tableRecord: TableRecord<WritableTable>,
+  tableRecord: TableRecord,
 ): Promise<boolean> {
   const result = await transaction
     .insertInto(tableRecord.table)
@@ -31,7 +34,7 @@ export async function insertRecordRow(
 
 export async function updateRecordRow(
   transaction: Transaction,
-  tableRecord: TableRecord<WritableTable>,
+  tableRecord: TableRecord,
 ): Promise<void> {
   const { id, ...columns } = toRow(tableRecord);
   await transaction.updateTable(tableRecord.table).set(columns).where('id', '=', id).execute();
@@ -48,6 +51,21 @@ export async function setUpdatedAt(
     .set({ updated_at: updatedAt })
     .where('id', '=', id)
     .execute();
+}
+
+/** Returns false when another inspection already has an answer with one of the ids. */
+export async function insertInspectionAnswers(
+  transaction: Transaction,
+  tenantId: string,
+  answers: InspectionAnswer[],
+): Promise<boolean> {
+  if (answers.length === 0) return true;
+  const result = await transaction
+    .insertInto('inspection_answers')
+    .values(answers.map((answer) => ({ ...answer, tenant_id: tenantId })))
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === BigInt(answers.length);
 }
 
 export async function insertStatusEvents(

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  upsertReport,
-  type RecordByTable,
-  type Report,
+  transitionRecord,
+  upsertRecord,
+  type RecordTable,
   type RuleContext,
+  type TableRecord,
+  type TransitionRequest,
   type UpsertRequest,
 } from '@toeboard/shared';
 import type { Session } from '../auth/session';
@@ -11,27 +13,29 @@ import type { Transaction } from '../db/database';
 import { lockRecord } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
+import { findActionSource, selectReportActions } from './linkRepository';
 import { findRecord } from './recordReadRepository';
-import { insertIdempotencyKey, type WritableTable } from './recordWriteRepository';
+import { insertIdempotencyKey } from './recordWriteRepository';
 import { saveRecord } from './saveRecord';
 
-interface WriteTarget<Table extends WritableTable> {
-  table: Table;
+interface WriteTarget {
+  table: RecordTable;
   id: string;
   idempotencyKey?: string;
 }
 
-/** Returns the record to store, or `existingRecord` itself to change nothing. Throws to refuse. */
-type WriteRule<Table extends WritableTable> = (
-  existingRecord: RecordByTable[Table] | undefined,
+/** Returns the record to store, or `current.record` itself to change nothing. Throws to refuse. */
+type WriteRule = (
+  current: TableRecord | undefined,
   context: RuleContext,
-) => RecordByTable[Table];
+  transaction: Transaction,
+) => Promise<TableRecord>;
 
 /** Stores the request's key. Returns false when an earlier request stored it. */
 async function claimIdempotencyKey(
   transaction: Transaction,
   { user }: Session,
-  { table, id, idempotencyKey }: WriteTarget<WritableTable>,
+  { table, id, idempotencyKey }: WriteTarget,
 ): Promise<boolean> {
   if (idempotencyKey === undefined) return true;
   return insertIdempotencyKey(transaction, {
@@ -47,36 +51,53 @@ async function claimIdempotencyKey(
  * The path of every write to a record. It is one transaction, so a refusal also rolls back the
  * idempotency key, and a corrected request can use that key again.
  */
-function writeRecord<Table extends WritableTable>(
+function writeRecord(
   { database }: Dependencies,
   session: Session,
-  target: WriteTarget<Table>,
-  applyRule: WriteRule<Table>,
-): Promise<RecordByTable[Table]> {
-  const { table, id } = target;
+  target: WriteTarget,
+  applyRule: WriteRule,
+): Promise<TableRecord['record']> {
   return withTenantTransaction(database, session.user.tenant_id, async (transaction) => {
-    await lockRecord(transaction, id);
-    const existing = await findRecord(transaction, table, id);
+    await lockRecord(transaction, target.id);
+    const current = await findRecord(transaction, target.table, target.id);
     const isFirstAttempt = await claimIdempotencyKey(transaction, session, target);
-    if (existing && !isFirstAttempt) return existing.record;
+    if (current && !isFirstAttempt) return current.record;
 
-    const record = applyRule(existing?.record, {
+    const context = {
       actor: session.user,
       config: session.config,
       now: new Date().toISOString(),
       generateId: randomUUID,
-    });
-    if (record === existing?.record) return record;
-    return saveRecord<Table>(transaction, existing, { table, record });
+    };
+    const next = await applyRule(current, context, transaction);
+    if (next.record === current?.record) return next.record;
+    return saveRecord(transaction, current, next);
   });
 }
 
-export function putReport(
+export function putRecord(
   dependencies: Dependencies,
   session: Session,
   request: UpsertRequest,
-): Promise<Report> {
-  return writeRecord(dependencies, session, request, (existingReport, context) =>
-    upsertReport(request.id, existingReport, request.fields, context),
-  );
+): Promise<TableRecord['record']> {
+  return writeRecord(dependencies, session, request, async (current, context, transaction) => {
+    const isNewAction = request.table === 'corrective_actions' && !current;
+    const actionSource = isNewAction
+      ? await findActionSource(transaction, request.fields)
+      : undefined;
+    return upsertRecord(current, request, { ...context, actionSource });
+  });
+}
+
+export function postTransition(
+  dependencies: Dependencies,
+  session: Session,
+  { id, body, idempotencyKey }: TransitionRequest,
+): Promise<TableRecord['record']> {
+  const target = { table: body.table, id, idempotencyKey };
+  return writeRecord(dependencies, session, target, async (current, context, transaction) => {
+    const isReportClose = body.table === 'reports' && body.transition === 'close';
+    const linkedActions = isReportClose ? await selectReportActions(transaction, id) : [];
+    return transitionRecord(id, current, body, { ...context, linkedActions });
+  });
 }

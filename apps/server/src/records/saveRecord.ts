@@ -1,14 +1,19 @@
-import { createRecordNotFoundError, type RecordByTable, type TableRecord } from '@toeboard/shared';
+import {
+  createRecordNotFoundError,
+  createValidationError,
+  type InspectionAnswer,
+  type TableRecord,
+} from '@toeboard/shared';
 import type { Transaction } from '../db/database';
 import { notifyRecordChanged } from '../events/notifications';
 import { attachStoredFiles } from '../media/attachment';
 import { deleteMediaItems, insertMediaItems } from '../media/mediaRepository';
 import {
   insertFieldChanges,
+  insertInspectionAnswers,
   insertRecordRow,
   insertStatusEvents,
   updateRecordRow,
-  type WritableTable,
 } from './recordWriteRepository';
 
 function excludeById<Item extends { id: string }>(items: Item[], excluded: Item[] = []): Item[] {
@@ -16,20 +21,29 @@ function excludeById<Item extends { id: string }>(items: Item[], excluded: Item[
   return items.filter(({ id }) => !excludedIds.has(id));
 }
 
+function listAnswers(tableRecord: TableRecord | undefined): InspectionAnswer[] {
+  return tableRecord?.table === 'inspections' ? tableRecord.record.answers : [];
+}
+
 /**
  * Writes the difference between `previous` and `next`, and announces it. Returns the record as
  * stored, with the files that had already arrived for its new media items.
  */
-export async function saveRecord<Table extends WritableTable>(
+export async function saveRecord(
   transaction: Transaction,
-  previous: TableRecord<Table> | undefined,
-  next: TableRecord<Table>,
-): Promise<RecordByTable[Table]> {
+  previous: TableRecord | undefined,
+  next: TableRecord,
+): Promise<TableRecord['record']> {
   const { table, record } = next;
   if (previous) {
     await updateRecordRow(transaction, next);
   } else if (!(await insertRecordRow(transaction, next))) {
     throw createRecordNotFoundError(table, record.id);
+  }
+
+  const newAnswers = excludeById(listAnswers(next), listAnswers(previous));
+  if (!(await insertInspectionAnswers(transaction, record.tenant_id, newAnswers))) {
+    throw createValidationError({ answers: 'an answer id belongs to another inspection' });
   }
 
   const link = { tenant_id: record.tenant_id, record_type: table, record_id: record.id };
