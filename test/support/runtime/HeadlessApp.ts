@@ -3,7 +3,7 @@ import type { MediaKind, ReportPatch } from '@toeboard/shared';
 import { onTestFinished } from 'vitest';
 import {
   attachDraftMedia,
-  enqueueItems,
+  enqueueUpdate,
   selectConfig,
   selectQueueItems,
   selectSyncState,
@@ -135,9 +135,8 @@ export class HeadlessApp {
     return reportId;
   }
 
-  async patchReport(reportId: string, payload: ReportPatch) {
-    const target = { table: 'reports', record_id: reportId, partition_key: reportId } as const;
-    await this.store.dispatch(enqueueItems([{ ...target, op: 'upsert', payload }]));
+  async patchReport(reportId: string, fields: ReportPatch) {
+    await this.store.dispatch(enqueueUpdate({ table: 'reports', id: reportId, fields }));
     await flushPromises();
   }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useTerms } from '../i18n';
-import { selectRecordsById, type Draft } from '../store';
+import { selectRecordsById, type ReportDraft } from '../store';
 import { useAppSelector } from './storeHooks';
 
 interface RecordTitles {
   getRecordTitle: (recordId: string) => string;
-  getDraftTitle: (draft: Draft) => string;
+  getDraftTitle: (draft: ReportDraft) => string;
 }
 
 export function useRecordTitles(): RecordTitles {

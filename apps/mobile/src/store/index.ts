@@ -1,15 +1,16 @@
 export * from './commands/CommandError';
-export { deleteDraft, flushDrafts } from './commands/draftCommands';
+export { deleteDraft, flushDrafts, updateDraftValues } from './commands/draftCommands';
 export * from './commands/draftMediaCommands';
 export * from './commands/editReportAsDraft';
 export * from './commands/logError';
 export * from './commands/mediaAccess';
 export * from './commands/queueCommands';
+export * from './commands/recordCommands';
 export * from './commands/reportCommands';
 export * from './commands/syncCommands';
 export * from './createRuntime';
 export type * from './dependencies';
-export * from './draft';
+export * from './drafts';
 export type { RootState } from './rootReducer';
 export * from './selectors/draftSelectors';
 export * from './selectors/queueSelectors';

@@ -11,7 +11,7 @@ import {
 import { getUserKeyPrefix } from '../storage/userPaths';
 import { queueItemSchema } from '../sync/queueItem';
 import type { RuntimeDependencies } from './dependencies';
-import { draftSchema } from './draft';
+import { draftSchema } from './drafts';
 import { configPartSchema } from './slices/configSlice';
 import {
   DURABLE_SLICE_NAMES,

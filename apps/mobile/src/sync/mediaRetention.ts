@@ -6,7 +6,7 @@ import {
   selectIsStorageNearlyFull,
   selectUnreadableWorkCount,
 } from '../store/selectors/storageSelectors';
-import { isUploadItem } from './queueItem';
+import { listItemMedia } from './queueItem';
 
 /** The most that files which the server already holds may occupy on the phone. */
 export const MEDIA_CACHE_BYTES = 200 * MEBIBYTE;
@@ -19,7 +19,7 @@ const selectQueuedMediaIds = createSelector(
   [(state: RootState) => state.queue.entities, selectServerCopies],
   (itemsById, serverCopies) => {
     const media = Object.values(itemsById).flatMap((item) => [
-      ...(isUploadItem(item) ? [item.payload] : (item.payload.media ?? [])),
+      ...listItemMedia(item),
       ...(serverCopies[item.record_id]?.record.media ?? []),
     ]);
     return new Set(media.map(({ id }) => id));

@@ -1,4 +1,12 @@
-import { mediaUploadSchema, recordTableSchema, reportPatchSchema } from '@toeboard/shared';
+import {
+  actionPatchSchema,
+  inspectionPatchSchema,
+  mediaUploadSchema,
+  recordTableSchema,
+  recordTransitionSchema,
+  reportPatchSchema,
+  type MediaReference,
+} from '@toeboard/shared';
 import { z } from 'zod';
 
 const syncErrorSchema = z.object({
@@ -20,6 +28,8 @@ const queueItemBaseSchema = z.object({
   record_id: z.string(),
   /** Upserts and transitions with the same key reach the server in order. */
   partition_key: z.string(),
+  /** The draft that the item was submitted from, if any. */
+  draft_id: z.string().nullable(),
   /** The number of failed attempts. */
   attempts: z.int(),
   last_error: syncErrorSchema.nullable(),
@@ -27,12 +37,20 @@ const queueItemBaseSchema = z.object({
   created_at: z.number(),
 });
 
-const upsertItemSchema = queueItemBaseSchema.extend({
-  op: z.literal('upsert'),
-  table: z.literal('reports'),
-  payload: reportPatchSchema,
-});
+const upsertBaseSchema = queueItemBaseSchema.extend({ op: z.literal('upsert') });
+const upsertItemSchema = z.discriminatedUnion('table', [
+  upsertBaseSchema.extend({ table: z.literal('reports'), payload: reportPatchSchema }),
+  upsertBaseSchema.extend({ table: z.literal('corrective_actions'), payload: actionPatchSchema }),
+  upsertBaseSchema.extend({ table: z.literal('inspections'), payload: inspectionPatchSchema }),
+]);
 export type UpsertItem = z.infer<typeof upsertItemSchema>;
+
+const transitionItemSchema = queueItemBaseSchema.extend({
+  op: z.literal('transition'),
+  table: recordTableSchema,
+  payload: recordTransitionSchema,
+});
+export type TransitionItem = z.infer<typeof transitionItemSchema>;
 
 const uploadItemSchema = queueItemBaseSchema.extend({
   op: z.literal('upload_media'),
@@ -41,7 +59,11 @@ const uploadItemSchema = queueItemBaseSchema.extend({
 });
 export type UploadItem = z.infer<typeof uploadItemSchema>;
 
-export const queueItemSchema = z.discriminatedUnion('op', [upsertItemSchema, uploadItemSchema]);
+export const queueItemSchema = z.discriminatedUnion('op', [
+  upsertItemSchema,
+  transitionItemSchema,
+  uploadItemSchema,
+]);
 export type QueueItem = z.infer<typeof queueItemSchema>;
 
 /** An item that changes a record, as opposed to an upload. */
@@ -49,7 +71,7 @@ export type WriteItem = Exclude<QueueItem, UploadItem>;
 
 /** What a command supplies for an item. `enqueueItems` adds the rest. */
 export type QueueOperation<Item extends QueueItem = QueueItem> = Item extends unknown
-  ? Pick<Item, 'op' | 'table' | 'payload' | 'record_id' | 'partition_key'>
+  ? Pick<Item, 'op' | 'table' | 'payload' | 'record_id'>
   : never;
 
 export function isUploadItem(item: QueueItem): item is UploadItem {
@@ -58,4 +80,13 @@ export function isUploadItem(item: QueueItem): item is UploadItem {
 
 export function isWriteItem(item: QueueItem): item is WriteItem {
   return item.op !== 'upload_media';
+}
+
+/** The media that `item` uploads or lists. */
+export function listItemMedia(item: QueueItem): MediaReference[] {
+  if (isUploadItem(item)) return [item.payload];
+  if (item.op === 'transition' && 'answers' in item.payload) {
+    return item.payload.answers.flatMap(({ media = [] }) => media);
+  }
+  return ('media' in item.payload && item.payload.media) || [];
 }

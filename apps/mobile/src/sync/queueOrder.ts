@@ -1,5 +1,5 @@
 import { isUploadItem, isWriteItem, type QueueItem } from './queueItem';
-import { isItemFailed, isItemRefused } from './retryPolicy';
+import { isItemFailed, isItemInConflict, isItemRefused } from './retryPolicy';
 
 // Each function takes the whole queue, sorted by `sortQueueItems`.
 
@@ -9,18 +9,22 @@ export function sortQueueItems(items: QueueItem[]): QueueItem[] {
 
 /**
  * Returns the item to send now, if any. The queue waits for an item that is in back-off until that
- * item counts as failed. A failed write then holds back its partition; a failed upload, nothing.
+ * item counts as failed. A failed write then holds back its partition, or after a conflict only its
+ * own record. A failed upload holds back nothing.
  */
 export function findNextQueueItem(
   items: QueueItem[],
   isInBackOff: (item: QueueItem) => boolean,
 ): QueueItem | undefined {
   const blockedPartitionKeys = new Set<string>();
+  const blockedRecordIds = new Set<string>();
   for (const item of items) {
     if (blockedPartitionKeys.has(item.partition_key)) continue;
+    if (blockedRecordIds.has(item.record_id)) continue;
     if (!isItemRefused(item) && !isInBackOff(item)) return item;
     if (!isItemFailed(item)) return undefined;
-    if (isWriteItem(item)) blockedPartitionKeys.add(item.partition_key);
+    if (isItemInConflict(item)) blockedRecordIds.add(item.record_id);
+    else if (isWriteItem(item)) blockedPartitionKeys.add(item.partition_key);
   }
   return undefined;
 }

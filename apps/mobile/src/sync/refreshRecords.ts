@@ -7,8 +7,11 @@ import type { AppStore, SyncContext } from '../store/types';
 function dropRecords(store: AppStore, recordIds: string[]): void {
   const state = store.getState();
   const itemsByRecordId = selectQueueItemsByRecordId(state);
+  const draftRecordIds = new Set(
+    Object.values(state.drafts.entities).map((draft) => draft.record_id),
+  );
   const droppableIds = recordIds.filter(
-    (id) => !itemsByRecordId.has(id) && !(id in state.drafts.entities),
+    (id) => !itemsByRecordId.has(id) && !draftRecordIds.has(id),
   );
   if (droppableIds.length > 0) store.dispatch(recordActions.recordsDropped(droppableIds));
 }

@@ -27,7 +27,10 @@ export function* refreshWhenDue(context: SyncContext): SagaGenerator<void> {
     try {
       yield* call(refreshConfig, context);
       yield* call(refreshRecords, context);
-      yield* put(metadataActions.metadataChanged({ last_synced_at: context.getTimestamp() }));
+      const now = context.getTimestamp();
+      yield* put(
+        metadataActions.metadataChanged({ records_refreshed_at: now, last_synced_at: now }),
+      );
       yield* put(refreshActions.refreshFinished('succeeded'));
     } catch (error) {
       logUnexpectedError(context, error);

@@ -5,7 +5,7 @@ const INITIAL_RETRY_DELAYS_MS = [5_000, 30_000, 2 * 60_000, 10 * 60_000];
 const STEADY_RETRY_DELAY_MS = 30 * 60_000;
 
 /** These 4xx statuses ask for a retry and refuse nothing. */
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 409, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** An item shows as failed from this many failures on. */
 export const FAILED_ATTEMPT_COUNT = 5;
@@ -20,6 +20,11 @@ export function getRetryDelayMs(attemptCount: number): number {
 
 export function isItemRefused(item: QueueItem): boolean {
   return item.last_error?.is_retryable === false;
+}
+
+/** True when someone else changed the record first. */
+export function isItemInConflict(item: QueueItem): boolean {
+  return isItemRefused(item) && item.last_error?.code === 'record_conflict';
 }
 
 export function isItemFailed(item: QueueItem): boolean {

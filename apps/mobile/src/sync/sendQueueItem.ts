@@ -1,3 +1,10 @@
+import {
+  ConflictError,
+  parseRecordUpsert,
+  type BackendClient,
+  type RequestOptions,
+  type TableRecord,
+} from '@toeboard/shared';
 import { drainActions } from '../store/slices/drainSlice';
 import { recordActions } from '../store/slices/recordsSlice';
 import { refreshActions } from '../store/slices/refreshSlice';
@@ -5,27 +12,42 @@ import type { SyncContext } from '../store/types';
 import type { UploadItem, WriteItem } from './queueItem';
 import { MissingFileError } from './retryPolicy';
 
-/** Sends a write and caches the server's copy of its record. Returns false if it was not sent. */
+function requestWrite(
+  backend: BackendClient,
+  item: WriteItem,
+  options: RequestOptions,
+): Promise<TableRecord> {
+  const { id: idempotencyKey, record_id: id } = item;
+  return item.op === 'transition'
+    ? backend.transitionRecord({ id, body: item.payload, idempotencyKey }, options)
+    : backend.upsertRecord(
+        { ...parseRecordUpsert(item.table, id, item.payload), idempotencyKey },
+        options,
+      );
+}
+
+/**
+ * Sends a write and caches the server's copy of its record, which a conflict also carries. Returns
+ * false if the write was not sent.
+ */
 export async function sendWriteItem(context: SyncContext, item: WriteItem): Promise<boolean> {
   const { backend, tokens, store, persistence, runRecordCall, sessionSignal } = context;
-  const request = {
-    table: item.table,
-    id: item.record_id,
-    fields: item.payload,
-    idempotencyKey: item.id,
-  };
-  const isSent = await runRecordCall(() =>
-    tokens.callWithToken(async (accessToken) => {
-      // The user can discard the item while it waits for another call or for a token.
-      if (!(item.id in store.getState().queue.entities)) return false;
-      const tableRecord = await backend.upsertRecord(request, {
-        accessToken,
-        signal: sessionSignal,
-      });
-      store.dispatch(recordActions.recordsReceived([tableRecord]));
+
+  async function sendRequest(accessToken: string): Promise<boolean> {
+    // The user can discard the item while it waits for another call or for a token.
+    if (!(item.id in store.getState().queue.entities)) return false;
+    try {
+      const serverCopy = await requestWrite(backend, item, { accessToken, signal: sessionSignal });
+      store.dispatch(recordActions.recordsReceived([serverCopy]));
       return true;
-    }),
-  );
+    } catch (error) {
+      if (error instanceof ConflictError)
+        store.dispatch(recordActions.recordsReceived([error.serverCopy]));
+      throw error;
+    }
+  }
+
+  const isSent = await runRecordCall(() => tokens.callWithToken(sendRequest));
   // The copy is stored before the item is removed, so a restart always finds one of them. If this
   // write fails, the server still has the record, and the next refresh loads it.
   await persistence.flushSlice('records');

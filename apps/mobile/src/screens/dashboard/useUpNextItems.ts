@@ -5,7 +5,7 @@ import { RECORD_APPEARANCE, type IconAppearance } from '../../components';
 import { useAppSelector, useCurrentTime, useRecordTitles } from '../../hooks';
 import { joinDetails, useFormatters } from '../../i18n';
 import {
-  selectDrafts,
+  selectReportDrafts,
   selectFailedRecordIds,
   selectMyOpenActions,
   selectReportsToReview,
@@ -44,7 +44,7 @@ function useDraftItems(): UpNextItem[] {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { getDraftTitle } = useRecordTitles();
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useAppSelector(selectReportDrafts);
   return drafts.slice(0, MAX_ITEM_COUNT).map((draft) => ({
     key: `draft/${draft.id}`,
     appearance: RECORD_APPEARANCE[draft.type],

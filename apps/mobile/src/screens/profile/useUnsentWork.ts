@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRecordTitles } from '../../hooks';
-import { selectDrafts, selectQueueItemsByRecordId, selectUnreadableWorkCount } from '../../store';
+import {
+  selectReportDrafts,
+  selectQueueItemsByRecordId,
+  selectUnreadableWorkCount,
+} from '../../store';
 
 /** Describes everything that exists only on this phone, one line each. */
 export function useUnsentWork(): string[] {
   const { t } = useTranslation();
   const { getRecordTitle, getDraftTitle } = useRecordTitles();
   const queuedRecordIds = [...useAppSelector(selectQueueItemsByRecordId).keys()];
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useAppSelector(selectReportDrafts);
   const unreadableCount = useAppSelector(selectUnreadableWorkCount);
 
   const lines: string[] = [

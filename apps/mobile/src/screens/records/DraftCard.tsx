@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import { joinDetails, useTerms } from '../../i18n';
-import type { Draft } from '../../store';
+import type { ReportDraft } from '../../store';
 import { spacing, useTheme } from '../../theme';
 import { useDraftDescription } from '../reports/drafts/useDraftDescription';
 import { RecordCard } from './RecordCard';
 import { ReportStatusChip } from './ReportStatusChip';
 
 interface DraftCardProps {
-  draft: Draft;
-  onDelete: (draft: Draft) => void;
+  draft: ReportDraft;
+  onDelete: (draft: ReportDraft) => void;
 }
 
 export function DraftCard({ draft, onDelete }: DraftCardProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScreenHeader } from '../../components';
 import { useAppSelector } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
-import { selectHasModule, type Draft } from '../../store';
+import { selectHasModule, type ReportDraft } from '../../store';
 import { DeleteDraftDialog } from '../reports/drafts/DeleteDraftDialog';
 import { CardList } from './CardList';
 import { DraftCard } from './DraftCard';
@@ -18,7 +18,7 @@ export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): Reac
   const rows = useAppSelector(selectMyRecordRows);
   const canReport = useAppSelector((state) => selectHasModule(state, 'reports'));
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
+  const [draftToDelete, setDraftToDelete] = useState<ReportDraft | null>(null);
   const matchingRows = useMemo(() => filterRecordRows(rows, filter), [rows, filter]);
 
   function renderRow(row: RecordRow): ReactElement {

@@ -12,7 +12,8 @@ type LoadState = 'loaded' | 'loading' | 'offline' | 'sessionEnded' | 'failed';
 
 /** Until the state is `loaded`, an empty list does not mean that the user has no records. */
 export function selectLoadState(state: RootState): LoadState {
-  if (selectMetadata(state).last_synced_at && !selectIsCacheIncomplete(state)) return 'loaded';
+  if (selectMetadata(state).records_refreshed_at && !selectIsCacheIncomplete(state))
+    return 'loaded';
   if (selectSessionEndReason(state)) return 'sessionEnded';
   if (selectIsRefreshing(state)) return 'loading';
   if (selectIsOffline(state)) return 'offline';

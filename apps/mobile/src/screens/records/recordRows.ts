@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Report, ReportStatus, ReportType } from '@toeboard/shared';
-import { selectDrafts, selectOwnRecords, type Draft } from '../../store';
+import { selectReportDrafts, selectOwnRecords, type ReportDraft } from '../../store';
 
 interface FilterValues {
   kind: ReportType;
@@ -12,12 +12,12 @@ export type RecordFilter = { [Name in keyof FilterValues]: FilterValues[Name] | 
 
 export const EMPTY_FILTER: RecordFilter = { kind: null, status: null };
 
-type RowContent = { type: 'draft'; draft: Draft } | { type: 'report'; report: Report };
+type RowContent = { type: 'draft'; draft: ReportDraft } | { type: 'report'; report: Report };
 
 export type RecordRow = { id: string } & FilterValues & RowContent;
 
 /** A draft and its report have the same id, and both exist for a moment during a submit. */
-function createDraftRow(draft: Draft): RecordRow {
+function createDraftRow(draft: ReportDraft): RecordRow {
   return { type: 'draft', id: `draft/${draft.id}`, kind: draft.type, status: 'draft', draft };
 }
 
@@ -27,7 +27,7 @@ function createReportRow(report: Report): RecordRow {
 
 /** The user's drafts, then their reports, each newest first. */
 export const selectMyRecordRows = createSelector(
-  [selectDrafts, selectOwnRecords],
+  [selectReportDrafts, selectOwnRecords],
   (drafts, records) => [
     ...drafts.map(createDraftRow),
     ...records

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScreenHeader } from '../../components';
 import { useAppSelector, useAppStore } from '../../hooks';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { selectConfig, selectDraft } from '../../store';
+import { selectConfig, selectDraftOfKind } from '../../store';
 import { DraftForm } from './form/DraftForm';
 import { MissingConfigState } from './MissingConfigState';
 
@@ -18,7 +18,10 @@ export function ReportFormScreen({
   const config = useAppSelector(selectConfig);
   // Read without subscribing: the form owns the values while it is open, and it stays on screen
   // during the transition that follows the draft's deletion.
-  const initialDraft = useMemo(() => selectDraft(store.getState(), draftId), [store, draftId]);
+  const initialDraft = useMemo(
+    () => selectDraftOfKind(store.getState(), draftId, 'new_report'),
+    [store, draftId],
+  );
   const header = <ScreenHeader title={t('common.newReport')} onBack={navigation.goBack} />;
 
   if (!initialDraft) {

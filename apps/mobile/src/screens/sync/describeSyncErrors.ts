@@ -16,6 +16,7 @@ const MESSAGE_KEY_BY_CODE = new Map(
     module_disabled: 'moduleDisabled',
     not_found: 'notFound',
     request_timeout: 'timeout',
+    record_conflict: 'conflict',
     upload_conflict: 'interrupted',
     payload_too_large: 'tooLarge',
     unsupported_media_type: 'unsupportedFormat',

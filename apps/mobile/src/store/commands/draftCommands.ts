@@ -1,7 +1,12 @@
-import { hasDraftContent, type Draft } from '../draft';
+import { hasDraftContent, type Draft, type DraftOfKind } from '../drafts';
 import type { RootState } from '../rootReducer';
-import { selectDraft, selectMediaProcessingCount } from '../selectors/draftSelectors';
-import { selectIsRecordSubmitted } from '../selectors/recordSelectors';
+import {
+  selectDraft,
+  selectDraftOfKind,
+  selectDraftWithAnswers,
+  selectIsDraftSubmitted,
+  selectMediaProcessingCount,
+} from '../selectors/draftSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import type { AppThunk } from '../types';
 import { CommandError } from './CommandError';
@@ -10,6 +15,37 @@ export function requireDraft(state: RootState, draftId: string): Draft {
   const draft = selectDraft(state, draftId);
   if (!draft) throw new CommandError('draft_missing', `no draft with id ${draftId}`);
   return draft;
+}
+
+export function requireDraftOfKind<Kind extends Draft['kind']>(
+  state: RootState,
+  draftId: string,
+  kind: Kind,
+): DraftOfKind<Kind> {
+  const draft = selectDraftOfKind(state, draftId, kind);
+  if (!draft) throw new CommandError('draft_missing', `no ${kind} draft with id ${draftId}`);
+  return draft;
+}
+
+type DraftWithValues = Extract<Draft, { values: unknown }>;
+
+/** Does nothing once the draft is gone, so a late change, such as a GPS fix, cannot recreate it. */
+export function updateDraftValues<Kind extends DraftWithValues['kind']>(
+  draftId: string,
+  kind: Kind,
+  changes: Partial<Extract<DraftWithValues, { kind: Kind }>['values']>,
+): AppThunk {
+  return (dispatch, getState, { getTimestamp }) => {
+    if (!selectDraftOfKind(getState(), draftId, kind)) return;
+    dispatch(draftActions.draftValuesChanged({ id: draftId, changes, updated_at: getTimestamp() }));
+  };
+}
+
+function removeDrafts(draftIds: string[]): AppThunk {
+  return (dispatch, getState) => {
+    const drafts = draftIds.flatMap((draftId) => selectDraftWithAnswers(getState(), draftId));
+    dispatch(draftActions.draftsRemoved(drafts.map(({ id }) => id)));
+  };
 }
 
 /** Writes every draft now, without waiting for the automatic save. */
@@ -23,7 +59,7 @@ export function flushDrafts(): AppThunk<Promise<void>> {
 /** Deletes a draft. Its files are deleted once nothing stored refers to them. */
 export function deleteDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
-    dispatch(draftActions.draftsRemoved([draftId]));
+    dispatch(removeDrafts([draftId]));
     await persistence.flushSlice('drafts');
   };
 }
@@ -45,8 +81,6 @@ export function removeEmptyDrafts(): AppThunk {
 export function removeSubmittedDrafts(): AppThunk {
   return (dispatch, getState) => {
     const draftIds = Object.keys(getState().drafts.entities);
-    dispatch(
-      draftActions.draftsRemoved(draftIds.filter((id) => selectIsRecordSubmitted(getState(), id))),
-    );
+    dispatch(removeDrafts(draftIds.filter((id) => selectIsDraftSubmitted(getState(), id))));
   };
 }

@@ -1,6 +1,6 @@
 import { LIMITS, MAX_BYTES_BY_MEDIA_KIND, type MediaKind } from '@toeboard/shared';
 import { getMediaPath } from '../../storage/userPaths';
-import type { DraftMedia } from '../draft';
+import type { DraftMedia } from '../drafts';
 import { selectDraft } from '../selectors/draftSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { localMediaActions } from '../slices/localMediaSlice';

@@ -1,5 +1,5 @@
 import type { Report } from '@toeboard/shared';
-import type { DraftMedia, ReportDraft } from '../draft';
+import { buildDraftBase, type DraftMedia, type ReportDraft } from '../drafts';
 import type { RootState } from '../rootReducer';
 import { selectCanEditAsDraft } from '../selectors/queueSelectors';
 import { selectReport } from '../selectors/recordSelectors';
@@ -35,7 +35,7 @@ function buildDraft(report: Report, media: DraftMedia[], now: string): ReportDra
   } = report;
   const location = lat === null || lng === null ? null : { lat, lng, accuracy_m: null };
   return {
-    id,
+    ...buildDraftBase(id, id, now),
     kind: 'new_report',
     type,
     template_version,
@@ -50,8 +50,6 @@ function buildDraft(report: Report, media: DraftMedia[], now: string): ReportDra
       answers,
     },
     media,
-    is_gallery_open: false,
-    updated_at: now,
   };
 }
 

@@ -1,8 +1,12 @@
+import { getPartitionKey, unlinkActionItems } from '../../sync/partitions';
 import type { QueueItem, QueueOperation } from '../../sync/queueItem';
 import { movePartitionToFront } from '../../sync/queueOrder';
 import { selectQueueItems, selectRecordQueueItems } from '../selectors/queueSelectors';
+import { selectRecord } from '../selectors/recordSelectors';
+import { draftActions } from '../slices/draftsSlice';
 import { drainActions } from '../slices/drainSlice';
 import { queueActions } from '../slices/queueSlice';
+import { refreshActions } from '../slices/refreshSlice';
 import type { AppThunk } from '../types';
 import { CommandError } from './CommandError';
 
@@ -14,7 +18,10 @@ function listItemIds(items: QueueItem[]): string[] {
  * Appends one command's operations to the queue in one write. Resolves once they are durable; until
  * then they are neither shown nor sent. If the write fails, the queue is left as it was.
  */
-export function enqueueItems(operations: QueueOperation[]): AppThunk<Promise<void>> {
+export function enqueueItems(
+  operations: QueueOperation[],
+  draftId: string | null = null,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence, clock, generateId }) => {
     const lastSequenceNumber = Object.values(getState().queue.entities).reduce(
       (maximum, item) => Math.max(maximum, item.sequence_number),
@@ -24,6 +31,12 @@ export function enqueueItems(operations: QueueOperation[]): AppThunk<Promise<voi
       ...operation,
       id: generateId(),
       sequence_number: lastSequenceNumber + 1 + index,
+      partition_key: getPartitionKey(
+        operation.record_id,
+        selectRecord(getState(), operation.record_id),
+        operations,
+      ),
+      draft_id: draftId,
       attempts: 0,
       last_error: null,
       created_at: clock.getTimeMs(),
@@ -39,19 +52,42 @@ export function enqueueItems(operations: QueueOperation[]): AppThunk<Promise<voi
   };
 }
 
-/** Removes every queue item of a record. If their rows cannot be deleted, the items stay. */
+function unlinkActionDrafts(reportId: string): AppThunk {
+  return (dispatch, getState) => {
+    for (const draft of Object.values(getState().drafts.entities)) {
+      if (draft.kind !== 'new_action' || draft.source_id !== reportId) continue;
+      dispatch(draftActions.draftSaved({ ...draft, source_type: 'none', source_id: null }));
+    }
+  };
+}
+
+/**
+ * Removes every queue item of a record. Actions raised from a discarded new report are kept, without
+ * their link. If the rows cannot be deleted, nothing changes.
+ */
 export function discardRecordItems(recordId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence }) => {
-    const items = selectRecordQueueItems(getState(), recordId);
-    dispatch(queueActions.itemsRemoved(listItemIds(items)));
+    const queueItems = selectQueueItems(getState());
+    const discardedItems = selectRecordQueueItems(getState(), recordId);
+    const isNewReport = selectRecord(getState(), recordId)?.record.status === 'submitted';
+    const unlinkedItems = isNewReport ? unlinkActionItems(queueItems, recordId) : [];
+    const affectedIds = listItemIds([...discardedItems, ...unlinkedItems]);
+
+    dispatch(queueActions.itemsReplaced(unlinkedItems));
+    dispatch(queueActions.itemsRemoved(listItemIds(discardedItems)));
     const writeResult = await persistence.commitSlice('queue', (result) => {
-      if (result !== 'complete') dispatch(queueActions.itemsReplaced(items));
+      if (result === 'complete') return;
+      dispatch(queueActions.itemsReplaced(queueItems.filter(({ id }) => affectedIds.includes(id))));
     });
-    if (writeResult === 'complete') return;
-    throw new CommandError(
-      'storage_failed',
-      `could not delete the queue items of record ${recordId}`,
-    );
+    if (writeResult !== 'complete') {
+      throw new CommandError(
+        'storage_failed',
+        `could not delete the queue items of record ${recordId}`,
+      );
+    }
+    if (isNewReport) dispatch(unlinkActionDrafts(recordId));
+    // The server may have accepted an item, or the cached copy was kept only for these items.
+    dispatch(refreshActions.recordChanged(recordId));
   };
 }
 

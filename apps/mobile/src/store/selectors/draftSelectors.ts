@@ -1,18 +1,58 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { hasDraftContent, type Draft } from '../draft';
+import { hasDraftContent, type Draft, type DraftOfKind } from '../drafts';
 import type { RootState } from '../rootReducer';
 
 export function selectDraft(state: RootState, draftId: string): Draft | undefined {
   return state.drafts.entities[draftId];
 }
 
-/** The drafts that hold something the user entered, most recently changed first. */
+export function selectDraftOfKind<Kind extends Draft['kind']>(
+  state: RootState,
+  draftId: string,
+  kind: Kind,
+): DraftOfKind<Kind> | undefined {
+  const draft = selectDraft(state, draftId);
+  return draft?.kind === kind ? (draft as DraftOfKind<Kind>) : undefined;
+}
+
+/** The unfinished draft of `kind` for a record, to resume instead of starting another. */
+export function selectRecordDraft<Kind extends Draft['kind']>(
+  state: RootState,
+  recordId: string,
+  kind: Kind,
+): DraftOfKind<Kind> | undefined {
+  return Object.values(state.drafts.entities).find(
+    (draft): draft is DraftOfKind<Kind> => draft.kind === kind && draft.record_id === recordId,
+  );
+}
+
+/** A run and its answers are submitted and deleted together. Any other draft stands alone. */
+export function selectDraftWithAnswers(state: RootState, draftId: string): Draft[] {
+  const draft = selectDraft(state, draftId);
+  if (draft?.kind !== 'inspection_run') return draft ? [draft] : [];
+  return Object.values(state.drafts.entities).filter(
+    ({ record_id }) => record_id === draft.record_id,
+  );
+}
+
+/** True once the draft has a queue item, even one still being written, or the record it creates is cached. */
+export function selectIsDraftSubmitted(state: RootState, draftId: string): boolean {
+  if (draftId in state.records.entities) return true;
+  return Object.values(state.queue.entities).some((item) => item.draft_id === draftId);
+}
+
+/** What users count as drafts, most recently changed first. An inspection run is one. */
 export const selectDrafts = createSelector(
   [(state: RootState) => state.drafts.entities],
   (draftsById) =>
     Object.values(draftsById)
+      .filter((draft) => draft.kind !== 'inspection_answer')
       .filter(hasDraftContent)
       .sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at)),
+);
+
+export const selectReportDrafts = createSelector([selectDrafts], (drafts) =>
+  drafts.filter((draft) => draft.kind === 'new_report'),
 );
 
 export function selectDraftWithOpenGallery(state: RootState): Draft | undefined {

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { QueueItem } from '../../sync/queueItem';
+import { isWriteItem, type QueueItem } from '../../sync/queueItem';
 import { sortQueueItems } from '../../sync/queueOrder';
 import { isItemFailed, isItemRefused } from '../../sync/retryPolicy';
 import type { RootState } from '../rootReducer';
@@ -79,4 +79,9 @@ export function selectCanEditAsDraft(state: RootState, recordId: string): boolea
   return selectRecordQueueItems(state, recordId).some(
     (item) => item.op === 'upsert' && item.table === 'reports' && isItemRefused(item),
   );
+}
+
+/** Further changes to such a record would wait behind the refused one, so screens offer none. */
+export function selectHasRefusedWrite(state: RootState, recordId: string): boolean {
+  return selectRecordQueueItems(state, recordId).filter(isWriteItem).some(isItemRefused);
 }

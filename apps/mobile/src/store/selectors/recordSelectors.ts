@@ -1,18 +1,37 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { getParticipantIds, type Report, type TableRecord } from '@toeboard/shared';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  getParticipantIds,
+  type CorrectiveAction,
+  type Inspection,
+  type Report,
+  type TableRecord,
+} from '@toeboard/shared';
 import { applyQueueItem } from '../../sync/applyQueueItem';
 import { isWriteItem } from '../../sync/queueItem';
+import { isItemRefused } from '../../sync/retryPolicy';
 import type { RootState } from '../rootReducer';
 import { selectQueueItems } from './queueSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
+
+/** Keeps each unchanged record's identity, so that its row does not re-render. */
+const applyQueueItemMemoized = weakMapMemoize(applyQueueItem);
 
 /** The cached server copies with the queue applied on top. Screens read records only from here. */
 export const selectRecordsById = createSelector(
   [(state: RootState) => state.records.entities, selectQueueItems, selectUser, selectConfig],
   (serverCopies, items, actor, config) => {
     const recordsById = new Map(Object.entries(serverCopies));
+    const refusedRecordIds = new Set<string>();
     for (const item of items.filter(isWriteItem)) {
-      const tableRecord = applyQueueItem(recordsById.get(item.record_id), item, { actor, config });
+      // A refused transition did not happen, so neither did anything queued after it.
+      if (item.op === 'transition' && isItemRefused(item)) refusedRecordIds.add(item.record_id);
+      if (refusedRecordIds.has(item.record_id)) continue;
+      const tableRecord = applyQueueItemMemoized(
+        item,
+        recordsById.get(item.record_id),
+        actor,
+        config,
+      );
       if (tableRecord) recordsById.set(item.record_id, tableRecord);
     }
     return recordsById;
@@ -45,8 +64,31 @@ export function selectReport(state: RootState, reportId: string): Report | undef
   return tableRecord?.table === 'reports' ? tableRecord.record : undefined;
 }
 
-/** True once the record is cached or has a queue item, even one that is still being written. */
-export function selectIsRecordSubmitted(state: RootState, recordId: string): boolean {
-  if (recordId in state.records.entities) return true;
-  return Object.values(state.queue.entities).some((item) => item.record_id === recordId);
+export function selectAction(state: RootState, actionId: string): CorrectiveAction | undefined {
+  const tableRecord = selectRecord(state, actionId);
+  return tableRecord?.table === 'corrective_actions' ? tableRecord.record : undefined;
+}
+
+export function selectInspection(state: RootState, inspectionId: string): Inspection | undefined {
+  const tableRecord = selectRecord(state, inspectionId);
+  return tableRecord?.table === 'inspections' ? tableRecord.record : undefined;
+}
+
+const selectActionsBySourceId = createSelector([selectRecords], (records) => {
+  const actionsBySourceId = new Map<string, CorrectiveAction[]>();
+  for (const { table, record } of records) {
+    if (table !== 'corrective_actions' || record.source_id === null) continue;
+    actionsBySourceId.set(record.source_id, [
+      record,
+      ...(actionsBySourceId.get(record.source_id) ?? []),
+    ]);
+  }
+  return actionsBySourceId;
+});
+
+const NO_ACTIONS: CorrectiveAction[] = [];
+
+/** The actions raised from a report or an inspection answer, oldest first. */
+export function selectLinkedActions(state: RootState, sourceId: string): CorrectiveAction[] {
+  return selectActionsBySourceId(state).get(sourceId) ?? NO_ACTIONS;
 }

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface Metadata {
   config_refreshed_at?: string;
+  records_refreshed_at?: string;
   last_synced_at?: string;
   last_site_id?: string;
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components';
 import { useAppDispatch, useToast } from '../../../hooks';
-import { deleteDraft, type Draft } from '../../../store';
+import { deleteDraft, type ReportDraft } from '../../../store';
 import { useDraftDescription } from './useDraftDescription';
 
 interface DeleteDraftDialogProps {
-  draft: Draft;
+  draft: ReportDraft;
   /** Called after either answer. */
   onClose: () => void;
   onDeleted?: () => void;

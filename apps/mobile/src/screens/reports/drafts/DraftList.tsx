@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, SectionHeading } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { selectDrafts } from '../../../store';
+import { selectReportDrafts } from '../../../store';
 import { spacing } from '../../../theme';
 import { DraftRow } from './DraftRow';
 
@@ -16,7 +16,10 @@ export function DraftList({ onOpen }: DraftListProps): ReactElement | null {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   // The list stays mounted under the form, where it would otherwise re-render on each keystroke.
-  const drafts = useAppSelector(selectDrafts, (previous, next) => !isFocused || previous === next);
+  const drafts = useAppSelector(
+    selectReportDrafts,
+    (previous, next) => !isFocused || previous === next,
+  );
 
   if (drafts.length === 0) return null;
   return (

@@ -9,13 +9,13 @@ import {
   RECORD_APPEARANCE,
 } from '../../../components';
 import { joinDetails } from '../../../i18n';
-import type { Draft } from '../../../store';
+import type { ReportDraft } from '../../../store';
 import { spacing, useTheme } from '../../../theme';
 import { DeleteDraftDialog } from './DeleteDraftDialog';
 import { useDraftDescription } from './useDraftDescription';
 
 interface DraftRowProps {
-  draft: Draft;
+  draft: ReportDraft;
   onPress: () => void;
 }
 

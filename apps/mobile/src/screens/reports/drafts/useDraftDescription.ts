@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRecordTitles } from '../../../hooks';
 import { joinDetails, listMediaCounts, useFormatters } from '../../../i18n';
-import type { Draft } from '../../../store';
+import type { ReportDraft } from '../../../store';
 
 interface DraftDescription {
   /** The draft's title, or "No title yet". */
@@ -12,7 +12,7 @@ interface DraftDescription {
   mediaSummary: string;
 }
 
-export function useDraftDescription(draft: Draft): DraftDescription {
+export function useDraftDescription(draft: ReportDraft): DraftDescription {
   const { media, updated_at } = draft;
   const { getDraftTitle } = useRecordTitles();
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Icon } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { selectDraft } from '../../../store';
+import { selectDraftOfKind } from '../../../store';
 import { sizes, spacing } from '../../../theme';
 import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { selectHasDraftContent } from './selectHasDraftContent';
@@ -15,7 +15,7 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElemen
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasContent = useAppSelector((state) => selectHasDraftContent(state, draftId));
   const draftToDelete = useAppSelector((state) =>
-    isDialogOpen ? selectDraft(state, draftId) : undefined,
+    isDialogOpen ? selectDraftOfKind(state, draftId, 'new_report') : undefined,
   );
 
   function openDialog(): void {

@@ -1,0 +1,38 @@
+import { isAnswered } from '@toeboard/shared';
+import { z } from 'zod';
+import { actionCompletionDraftSchema, actionDraftSchema } from './actionDrafts';
+import { inspectionAnswerDraftSchema, inspectionRunDraftSchema } from './inspectionDrafts';
+import { reportDraftSchema, reportEditDraftSchema, reportMediaDraftSchema } from './reportDrafts';
+
+export const draftSchema = z.discriminatedUnion('kind', [
+  reportDraftSchema,
+  reportEditDraftSchema,
+  reportMediaDraftSchema,
+  actionDraftSchema,
+  actionCompletionDraftSchema,
+  inspectionRunDraftSchema,
+  inspectionAnswerDraftSchema,
+]);
+export type Draft = z.infer<typeof draftSchema>;
+export type DraftOfKind<Kind extends Draft['kind']> = Extract<Draft, { kind: Kind }>;
+
+/** False while a draft holds only what the app filled in. Such a draft is not listed. */
+export function hasDraftContent(draft: Draft): boolean {
+  if (draft.media.length > 0) return true;
+  switch (draft.kind) {
+    case 'new_report': {
+      const { title, description, answers } = draft.values;
+      return [title, description, ...Object.values(answers)].some(isAnswered);
+    }
+    case 'new_action':
+      return [draft.values.title, draft.values.description].some(isAnswered);
+    case 'action_completion':
+      return isAnswered(draft.values.completion_note);
+    case 'report_media':
+      return false;
+    case 'report_edit':
+    case 'inspection_run':
+    case 'inspection_answer':
+      return true;
+  }
+}

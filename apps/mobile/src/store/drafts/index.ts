@@ -1,0 +1,5 @@
+export * from './actionDrafts';
+export * from './draft';
+export * from './draftBase';
+export * from './inspectionDrafts';
+export * from './reportDrafts';
