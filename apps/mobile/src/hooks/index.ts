@@ -7,3 +7,4 @@ export * from './useCurrentTime';
 export * from './useIsShortWindow';
 export * from './usePullToRefresh';
 export * from './useRecordTitles';
+export * from './useToday';
