@@ -1,8 +1,5 @@
-import type { ReportType } from '@toeboard/shared';
+import type { RecordKind } from '../store';
 import type { IconAppearance } from './IconDisc';
-
-/** Each kind is also the terminology key of its name. */
-export type RecordKind = ReportType | 'action' | 'inspection';
 
 export const RECORD_APPEARANCE: Record<RecordKind, IconAppearance> = {
   incident: { icon: 'medkit', tone: 'danger' },
@@ -11,3 +8,10 @@ export const RECORD_APPEARANCE: Record<RecordKind, IconAppearance> = {
   action: { icon: 'hammer', tone: 'accent' },
   inspection: { icon: 'clipboard', tone: 'success' },
 };
+
+const UNCACHED_RECORD_APPEARANCE: IconAppearance = { icon: 'document', tone: 'neutral' };
+
+/** `kind` is undefined for unsent work whose record is no longer cached. */
+export function getRecordAppearance(kind: RecordKind | undefined): IconAppearance {
+  return kind ? RECORD_APPEARANCE[kind] : UNCACHED_RECORD_APPEARANCE;
+}

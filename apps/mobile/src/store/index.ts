@@ -11,6 +11,7 @@ export * from './commands/syncCommands';
 export * from './createRuntime';
 export type * from './dependencies';
 export * from './drafts';
+export * from './recordNames';
 export type { RootState } from './rootReducer';
 export * from './selectors/draftSelectors';
 export * from './selectors/queueSelectors';

@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import drafts from './drafts.json';
 import media from './media.json';
 import profile from './profile.json';
 import records from './records.json';
@@ -14,6 +15,7 @@ export default {
   terms,
   auth,
   dashboard,
+  drafts,
   reports,
   media,
   records,

@@ -6,7 +6,7 @@ import { IconButton } from '../../components';
 import { joinDetails, useTerms } from '../../i18n';
 import type { ReportDraft } from '../../store';
 import { spacing, useTheme } from '../../theme';
-import { useDraftDescription } from '../reports/drafts/useDraftDescription';
+import { useDraftDescription } from '../drafts/useDraftDescription';
 import { RecordCard } from './RecordCard';
 import { ReportStatusChip } from './ReportStatusChip';
 
@@ -34,7 +34,7 @@ export function DraftCard({ draft, onDelete }: DraftCardProps): ReactElement {
       <IconButton
         icon="trash-outline"
         color={colors.textSecondary}
-        label={t('reports.drafts.deleteNamed', { title })}
+        label={t('drafts.deleteNamed', { title })}
         onPress={() => onDelete(draft)}
         style={styles.deleteButton}
       />

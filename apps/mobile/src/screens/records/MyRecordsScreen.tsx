@@ -4,7 +4,7 @@ import { EmptyState, Screen, ScreenHeader } from '../../components';
 import { useAppSelector } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectHasModule, type ReportDraft } from '../../store';
-import { DeleteDraftDialog } from '../reports/drafts/DeleteDraftDialog';
+import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { CardList } from './CardList';
 import { DraftCard } from './DraftCard';
 import { EmptyRecordList } from './EmptyRecordList';

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconDisc, RECORD_APPEARANCE, type RecordKind } from '../../components';
+import { AppText, Card, getRecordAppearance, IconDisc } from '../../components';
+import type { RecordKind } from '../../store';
 import { spacing } from '../../theme';
 
 interface RecordCardProps {
-  kind: RecordKind;
+  kind: RecordKind | undefined;
   title: string;
   details: string;
   chips?: ReactNode;
@@ -24,7 +25,7 @@ export function RecordCard({
 }: RecordCardProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
-      <IconDisc {...RECORD_APPEARANCE[kind]} />
+      <IconDisc {...getRecordAppearance(kind)} />
       <View style={styles.content}>
         <AppText variant="bodyStrong" numberOfLines={3}>
           {title}

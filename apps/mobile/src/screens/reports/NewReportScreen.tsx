@@ -8,7 +8,7 @@ import { useTerms } from '../../i18n';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { selectConfig, selectHasModule, startReportDraft } from '../../store';
 import { spacing } from '../../theme';
-import { DraftList } from './drafts/DraftList';
+import { DraftList } from '../drafts/DraftList';
 import { MissingConfigState } from './MissingConfigState';
 import { ReportTypeCard } from './ReportTypeCard';
 

@@ -6,7 +6,7 @@ import { AppPressable, AppText, Icon } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectDraftOfKind } from '../../../store';
 import { sizes, spacing } from '../../../theme';
-import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
+import { DeleteDraftDialog } from '../../drafts/DeleteDraftDialog';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
 export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElement | null {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components';
-import { useAppDispatch, useToast } from '../../../hooks';
-import { deleteDraft, type ReportDraft } from '../../../store';
+import { ConfirmDialog } from '../../components';
+import { useAppDispatch, useToast } from '../../hooks';
+import { deleteDraft, type Draft } from '../../store';
 import { useDraftDescription } from './useDraftDescription';
 
 interface DeleteDraftDialogProps {
-  draft: ReportDraft;
+  draft: Draft;
   /** Called after either answer. */
   onClose: () => void;
   onDeleted?: () => void;
@@ -21,11 +21,12 @@ export function DeleteDraftDialog({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { title, mediaSummary } = useDraftDescription(draft);
+  const { title, contentSummary } = useDraftDescription(draft);
+  const isNewRecord = draft.id === draft.record_id;
 
   function confirmDeletion(): void {
     void dispatch(deleteDraft(draft.id));
-    showToast({ variant: 'info', message: t('reports.drafts.deleted') });
+    showToast({ variant: 'info', message: t('drafts.deleted') });
     onClose();
     onDeleted?.();
   }
@@ -33,11 +34,11 @@ export function DeleteDraftDialog({
   return (
     <ConfirmDialog
       isVisible
-      title={t('reports.drafts.deleteTitle')}
-      message={t('reports.drafts.deleteMessage')}
-      items={[title, mediaSummary].filter(Boolean)}
-      confirmLabel={t('reports.drafts.delete')}
-      cancelLabel={t('reports.drafts.keep')}
+      title={t('drafts.deleteTitle')}
+      message={t(isNewRecord ? 'drafts.deleteMessage' : 'drafts.deleteChangesMessage')}
+      items={[title, contentSummary].filter(Boolean)}
+      confirmLabel={t('drafts.delete')}
+      cancelLabel={t('drafts.keep')}
       onConfirm={confirmDeletion}
       onCancel={onClose}
     />

@@ -7,10 +7,10 @@ import {
   IconDisc,
   ListRow,
   RECORD_APPEARANCE,
-} from '../../../components';
-import { joinDetails } from '../../../i18n';
-import type { ReportDraft } from '../../../store';
-import { spacing, useTheme } from '../../../theme';
+} from '../../components';
+import { joinDetails } from '../../i18n';
+import type { ReportDraft } from '../../store';
+import { spacing, useTheme } from '../../theme';
 import { DeleteDraftDialog } from './DeleteDraftDialog';
 import { useDraftDescription } from './useDraftDescription';
 
@@ -22,21 +22,21 @@ interface DraftRowProps {
 export function DraftRow({ draft, onPress }: DraftRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { title, savedAt, mediaSummary } = useDraftDescription(draft);
+  const { title, savedAt, contentSummary } = useDraftDescription(draft);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <View style={styles.row}>
       <AppPressable onPress={() => onPress()} style={styles.resumeButton}>
         <ListRow
           title={title}
-          subtitle={joinDetails([savedAt, mediaSummary])}
+          subtitle={joinDetails([savedAt, contentSummary])}
           leading={<IconDisc {...RECORD_APPEARANCE[draft.type]} />}
         />
       </AppPressable>
       <IconButton
         icon="trash-outline"
         color={colors.textSecondary}
-        label={t('reports.drafts.deleteNamed', { title })}
+        label={t('drafts.deleteNamed', { title })}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && <DeleteDraftDialog draft={draft} onClose={() => setIsDialogOpen(false)} />}

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ListCard, SectionHeading } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { selectReportDrafts } from '../../../store';
-import { spacing } from '../../../theme';
+import { ListCard, SectionHeading } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectReportDrafts } from '../../store';
+import { spacing } from '../../theme';
 import { DraftRow } from './DraftRow';
 
 interface DraftListProps {
@@ -24,7 +24,7 @@ export function DraftList({ onOpen }: DraftListProps): ReactElement | null {
   if (drafts.length === 0) return null;
   return (
     <View style={styles.section}>
-      <SectionHeading title={t('reports.drafts.heading')} />
+      <SectionHeading title={t('drafts.heading')} />
       <ListCard>
         {drafts.map((draft) => (
           <DraftRow key={draft.id} draft={draft} onPress={() => onOpen(draft.id)} />
