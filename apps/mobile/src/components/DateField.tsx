@@ -15,6 +15,7 @@ interface DateFieldProps extends FormFieldProps {
   mode: 'date' | 'datetime';
   value: string | null;
   onChange: (value: string) => void;
+  isPastAllowed?: boolean;
   isFutureAllowed?: boolean;
   /** Adds a button while the field has a value. */
   clearAction?: { label: string; onPress: () => void };
@@ -24,6 +25,7 @@ export function DateField({
   mode,
   value,
   onChange,
+  isPastAllowed = true,
   isFutureAllowed = true,
   clearAction,
   ...fieldProps
@@ -65,6 +67,7 @@ export function DateField({
             title={fieldProps.label}
             // dayjs reads `YYYY-MM-DD` as local midnight, whereas `new Date` reads it as UTC.
             value={dayjs(value ?? pickerOpenedAt).toDate()}
+            minimumDate={isPastAllowed ? undefined : dayjs(pickerOpenedAt).startOf('day').toDate()}
             maximumDate={isFutureAllowed ? undefined : pickerOpenedAt}
             onConfirm={confirmSelection}
             onCancel={() => setPickerOpenedAt(null)}

@@ -17,6 +17,10 @@ export type RootStackParamList = {
   ReportForm: { draftId: string };
   ReportDetail: { reportId: string };
   RecordList: { list: 'open_actions' | 'approvals' };
+  ActionForm: { draftId: string };
+  ActionDetail: { actionId: string };
+  ActionEdit: { actionId: string };
+  ActionCompletion: { draftId: string };
   Camera: { draftId: string };
   DraftMediaViewer: { draftId: string; initialIndex: number };
   RecordMediaViewer: { media: Media[]; initialIndex: number };

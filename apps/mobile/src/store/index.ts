@@ -1,3 +1,4 @@
+export * from './commands/actionCommands';
 export * from './commands/CommandError';
 export { deleteDraft, flushDrafts, updateDraftValues } from './commands/draftCommands';
 export * from './commands/draftMediaCommands';

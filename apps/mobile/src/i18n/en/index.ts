@@ -1,3 +1,4 @@
+import actions from './actions.json';
 import auth from './auth.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
@@ -20,6 +21,7 @@ export default {
   media,
   records,
   reportDetail,
+  actions,
   sync,
   profile,
 };

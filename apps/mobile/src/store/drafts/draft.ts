@@ -1,6 +1,10 @@
 import { isAnswered } from '@toeboard/shared';
 import { z } from 'zod';
-import { actionCompletionDraftSchema, actionDraftSchema } from './actionDrafts';
+import {
+  actionCompletionDraftSchema,
+  actionDraftSchema,
+  listChangedActionFields,
+} from './actionDrafts';
 import { inspectionAnswerDraftSchema, inspectionRunDraftSchema } from './inspectionDrafts';
 import { reportDraftSchema, reportEditDraftSchema, reportMediaDraftSchema } from './reportDrafts';
 
@@ -25,7 +29,7 @@ export function hasDraftContent(draft: Draft): boolean {
       return [title, description, ...Object.values(answers)].some(isAnswered);
     }
     case 'new_action':
-      return [draft.values.title, draft.values.description].some(isAnswered);
+      return listChangedActionFields(draft.initial_values, draft.values).length > 0;
     case 'action_completion':
       return isAnswered(draft.values.completion_note);
     case 'report_media':

@@ -1,0 +1,7 @@
+export { ActionCard } from './ActionCard';
+export { ActionStatusChip } from './ActionStatusChip';
+export { DueDateField } from './form/DueDateField';
+export { LinkedActionRow } from './LinkedActionRow';
+export { LinkedActionsCard } from './LinkedActionsCard';
+export { useRaiseAction } from './useRaiseAction';
+export { UserSelectField } from './UserSelectField';
