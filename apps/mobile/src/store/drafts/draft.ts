@@ -32,10 +32,11 @@ export function hasDraftContent(draft: Draft): boolean {
       return listChangedActionFields(draft.initial_values, draft.values).length > 0;
     case 'action_completion':
       return isAnswered(draft.values.completion_note);
+    case 'inspection_run':
+      return draft.started_at !== undefined;
     case 'report_media':
       return false;
     case 'report_edit':
-    case 'inspection_run':
     case 'inspection_answer':
       return true;
   }

@@ -1,4 +1,4 @@
-import { answerResultSchema } from '@toeboard/shared';
+import { answerResultSchema, type InspectionInput } from '@toeboard/shared';
 import { z } from 'zod';
 import { draftBaseSchema } from './draftBase';
 
@@ -8,6 +8,8 @@ export const inspectionRunDraftSchema = draftBaseSchema.extend({
   checklist_id: z.string(),
   checklist_version: z.int(),
   site_id: z.string(),
+  /** The time of the first answer. Until then the run is an empty draft. */
+  started_at: z.string().optional(),
 });
 export type InspectionRunDraft = z.infer<typeof inspectionRunDraftSchema>;
 
@@ -15,6 +17,26 @@ export type InspectionRunDraft = z.infer<typeof inspectionRunDraftSchema>;
 export const inspectionAnswerDraftSchema = draftBaseSchema.extend({
   kind: z.literal('inspection_answer'),
   item_id: z.string(),
-  values: z.object({ result: answerResultSchema.nullable(), note: z.string() }),
+  values: z.object({ result: answerResultSchema, note: z.string() }),
 });
 export type InspectionAnswerDraft = z.infer<typeof inspectionAnswerDraftSchema>;
+
+export function isAdHocRun(run: InspectionRunDraft): boolean {
+  return run.id === run.record_id;
+}
+
+type RunDetails = Pick<
+  InspectionRunDraft,
+  'checklist_id' | 'checklist_version' | 'site_id' | 'started_at'
+>;
+
+export function buildAdHocInput(run: RunDetails, userId: string): InspectionInput {
+  return {
+    kind: 'ad_hoc',
+    checklist_id: run.checklist_id,
+    checklist_version: run.checklist_version,
+    site_id: run.site_id,
+    assignee_id: userId,
+    created_at: run.started_at,
+  };
+}

@@ -1,0 +1,136 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  canTransition,
+  findChecklist,
+  INSPECTION_TRANSITIONS,
+  isFailNoteMissing,
+  type AnswerResult,
+  type Checklist,
+  type Inspection,
+} from '@toeboard/shared';
+import { isAdHocRun, type InspectionAnswerDraft, type InspectionRunDraft } from '../drafts';
+import type { RootState } from '../rootReducer';
+import { selectDraftOfKind, selectDrafts, selectIsDraftSubmitted } from './draftSelectors';
+import { selectInspection } from './recordSelectors';
+import { selectConfig, selectUser } from './sessionSelectors';
+import { selectIsCacheIncomplete } from './storageSelectors';
+
+/** Why a run can no longer complete the inspection that it was started on. */
+export type RunConflict = 'reassigned' | 'cancelled' | 'completed';
+
+export type ResultCounts = Record<AnswerResult, number>;
+
+export interface RunProgress {
+  itemCount: number;
+  answeredCount: number;
+  missingNoteCount: number;
+  resultCounts: ResultCounts;
+  isComplete: boolean;
+}
+
+type AnswersByItemId = ReadonlyMap<string, InspectionAnswerDraft>;
+
+const NO_ANSWERS: AnswersByItemId = new Map();
+
+const sortChecklistItems = weakMapMemoize((checklist: Checklist): Checklist => ({
+  ...checklist,
+  items: [...checklist.items].sort((first, second) => first.order - second.order),
+}));
+
+/** The checklist version of an inspection or a run, with its items in order. */
+export function selectChecklist(
+  state: RootState,
+  { checklist_id, checklist_version }: Pick<Inspection, 'checklist_id' | 'checklist_version'>,
+): Checklist | undefined {
+  const config = selectConfig(state);
+  const checklist = config && findChecklist(config, checklist_id, checklist_version);
+  return checklist ? sortChecklistItems(checklist) : undefined;
+}
+
+export function selectRun(state: RootState, runId: string): InspectionRunDraft | undefined {
+  return selectDraftOfKind(state, runId, 'inspection_run');
+}
+
+export function selectRunChecklist(state: RootState, runId: string): Checklist | undefined {
+  const run = selectRun(state, runId);
+  return run && selectChecklist(state, run);
+}
+
+/** The runs that have at least one answer. */
+export const selectUnfinishedRuns = createSelector([selectDrafts], (drafts) =>
+  drafts.filter((draft) => draft.kind === 'inspection_run'),
+);
+
+export function selectUnfinishedRun(
+  state: RootState,
+  inspectionId: string,
+): InspectionRunDraft | undefined {
+  return selectUnfinishedRuns(state).find((run) => run.record_id === inspectionId);
+}
+
+const selectAnswersByInspectionId = createSelector(
+  [(state: RootState) => state.drafts.entities],
+  (draftsById) => {
+    const answersByInspectionId = new Map<string, Map<string, InspectionAnswerDraft>>();
+    for (const draft of Object.values(draftsById)) {
+      if (draft.kind !== 'inspection_answer') continue;
+      const answers = answersByInspectionId.get(draft.record_id) ?? new Map();
+      answersByInspectionId.set(draft.record_id, answers.set(draft.item_id, draft));
+    }
+    return answersByInspectionId;
+  },
+);
+
+export function selectRunAnswers(state: RootState, runId: string): AnswersByItemId {
+  const run = selectRun(state, runId);
+  return (run && selectAnswersByInspectionId(state).get(run.record_id)) ?? NO_ANSWERS;
+}
+
+export function countResults(answers: { result: AnswerResult }[]): ResultCounts {
+  const resultCounts = { pass: 0, fail: 0, na: 0 };
+  for (const { result } of answers) resultCounts[result] += 1;
+  return resultCounts;
+}
+
+export const selectRunProgress = createSelector(
+  [selectRunChecklist, selectRunAnswers],
+  (checklist, answersByItemId): RunProgress => {
+    const answers = [...answersByItemId.values()].map(({ values }) => values);
+    const missingNoteCount = answers.filter(isFailNoteMissing).length;
+    return {
+      itemCount: checklist?.items.length ?? answers.length,
+      answeredCount: answers.length,
+      missingNoteCount,
+      resultCounts: countResults(answers),
+      isComplete: answers.length === checklist?.items.length && missingNoteCount === 0,
+    };
+  },
+);
+
+/** The indexes of the items that lack an answer or a required note, in ascending order. */
+export const selectIncompleteItemIndexes = createSelector(
+  [selectRunChecklist, selectRunAnswers],
+  (checklist, answersByItemId) =>
+    (checklist?.items ?? []).flatMap((item, index) => {
+      const answer = answersByItemId.get(item.id);
+      return !answer || isFailNoteMissing(answer.values) ? [index] : [];
+    }),
+);
+
+/** A worker stops receiving an inspection once it is reassigned, so `inspection` can be missing. */
+export function classifyRunConflict(inspection: Inspection | undefined): RunConflict {
+  const status = inspection?.status;
+  return status === 'cancelled' || status === 'completed' ? status : 'reassigned';
+}
+
+export function selectRunConflict(state: RootState, runId: string): RunConflict | null {
+  const run = selectRun(state, runId);
+  if (!run || isAdHocRun(run)) return null;
+  // Between queueing a run and deleting its draft, the inspection is completed by this very run.
+  if (selectIsDraftSubmitted(state, runId)) return null;
+  const inspection = selectInspection(state, run.record_id);
+  if (!inspection && selectIsCacheIncomplete(state)) return null;
+  const canComplete =
+    inspection && canTransition(selectUser(state), inspection, INSPECTION_TRANSITIONS.complete);
+  return canComplete ? null : classifyRunConflict(inspection);
+}

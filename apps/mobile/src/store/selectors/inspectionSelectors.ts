@@ -1,0 +1,128 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { isInspectionOverdue, type Inspection, type InspectionStatus } from '@toeboard/shared';
+import dayjs from 'dayjs';
+import type { RootState } from '../rootReducer';
+import { selectDraftOfKind } from './draftSelectors';
+import { selectRefusedRuns } from './inspectionRefusalSelectors';
+import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
+import { selectRecords } from './recordSelectors';
+import { selectUser } from './sessionSelectors';
+
+const DUE_SOON_DAY_COUNT = 7;
+const RECENT_FAILURE_DAY_COUNT = 14;
+
+export type DueGroup = 'overdue' | 'today' | 'soon' | 'later';
+
+export interface UnactionedFailure {
+  inspection: Inspection;
+  /** The number of failed items that have no action. */
+  itemCount: number;
+}
+
+export interface AnswerSource {
+  inspectionId: string;
+  /** Set while the answer belongs to an unfinished run on this phone. */
+  runId: string | null;
+  checklistName: string;
+  /** Starts at 1. */
+  itemNumber: number;
+  itemText: string;
+}
+
+export function getDueGroup(inspection: Inspection, today: string): DueGroup {
+  if (isInspectionOverdue(inspection, today)) return 'overdue';
+  const dueDate = inspection.scheduled_for ?? today;
+  if (dueDate === today) return 'today';
+  return dayjs(dueDate).diff(today, 'day') <= DUE_SOON_DAY_COUNT ? 'soon' : 'later';
+}
+
+/** The status that users see. The server stores `planned` for all three unfinished ones. */
+export function getInspectionStatus(
+  inspection: Inspection,
+  today: string,
+  hasUnfinishedRun: boolean,
+): InspectionStatus {
+  if (isInspectionOverdue(inspection, today)) return 'overdue';
+  return inspection.status === 'planned' && hasUnfinishedRun ? 'in_progress' : inspection.status;
+}
+
+function compareDueDates(first: Inspection, second: Inspection): number {
+  if (first.scheduled_for === second.scheduled_for) return first.id < second.id ? -1 : 1;
+  return (first.scheduled_for ?? '') < (second.scheduled_for ?? '') ? -1 : 1;
+}
+
+const selectInspections = createSelector([selectRecords], (records) =>
+  records.flatMap(({ table, record }) => (table === 'inspections' ? [record] : [])),
+);
+
+/** Everyone's inspections that are still to be run, earliest due date first. */
+export const selectPlannedInspections = createSelector(
+  [selectInspections, selectRefusedRuns],
+  (inspections, refusedRuns) =>
+    inspections
+      .filter(({ status }) => status === 'planned')
+      .filter(({ id }) => !refusedRuns.some(({ result }) => result.id === id))
+      .sort(compareDueDates),
+);
+
+/** The user's inspections that are overdue or due within 7 days of `today`. */
+export const selectDueInspections = createSelector(
+  [selectPlannedInspections, selectUser, (_state: RootState, today: string) => today],
+  (inspections, user, today) =>
+    inspections.filter(
+      (inspection) =>
+        inspection.assignee_id === user.id && getDueGroup(inspection, today) !== 'later',
+    ),
+);
+
+/** The inspections of the last 14 days with a failed item that has no action. */
+export const selectUnactionedFailures = createSelector(
+  [selectInspections, selectRecords, (_state: RootState, today: string) => today],
+  (inspections, records, today): UnactionedFailure[] => {
+    const cutoff = dayjs(today).subtract(RECENT_FAILURE_DAY_COUNT, 'day').toISOString();
+    const sourceIds = new Set(
+      records.map(({ table, record }) =>
+        table === 'corrective_actions' ? record.source_id : null,
+      ),
+    );
+    return inspections
+      .filter(({ completed_at }) => completed_at !== null && completed_at >= cutoff)
+      .map((inspection) => ({
+        inspection,
+        itemCount: inspection.answers.filter(
+          ({ id, result }) => result === 'fail' && !sourceIds.has(id),
+        ).length,
+      }))
+      .filter(({ itemCount }) => itemCount > 0);
+  },
+);
+
+const selectFinishedAnswersById = createSelector(
+  [selectInspections, selectRefusedRuns],
+  (inspections, refusedRuns) =>
+    new Map(
+      [...inspections, ...refusedRuns.map(({ result }) => result)].flatMap((inspection) =>
+        inspection.answers.map(({ id, item_id }) => [id, { inspection, item_id }] as const),
+      ),
+    ),
+);
+
+function findAnswerSource(state: RootState, answerId: string): AnswerSource | undefined {
+  const draft = selectDraftOfKind(state, answerId, 'inspection_answer');
+  const run = draft && selectUnfinishedRun(state, draft.record_id);
+  const finishedAnswer = run ? undefined : selectFinishedAnswersById(state).get(answerId);
+  const parent = run ?? finishedAnswer?.inspection;
+  const checklist = parent && selectChecklist(state, parent);
+  const item = checklist?.items.find(({ id }) => id === (finishedAnswer ?? draft)?.item_id);
+  if (!parent || !checklist || !item) return undefined;
+  return {
+    inspectionId: run?.record_id ?? parent.id,
+    runId: run?.id ?? null,
+    checklistName: checklist.name,
+    itemNumber: checklist.items.indexOf(item) + 1,
+    itemText: item.text,
+  };
+}
+
+/** The inspection and item of an answer. Undefined while the answer has not reached this phone. */
+export const selectAnswerSource = weakMapMemoize(findAnswerSource);
