@@ -1,3 +1,4 @@
+import { CONSTRUCTION_CHECKLISTS } from './checklists';
 import type { TenantFile } from './types';
 
 /** Default terminology, every module, a 5 by 5 matrix and a two-step incident chain. */
@@ -51,16 +52,5 @@ export const CONSTRUCTION_TENANT: TenantFile = {
     near_miss: ['supervisor'],
     observation: ['supervisor'],
   },
-  checklists: [
-    {
-      key: 'scaffold',
-      name: 'Weekly scaffold check',
-      items: [
-        { id: 'base-plates', text: 'Base plates sit on firm ground' },
-        { id: 'ladder', text: 'Ladder is tied off at the top' },
-        { id: 'guard-rails', text: 'Guard rails are secure on every platform' },
-        { id: 'toe-boards', text: 'Toe boards fitted on every open edge' },
-      ],
-    },
-  ],
+  checklists: CONSTRUCTION_CHECKLISTS,
 };

@@ -1,0 +1,57 @@
+import type { TenantFile } from './types';
+
+export const CONSTRUCTION_CHECKLISTS: TenantFile['checklists'] = [
+  {
+    key: 'scaffold',
+    name: 'Weekly scaffold check',
+    items: [
+      { id: 'base-plates', text: 'Base plates sit on firm ground' },
+      { id: 'ladder', text: 'Ladder is tied off at the top' },
+      { id: 'guard-rails', text: 'Guard rails are secure on every platform' },
+      { id: 'toe-boards', text: 'Toe boards fitted on every open edge' },
+      { id: 'standards', text: 'Standards are upright and undamaged' },
+      { id: 'ties', text: 'Ties to the building are all in place' },
+      { id: 'bracing', text: 'Bracing is complete, with tight couplers' },
+      { id: 'boards', text: 'Platforms are fully boarded, with no split boards' },
+      { id: 'loading', text: 'Stored materials are within the posted load' },
+      { id: 'gates', text: 'Loading bay gates close by themselves' },
+      { id: 'netting', text: 'Debris netting is fixed and has no tears' },
+      { id: 'tag', text: 'Tag at the foot of the ladder is up to date' },
+    ],
+  },
+  {
+    key: 'ladder',
+    name: 'Ladder check',
+    items: [
+      { id: 'label', text: 'Asset number and load rating can be read' },
+      { id: 'stiles', text: 'Stiles are straight, with no cracks or dents' },
+      { id: 'rungs', text: 'Rungs are all present and none turns by hand' },
+      { id: 'feet', text: 'Feet are fitted and still have tread' },
+      { id: 'clean', text: 'No mud, oil or paint on the rungs' },
+      { id: 'fixings', text: 'Rivets and bolts are tight' },
+      { id: 'locks', text: 'Extension locks engage on both sides' },
+      { id: 'rope', text: 'Rope and pulley run freely' },
+      { id: 'stabiliser', text: 'Stabiliser bar is fitted and straight' },
+      { id: 'storage', text: 'Stored on its rack, under cover' },
+    ],
+  },
+  {
+    key: 'forklift',
+    name: 'Forklift check',
+    items: [
+      { id: 'tyres', text: 'Tyres have no deep cuts, and wheel nuts are tight' },
+      { id: 'forks', text: 'Forks are level, uncracked and pinned in place' },
+      { id: 'chains', text: 'Mast chains are oiled and evenly tensioned' },
+      { id: 'hydraulics', text: 'No leaks from hoses or rams' },
+      { id: 'fluids', text: 'Oil, coolant and fuel are above their marks' },
+      { id: 'guard', text: 'Overhead guard and load backrest are secure' },
+      { id: 'seat-belt', text: 'Seat belt latches and retracts' },
+      { id: 'horn', text: 'Horn and reversing alarm can be heard' },
+      { id: 'lights', text: 'Lights and beacon work' },
+      { id: 'mirrors', text: 'Mirrors are clean and unbroken' },
+      { id: 'brakes', text: 'Foot brake and parking brake both hold' },
+      { id: 'controls', text: 'Steering, lift and tilt move smoothly' },
+      { id: 'plate', text: 'Capacity plate matches the attachment fitted' },
+    ],
+  },
+];
