@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@toeboard/shared';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { FormField } from '../../components';
@@ -13,18 +13,25 @@ import { MediaGrid } from './thumbnails/MediaGrid';
 import { MediaThumbnail } from './thumbnails/MediaThumbnail';
 import { TileContent } from './thumbnails/TileContent';
 
+interface DraftMediaFieldProps {
+  draftId: string;
+  /** Tiles for the media that the draft's record already has. */
+  children?: ReactNode;
+}
+
 /** The "Photos and video" field of any kind of draft. */
-export function DraftMediaField({ draftId }: { draftId: string }): ReactElement {
+export function DraftMediaField({ draftId, children }: DraftMediaFieldProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const navigation = useNavigation();
-  const { media, processingCount, freeSlotCount } = useDraftMedia(draftId);
+  const { media, recordMediaCount, processingCount, freeSlotCount } = useDraftMedia(draftId);
   const { openCamera, openGallery } = useMediaSources(draftId);
+  const totalCount = recordMediaCount + media.length;
 
   return (
     <FormField
       label={t('media.fieldLabel')}
-      hint={t('media.position', { position: media.length, total: LIMITS.mediaPerParent })}
+      hint={t('media.position', { position: totalCount, total: LIMITS.mediaPerParent })}
     >
       <MediaGrid>
         <AddMediaTile
@@ -39,11 +46,12 @@ export function DraftMediaField({ draftId }: { draftId: string }): ReactElement 
           isLimitReached={freeSlotCount === 0}
           onPress={openGallery}
         />
+        {children}
         {media.map((item, index) => (
           <MediaThumbnail
             key={item.id}
             item={item}
-            label={formatItemLabel(t, item, index, media.length)}
+            label={formatItemLabel(t, item, recordMediaCount + index, totalCount)}
             onPress={() =>
               navigation.navigate('DraftMediaViewer', { draftId, initialIndex: index })
             }

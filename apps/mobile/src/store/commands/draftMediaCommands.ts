@@ -1,6 +1,7 @@
 import { LIMITS, MAX_BYTES_BY_MEDIA_KIND, type MediaKind } from '@toeboard/shared';
 import { getMediaPath } from '../../storage/userPaths';
 import type { DraftMedia } from '../drafts';
+import { selectDraftRecordMedia } from '../selectors/draftMediaSelectors';
 import { selectDraft } from '../selectors/draftSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { localMediaActions } from '../slices/localMediaSlice';
@@ -42,7 +43,8 @@ function changeDraftMedia(
   return (dispatch, getState, { getTimestamp }) => {
     const draft = requireDraft(getState(), draftId);
     const media = changeList(draft.media);
-    if (media.length > LIMITS.mediaPerParent) {
+    const totalCount = selectDraftRecordMedia(getState(), draftId).length + media.length;
+    if (media.length > draft.media.length && totalCount > LIMITS.mediaPerParent) {
       throw new CommandError(
         'media_limit_reached',
         `media must have at most ${LIMITS.mediaPerParent} items`,
