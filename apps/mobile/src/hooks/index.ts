@@ -6,5 +6,7 @@ export { useBottomInset } from './useBottomInset';
 export * from './useCurrentTime';
 export * from './useIsShortWindow';
 export * from './usePullToRefresh';
+export * from './useQueueCommand';
+export * from './useQueuedFeedback';
 export * from './useRecordTitles';
 export * from './useToday';

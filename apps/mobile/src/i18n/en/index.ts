@@ -3,6 +3,8 @@ import auth from './auth.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import drafts from './drafts.json';
+import forms from './forms.json';
+import history from './history.json';
 import media from './media.json';
 import profile from './profile.json';
 import records from './records.json';
@@ -18,6 +20,8 @@ export default {
   dashboard,
   drafts,
   reports,
+  forms,
+  history,
   media,
   records,
   reportDetail,

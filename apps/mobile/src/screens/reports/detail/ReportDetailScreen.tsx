@@ -7,7 +7,7 @@ import { useTerms } from '../../../i18n';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { selectReport } from '../../../store';
 import { DetailsCard } from './DetailsCard';
-import { HistoryCard } from './HistoryCard';
+import { ReportHistoryCard } from './ReportHistoryCard';
 import { SeverityCard } from './SeverityCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -32,13 +32,10 @@ export function ReportDetailScreen({
     >
       {report ? (
         <>
-          <SummaryCard
-            report={report}
-            onOpenQueue={() => navigation.popTo('Tabs', { screen: 'Sync' })}
-          />
+          <SummaryCard report={report} />
           <SeverityCard report={report} />
           <DetailsCard report={report} />
-          <HistoryCard report={report} />
+          <ReportHistoryCard report={report} />
         </>
       ) : (
         <EmptyState

@@ -9,15 +9,10 @@ import { selectSitesById, selectUsersById } from '../../../store';
 import { spacing } from '../../../theme';
 import { MediaGallery } from '../../media';
 import { ReportStatusChip } from '../../records/ReportStatusChip';
+import { SyncFailureNotice } from '../../sync/SyncFailureNotice';
 import { SyncStateLabel } from '../../sync/SyncStateLabel';
-import { SyncFailureNotice } from './SyncFailureNotice';
 
-interface SummaryCardProps {
-  report: Report;
-  onOpenQueue: () => void;
-}
-
-export function SummaryCard({ report, onOpenQueue }: SummaryCardProps): ReactElement {
+export function SummaryCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const author = useAppSelector(selectUsersById).get(report.author_id);
@@ -36,7 +31,7 @@ export function SummaryCard({ report, onOpenQueue }: SummaryCardProps): ReactEle
           {joinDetails([author?.name, site?.name, formatDateTime(report.occurred_at)])}
         </AppText>
       </View>
-      <SyncFailureNotice recordId={report.id} onOpenQueue={onOpenQueue} />
+      <SyncFailureNotice recordId={report.id} />
       {report.status === 'rejected' && report.reject_reason !== null && (
         <Notice tone="danger" title={t('reportDetail.rejected')} message={report.reject_reason} />
       )}

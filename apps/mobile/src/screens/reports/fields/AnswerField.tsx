@@ -2,12 +2,11 @@ import { formatNumberInput, type TemplateField } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../../../components';
+import { DateField, LimitedTextField } from '../../../components';
 import { useDevice } from '../../../hooks';
 import type { AnswerFormValues } from './answerValues';
 import { ChoiceField } from './ChoiceField';
 import { getAnswerError, textAnswerSchema } from './fieldErrors';
-import { LimitedTextField } from './LimitedTextField';
 import { NumberField } from './NumberField';
 
 interface AnswerFieldProps {

@@ -2,11 +2,11 @@ import { descriptionSchema, titleSchema, type Site, type TemplateField } from '@
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getMaxLengthError, LimitedTextField } from '../../../components';
 import type { Coordinates } from '../location/coordinates';
 import { LocationField } from '../location/LocationField';
 import { AnswerField } from './AnswerField';
-import { getMaxLengthError, getTitleError } from './fieldErrors';
-import { LimitedTextField } from './LimitedTextField';
+import { getTitleError } from './fieldErrors';
 import type { ReportFormValues } from './reportFormValues';
 import { findNearestSite } from './sitePreselection';
 import { TimeAndSiteFields } from './TimeAndSiteFields';

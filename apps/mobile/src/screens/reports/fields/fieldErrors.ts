@@ -9,21 +9,12 @@ import {
   type TemplateField,
 } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
-import type { ZodString } from 'zod';
+import { getMaxLengthError } from '../../../components';
 import { isNumberText } from './answerValues';
 
 // Each function returns the message to show under the field, or undefined for a valid value.
 
 export const textAnswerSchema = createTextSchema(LIMITS.textLength);
-
-export function getMaxLengthError(
-  t: TFunction,
-  schema: ZodString,
-  text: string,
-): string | undefined {
-  const isTooLong = schema.safeParse(text).error?.issues.some(({ code }) => code === 'too_big');
-  return isTooLong ? t('reports.errors.textTooLong', { limit: schema.maxLength }) : undefined;
-}
 
 export function getTitleError(t: TFunction, title: string): string | undefined {
   if (titleSchema.safeParse(title).success) return undefined;

@@ -1,25 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { FormScreen, ScreenHeader } from '../../../components';
+import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
+import { selectHasModule } from '../../../store';
+import {
+  DeleteDraftButton,
+  DraftFormFooter,
+  DraftSaveStatus,
+  SaveFailureNotice,
+  useEmptyDraftCleanup,
+} from '../../forms';
 import { DraftMediaField } from '../../media';
 import { ReportFormFields } from '../fields/ReportFormFields';
-import { DeleteDraftButton } from './DeleteDraftButton';
-import { DraftFormFooter } from './DraftFormFooter';
-import { DraftSaveStatus } from './DraftSaveStatus';
-import { SaveFailureNotice } from './SaveFailureNotice';
 import { useDraftForm, type DraftFormOptions } from './useDraftForm';
-import { useDraftSubmission } from './useDraftSubmission';
-import { useEmptyDraftCleanup } from './useEmptyDraftCleanup';
+import { useReportSubmission } from './useReportSubmission';
 
 export function DraftForm(props: DraftFormOptions): ReactElement {
   const { initialDraft, templateFields, sites } = props;
   const draftId = initialDraft.id;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTerm } = useTerms();
+  const hasReportsModule = useAppSelector((state) => selectHasModule(state, 'reports'));
   const form = useDraftForm(props);
-  const submission = useDraftSubmission(form, props);
+  const submission = useReportSubmission(form, props);
   useEmptyDraftCleanup(draftId);
 
   return (
@@ -32,7 +39,13 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
           trailing={<DraftSaveStatus draftId={draftId} />}
         />
       }
-      footer={<DraftFormFooter draftId={draftId} submission={submission} />}
+      footer={
+        <DraftFormFooter
+          draftId={draftId}
+          submission={submission}
+          disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
+        />
+      }
     >
       <SaveFailureNotice />
       <DraftMediaField draftId={draftId} />

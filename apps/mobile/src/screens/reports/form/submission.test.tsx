@@ -208,7 +208,7 @@ describe('Submit while a photo is processing', () => {
     await pressButton('Back');
     await finishProcessing();
 
-    expect(await screen.findByText(/Your report is still a draft/)).toBeVisible();
+    expect(await screen.findByText(/Your work is still a draft/)).toBeVisible();
     expect(selectDrafts(app.getStore().getState())).toHaveLength(1);
   });
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ToastContent } from '../../../components/Toast';
 import { useAppStore, useToast } from '../../../hooks';
 import { useTerms } from '../../../i18n';
+import { waitUntil } from '../../forms/waitUntil';
 import { selectDeliveryStatus, type DeliveryStatus } from './selectDeliveryStatus';
-import { waitUntil } from './waitUntil';
 
 /**
  * Returns a function that tells the user where a newly queued report is. It outlives the form and

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAppStore } from '../../../hooks';
-import { deleteDraft } from '../../../store';
+import { useAppStore } from '../../hooks';
+import { deleteDraft } from '../../store';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
 /** Deletes the draft if it is empty when the user leaves the screen, by any button or gesture. */

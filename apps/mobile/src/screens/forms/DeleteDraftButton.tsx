@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppPressable, AppText, Icon } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { selectDraftOfKind } from '../../../store';
-import { sizes, spacing } from '../../../theme';
-import { DeleteDraftDialog } from '../../drafts/DeleteDraftDialog';
+import { AppPressable, AppText, Icon } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectDraft } from '../../store';
+import { sizes, spacing } from '../../theme';
+import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
 export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElement | null {
@@ -15,7 +15,7 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElemen
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasContent = useAppSelector((state) => selectHasDraftContent(state, draftId));
   const draftToDelete = useAppSelector((state) =>
-    isDialogOpen ? selectDraftOfKind(state, draftId, 'new_report') : undefined,
+    isDialogOpen ? selectDraft(state, draftId) : undefined,
   );
 
   function openDialog(): void {
@@ -29,7 +29,7 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElemen
       <AppPressable onPress={openDialog} style={styles.button}>
         <Icon name="trash-outline" tone="danger" size={18} />
         <AppText variant="label" tone="danger">
-          {t('reports.drafts.deleteThis')}
+          {t('forms.draft.deleteThis')}
         </AppText>
       </AppPressable>
       {draftToDelete && (

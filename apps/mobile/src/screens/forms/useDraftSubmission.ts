@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { useAppStore, useDevice, useToast } from '../../../hooks';
-import type { RootStackScreenProps } from '../../../navigation/types';
-import { CommandError, logError, selectDraft, submitReportDraft } from '../../../store';
-import { buildReportFields, type ReportFormValues } from '../fields/reportFormValues';
-import { useDeliveryToasts } from './useDeliveryToasts';
-import type { DraftFormOptions } from './useDraftForm';
+import { useAppStore, useDevice, useToast } from '../../hooks';
+import { CommandError, logError, selectDraft } from '../../store';
 import { useWaitForMedia } from './useWaitForMedia';
 
 type FailureReason = 'mediaFailed' | 'storageFailed' | 'unexpectedError';
@@ -21,17 +16,17 @@ export interface DraftSubmission {
   submitDraft: () => Promise<void>;
 }
 
+/** Runs `validateAndEnqueue` once for any number of quick taps, after the draft's media is attached. */
 export function useDraftSubmission(
-  form: UseFormReturn<ReportFormValues>,
-  { initialDraft, templateFields }: DraftFormOptions,
+  draftId: string,
+  validateAndEnqueue: () => Promise<void>,
 ): DraftSubmission {
   const { t } = useTranslation();
-  const navigation = useNavigation<RootStackScreenProps<'ReportForm'>['navigation']>();
+  const navigation = useNavigation();
   const store = useAppStore();
-  const { haptics, getDecimalSeparator } = useDevice();
+  const { haptics } = useDevice();
   const { showToast } = useToast();
-  const showDeliveryToasts = useDeliveryToasts(initialDraft.id, initialDraft.type);
-  const waitForMedia = useWaitForMedia(initialDraft.id);
+  const waitForMedia = useWaitForMedia(draftId);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // Further taps can arrive before the render that disables the button.
@@ -39,29 +34,20 @@ export function useDraftSubmission(
 
   function showFailure(reason: FailureReason): void {
     haptics.playFeedback('error');
-    const message = t(`reports.submit.${reason}`);
+    const message = t(`forms.submit.${reason}`);
     setFailureMessage(message);
     AccessibilityInfo.announceForAccessibility(message);
   }
 
-  async function enqueueReport(values: ReportFormValues): Promise<void> {
-    const fields = buildReportFields(values, templateFields, getDecimalSeparator());
-    const outcome = await store.dispatch(submitReportDraft(initialDraft.id, fields));
-    if (outcome === 'duplicate') return;
-    haptics.playFeedback('success');
-    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Dashboard' });
-    void showDeliveryToasts();
-  }
-
-  async function validateAndEnqueue(): Promise<void> {
+  async function submitAfterMedia(): Promise<void> {
     const isMediaComplete = await waitForMedia();
     // During the wait, the user can delete the draft or open another screen.
-    if (!selectDraft(store.getState(), initialDraft.id)) return;
+    if (!selectDraft(store.getState(), draftId)) return;
     if (!navigation.isFocused()) {
-      return showToast({ variant: 'error', message: t('reports.submit.formLeft') });
+      return showToast({ variant: 'error', message: t('forms.submit.formLeft') });
     }
     if (!isMediaComplete) return showFailure('mediaFailed');
-    await form.handleSubmit(enqueueReport, () => haptics.playFeedback('error'))();
+    await validateAndEnqueue();
   }
 
   async function submitDraft(): Promise<void> {
@@ -71,7 +57,7 @@ export function useDraftSubmission(
     setFailureMessage(null);
     Keyboard.dismiss();
     try {
-      await validateAndEnqueue();
+      await submitAfterMedia();
     } catch (error) {
       const isStorageFailure = error instanceof CommandError && error.code === 'storage_failed';
       if (!isStorageFailure) store.dispatch(logError(error));

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '../../../components';
-import { useAppDispatch, useAppSelector, useToast } from '../../../hooks';
-import { flushDrafts } from '../../../store';
+import { Button } from '../../components';
+import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
+import { flushDrafts } from '../../store';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
 interface SaveDraftButtonProps {
@@ -21,15 +21,15 @@ export function SaveDraftButton({ draftId, style }: SaveDraftButtonProps): React
 
   async function saveDraft(): Promise<void> {
     if (!hasContent) {
-      showToast({ variant: 'info', message: t('reports.drafts.nothingToSave') });
+      showToast({ variant: 'info', message: t('forms.draft.nothingToSave') });
       return leaveForm();
     }
     try {
       await dispatch(flushDrafts());
     } catch {
-      return showToast({ variant: 'error', message: t('reports.drafts.saveFailed') });
+      return showToast({ variant: 'error', message: t('forms.draft.saveFailed') });
     }
-    showToast({ message: t('reports.drafts.savedOnPhone') });
+    showToast({ message: t('forms.draft.savedOnPhone') });
     leaveForm();
   }
 
@@ -41,7 +41,7 @@ export function SaveDraftButton({ draftId, style }: SaveDraftButtonProps): React
   return (
     <Button
       variant="tinted"
-      label={t('reports.drafts.save')}
+      label={t('forms.draft.save')}
       onPress={() => void saveDraft()}
       style={style}
     />

@@ -1,22 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { selectHasModule, selectMediaProcessingCount } from '../../../store';
-import { spacing } from '../../../theme';
+import { AppText, Button } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectMediaProcessingCount } from '../../store';
+import { spacing } from '../../theme';
 import { SaveDraftButton } from './SaveDraftButton';
 import type { DraftSubmission } from './useDraftSubmission';
 
 interface DraftFormFooterProps {
   draftId: string;
   submission: DraftSubmission;
+  /** Defaults to "Submit". */
+  submitLabel?: string;
+  disabledReason?: string;
 }
 
-export function DraftFormFooter({ draftId, submission }: DraftFormFooterProps): ReactElement {
+export function DraftFormFooter({
+  draftId,
+  submission,
+  submitLabel,
+  disabledReason,
+}: DraftFormFooterProps): ReactElement {
   const { isSubmitting, failureMessage, submitDraft } = submission;
   const { t } = useTranslation();
-  const hasReportsModule = useAppSelector((state) => selectHasModule(state, 'reports'));
   const isProcessingMedia = useAppSelector(
     (state) => selectMediaProcessingCount(state, draftId) > 0,
   );
@@ -24,7 +31,7 @@ export function DraftFormFooter({ draftId, submission }: DraftFormFooterProps): 
     <>
       {isSubmitting && isProcessingMedia && (
         <AppText aria-live="polite" variant="caption" tone="neutral" style={styles.status}>
-          {t('reports.submit.waitingForMedia')}
+          {t('forms.submit.waitingForMedia')}
         </AppText>
       )}
       {failureMessage !== null && (
@@ -36,9 +43,9 @@ export function DraftFormFooter({ draftId, submission }: DraftFormFooterProps): 
         <SaveDraftButton draftId={draftId} style={styles.saveButton} />
         <Button
           icon="send"
-          label={t('reports.submit.label')}
+          label={submitLabel ?? t('forms.submit.label')}
           isLoading={isSubmitting}
-          disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
+          disabledReason={disabledReason}
           onPress={() => void submitDraft()}
           style={styles.submitButton}
         />

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { useAppStore } from '../../../hooks';
-import { selectDraft, selectMediaProcessingCount, type AppStore } from '../../../store';
+import { useAppStore } from '../../hooks';
+import { selectDraft, selectMediaProcessingCount, type AppStore } from '../../store';
 import { waitUntil } from './waitUntil';
 
 function listMediaIds(store: AppStore, draftId: string): string[] {

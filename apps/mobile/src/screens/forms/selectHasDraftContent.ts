@@ -3,7 +3,7 @@ import {
   selectDraft,
   selectMediaProcessingCount,
   type RootState,
-} from '../../../store';
+} from '../../store';
 
 /** Media that is still being attached counts as content. */
 export function selectHasDraftContent(state: RootState, draftId: string): boolean {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodString } from 'zod';
-import { TextField } from '../../../components';
-import { getMaxLengthError } from './fieldErrors';
+import { getMaxLengthError } from './getMaxLengthError';
+import { TextField } from './TextField';
 
 interface LimitedTextFieldProps extends ComponentProps<typeof TextField> {
   schema: ZodString;
@@ -28,7 +28,7 @@ export function LimitedTextField({
     <TextField
       {...inputProps}
       value={value}
-      hint={isNearLimit ? t('reports.form.characterCount', { length, limit }) : hint}
+      hint={isNearLimit ? t('forms.characterCount', { length, limit }) : hint}
       error={getMaxLengthError(t, schema, value) ?? error}
     />
   );

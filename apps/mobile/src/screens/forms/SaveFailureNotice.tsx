@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { selectHasUnsavedWork } from '../../../store';
+import { Notice } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectHasUnsavedWork } from '../../store';
 
 export function SaveFailureNotice(): ReactElement | null {
   const { t } = useTranslation();
@@ -12,8 +12,8 @@ export function SaveFailureNotice(): ReactElement | null {
     <Notice
       tone="danger"
       icon="alert-circle"
-      title={t('reports.drafts.saveFailedTitle')}
-      message={t('reports.drafts.saveFailedMessage')}
+      title={t('forms.draft.saveFailedTitle')}
+      message={t('forms.draft.saveFailedMessage')}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconLabel } from '../../../components';
-import { useAppSelector, useAppStore } from '../../../hooks';
+import { IconLabel } from '../../components';
+import { useAppSelector, useAppStore } from '../../hooks';
 import {
   flushDrafts,
   selectDraft,
   selectHasUnsavedWork,
   selectMediaProcessingCount,
-} from '../../../store';
+} from '../../store';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
 const FLUSH_DEBOUNCE_MS = 600;
@@ -56,16 +56,14 @@ export function DraftSaveStatus({ draftId }: { draftId: string }): ReactElement 
 
   if (!hasContent) return null;
   if (hasWriteFailed) {
-    return (
-      <IconLabel icon="alert-circle" tone="danger" label={t('reports.drafts.status.failed')} />
-    );
+    return <IconLabel icon="alert-circle" tone="danger" label={t('forms.draft.status.failed')} />;
   }
   if (isWritePending || isProcessingMedia) {
     return (
       <IconLabel
         icon="ellipsis-horizontal-circle-outline"
         tone="neutral"
-        label={t('reports.drafts.status.saving')}
+        label={t('forms.draft.status.saving')}
       />
     );
   }
@@ -73,7 +71,7 @@ export function DraftSaveStatus({ draftId }: { draftId: string }): ReactElement 
     <IconLabel
       icon="checkmark-circle-outline"
       tone="neutral"
-      label={t('reports.drafts.status.saved')}
+      label={t('forms.draft.status.saved')}
     />
   );
 }

@@ -1,0 +1,17 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+
+/** Buttons that share a row where they fit, and otherwise take one each. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
+});

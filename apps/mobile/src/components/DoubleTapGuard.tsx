@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+interface DoubleTapGuardProps {
+  /** Must change whenever the buttons are replaced, and when a sheet over them opens or closes. */
+  contentKey: string | number;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export const DOUBLE_TAP_INTERVAL_MS = 600;
+
+/**
+ * Ignores touches briefly after `contentKey` changes or the screen regains focus, so that the second
+ * tap of a double tap cannot press a button that the first one revealed.
+ */
+export function DoubleTapGuard({ contentKey, style, children }: DoubleTapGuardProps): ReactElement {
+  const isFocused = useIsFocused();
+  const currentKey = `${contentKey}:${isFocused}`;
+  const [state, setState] = useState({ key: currentKey, isBlocked: false });
+  // Set during render, so that no frame shows the new buttons unblocked.
+  if (state.key !== currentKey) setState({ key: currentKey, isBlocked: true });
+
+  useEffect(() => {
+    if (!state.isBlocked) return;
+    const timer = setTimeout(
+      () => setState({ ...state, isBlocked: false }),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [state]);
+
+  return <View style={[style, state.isBlocked && styles.blocked]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  blocked: { pointerEvents: 'none' },
+});

@@ -1,0 +1,100 @@
+import { noteSchema } from '@toeboard/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice, useQueueCommand, type QueueCommand } from '../hooks';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { LimitedTextField } from './LimitedTextField';
+import { Notice } from './Notice';
+
+interface ReasonSheetProps {
+  title: string;
+  /** Says who reads the reason and what happens next. */
+  message: string;
+  confirmLabel: string;
+  confirmVariant?: 'primary' | 'danger';
+  /** The title of the toast that confirms the change. */
+  successTitle: string;
+  /** Receives the validated, trimmed reason. */
+  buildCommand: (reason: string) => QueueCommand;
+  /** Called once the command is queued, or when the user leaves the sheet. */
+  onClose: () => void;
+}
+
+/** Queues a change that needs a reason. Render it only while it is open. */
+export function ReasonSheet({
+  title,
+  message,
+  confirmLabel,
+  confirmVariant,
+  successTitle,
+  buildCommand,
+  onClose,
+}: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { runCommand, isRunning, failureMessage } = useQueueCommand();
+  const [text, setText] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const reason = noteSchema.safeParse(text).data;
+
+  async function submitReason(): Promise<void> {
+    setHasSubmitted(true);
+    if (reason === undefined) return haptics.playFeedback('error');
+    if (await runCommand(buildCommand(reason), successTitle)) onClose();
+  }
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setIsConfirmingDiscard(false);
+  }
+
+  function requestClose(): void {
+    if (text.trim() === '') return onClose();
+    setIsConfirmingDiscard(true);
+  }
+
+  return (
+    <BottomSheet isVisible title={title} onClose={requestClose}>
+      <AppText tone="neutral">{message}</AppText>
+      <LimitedTextField
+        multiline
+        autoFocus
+        schema={noteSchema}
+        label={t('forms.reason.label')}
+        hint={t('forms.reason.required')}
+        error={hasSubmitted && reason === undefined ? t('forms.reason.missing') : undefined}
+        value={text}
+        onChangeText={changeText}
+      />
+      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
+      {isConfirmingDiscard ? (
+        <>
+          <Notice
+            tone="warning"
+            title={t('forms.reason.discardTitle')}
+            message={t('forms.reason.discardMessage')}
+          />
+          <ButtonRow>
+            <Button variant="danger" label={t('forms.reason.discard')} onPress={onClose} />
+            <Button
+              variant="tinted"
+              label={t('forms.reason.keep')}
+              onPress={() => setIsConfirmingDiscard(false)}
+            />
+          </ButtonRow>
+        </>
+      ) : (
+        <Button
+          variant={confirmVariant}
+          label={confirmLabel}
+          isLoading={isRunning}
+          onPress={() => void submitReason()}
+        />
+      )}
+    </BottomSheet>
+  );
+}

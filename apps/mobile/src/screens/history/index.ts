@@ -1,0 +1,2 @@
+export type { DescribeField, FieldDescription } from './EditDetails';
+export * from './HistoryCard';

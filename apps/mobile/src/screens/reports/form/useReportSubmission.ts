@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseFormReturn } from 'react-hook-form';
+import { useAppDispatch, useDevice } from '../../../hooks';
+import type { RootStackScreenProps } from '../../../navigation/types';
+import { submitReportDraft } from '../../../store';
+import { useDraftSubmission, type DraftSubmission } from '../../forms';
+import { buildReportFields, type ReportFormValues } from '../fields/reportFormValues';
+import { useDeliveryToasts } from './useDeliveryToasts';
+import type { DraftFormOptions } from './useDraftForm';
+
+export function useReportSubmission(
+  form: UseFormReturn<ReportFormValues>,
+  { initialDraft, templateFields }: DraftFormOptions,
+): DraftSubmission {
+  const navigation = useNavigation<RootStackScreenProps<'ReportForm'>['navigation']>();
+  const dispatch = useAppDispatch();
+  const { haptics, getDecimalSeparator } = useDevice();
+  const showDeliveryToasts = useDeliveryToasts(initialDraft.id, initialDraft.type);
+
+  async function enqueueReport(values: ReportFormValues): Promise<void> {
+    const fields = buildReportFields(values, templateFields, getDecimalSeparator());
+    const outcome = await dispatch(submitReportDraft(initialDraft.id, fields));
+    if (outcome === 'duplicate') return;
+    haptics.playFeedback('success');
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Dashboard' });
+    void showDeliveryToasts();
+  }
+
+  return useDraftSubmission(
+    initialDraft.id,
+    form.handleSubmit(enqueueReport, () => haptics.playFeedback('error')),
+  );
+}
