@@ -48,3 +48,20 @@ test('restores an automatically saved draft after a restart', async ({ phone }) 
   await expect(phone.reportForm.descriptionInput).toHaveValue(description);
   await expect(phone.reportForm.thumbnails.locator('img')).toHaveJSProperty('naturalWidth', 800);
 });
+
+test('leaves the Back button usable while a warning is shown', async ({ phone }) => {
+  await phone.startNearMiss(TITLE);
+  const fileChooserPromise = phone.page.waitForEvent('filechooser');
+  await phone.reportForm.galleryButton.click();
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles({
+    name: 'notes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('a'),
+  });
+  await expect(phone.getText('1 item was not added')).toBeVisible();
+
+  await phone.getButton('Back').click();
+
+  await expect(phone.reportForm.titleInput).toBeHidden();
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, shadows, spacing } from '../theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -44,7 +44,7 @@ export function Toast({
   const { icon, tone } = APPEARANCE_BY_VARIANT[variant];
   const top = useSafeAreaInsets().top + spacing.xs;
   return (
-    <View style={[styles.toast, !onDismiss && styles.passThrough, { top }]}>
+    <View style={[styles.toast, onDismiss ? styles.dismissible : styles.passThrough, { top }]}>
       <View style={styles.icon}>
         <Icon name={icon} tone={tone} />
       </View>
@@ -77,14 +77,16 @@ export function Toast({
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    start: spacing.md,
+    end: spacing.md,
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.chipBorder,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  // It takes touches, so it leaves the header's back or close button uncovered.
+  dismissible: { start: spacing.xs + sizes.touchTarget },
   passThrough: { pointerEvents: 'none' },
   content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   icon: { position: 'absolute', top: spacing.md, start: spacing.lg },
