@@ -119,10 +119,18 @@ export function trackMediaProcessing<Result>(
     dispatch(localMediaActions.processingCountChanged({ draftId, difference: 1 }));
     try {
       return await task();
+    } catch (error) {
+      dispatch(recordMediaFailure(draftId));
+      throw error;
     } finally {
       dispatch(localMediaActions.processingCountChanged({ draftId, difference: -1 }));
     }
   };
+}
+
+/** Call it inside the `trackMediaProcessing` task, so that a waiting Submit sees the failure. */
+export function recordMediaFailure(draftId: string): AppThunk {
+  return (dispatch) => void dispatch(localMediaActions.attachmentFailed({ draftId }));
 }
 
 export function setDraftGalleryOpen(draftId: string, isOpen: boolean): AppThunk {

@@ -12,3 +12,7 @@ export function selectDraftRecordMedia(state: RootState, draftId: string): Media
   const media = selectRecord(state, draft.record_id)?.record.media ?? [];
   return media.filter(({ id }) => !removedIds.includes(id));
 }
+
+export function selectMediaFailureCount(state: RootState, draftId: string): number {
+  return state.localMedia.failureCountByDraftId[draftId] ?? 0;
+}

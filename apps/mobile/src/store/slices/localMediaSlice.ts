@@ -7,9 +7,15 @@ interface LocalMediaState {
   filesByMediaId: Record<string, StoredFile>;
   /** Shots and picks that are on their way into each draft. */
   processingCountByDraftId: Record<string, number>;
+  /** Shots and picks that did not reach each draft, since the app started. */
+  failureCountByDraftId: Record<string, number>;
 }
 
-const initialState: LocalMediaState = { filesByMediaId: {}, processingCountByDraftId: {} };
+const initialState: LocalMediaState = {
+  filesByMediaId: {},
+  processingCountByDraftId: {},
+  failureCountByDraftId: {},
+};
 
 export const { reducer: localMediaReducer, actions: localMediaActions } = createSlice({
   name: 'localMedia',
@@ -27,6 +33,10 @@ export const { reducer: localMediaReducer, actions: localMediaActions } = create
       const { draftId, difference } = action.payload;
       state.processingCountByDraftId[draftId] =
         (state.processingCountByDraftId[draftId] ?? 0) + difference;
+    },
+    attachmentFailed(state, action: PayloadAction<{ draftId: string }>) {
+      const { draftId } = action.payload;
+      state.failureCountByDraftId[draftId] = (state.failureCountByDraftId[draftId] ?? 0) + 1;
     },
   },
 });

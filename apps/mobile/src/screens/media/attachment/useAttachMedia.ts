@@ -2,7 +2,12 @@ import pLimit from 'p-limit';
 import { useState } from 'react';
 import type { PickedMedia } from '../../../device/media/MediaDevices';
 import { useAppDispatch, useAppStore, useDevice } from '../../../hooks';
-import { attachDraftMedia, selectDraft, trackMediaProcessing } from '../../../store';
+import {
+  attachDraftMedia,
+  recordMediaFailure,
+  selectDraft,
+  trackMediaProcessing,
+} from '../../../store';
 import { classifyMediaError, storeCapturedMedia, type MediaFailure } from './attachmentCommands';
 import { useFailureToast } from './useFailureToast';
 
@@ -37,7 +42,13 @@ export function useAttachMedia(): (request: AttachmentRequest) => Promise<number
   }
 
   function startAttachment(draftId: string, item: PickedMedia): Promise<MediaFailure | null> {
-    return dispatch(trackMediaProcessing(draftId, () => runSerially(attachItem, draftId, item)));
+    return dispatch(
+      trackMediaProcessing(draftId, async () => {
+        const failure = await runSerially(attachItem, draftId, item);
+        if (failure) dispatch(recordMediaFailure(draftId));
+        return failure;
+      }),
+    );
   }
 
   return async function attachMedia({ draftId, source, acquireItems }) {
