@@ -13,6 +13,7 @@ import type { CameraSettings } from './cameraSettings';
 import { CaptureSummary } from './CaptureSummary';
 import { FlashSwitch } from './FlashSwitch';
 import { MicrophoneNotice } from './MicrophoneNotice';
+import { OrientationHint } from './OrientationHint';
 import { RecordingTimer } from './RecordingTimer';
 import { ShutterButton } from './ShutterButton';
 import { useCapture } from './useCapture';
@@ -68,6 +69,7 @@ export function ActiveCamera({
           onError={onError}
         />
         {mode === 'video' && microphoneStatus === 'denied' && <MicrophoneNotice />}
+        {mode === 'video' && !isRecording && <OrientationHint />}
         {!isRecording && <CaptureSummary draftId={draftId} isCapturing={activeKind !== null} />}
       </View>
       <CameraControls

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { pressButton } from '../../../../../../test/support/jest';
 import {
   createDelay,
@@ -47,6 +47,13 @@ describe('recording a video', () => {
 
     expect(await form.readAttachedFiles()).toEqual(['muted camera video 1']);
     expect(screen.getByText(/^No sound/)).toBeOnTheScreen();
+  });
+
+  it('asks for an upright phone only on Android', async () => {
+    await selectVideoMode();
+
+    const expectedCount = Platform.OS === 'android' ? 1 : 0;
+    expect(screen.queryAllByText(/^Hold your phone upright/)).toHaveLength(expectedCount);
   });
 
   it('counts up while it records', async () => {
