@@ -48,6 +48,23 @@ describe('SelectField', () => {
     expect(screen.getByText(`value: ${expectedValue}`)).toBeOnTheScreen();
   });
 
+  it('reports the current option when the user selects it again', () => {
+    const selectedValues = [];
+    const options = [{ value: 'site-1', label: 'Yard 1' }];
+    renderWithProviders(
+      <SelectField
+        label="Site"
+        options={options}
+        value="site-1"
+        onChange={(value) => selectedValues.push(value)}
+      />,
+    );
+
+    selectOption('Site', 'Yard 1');
+
+    expect(selectedValues).toEqual(['site-1']);
+  });
+
   it('lists only the matching options when there are more than 20', () => {
     renderSelect(SelectField, 21);
 
