@@ -7,6 +7,7 @@ import {
   removeDraftMedia,
   selectConfig,
   selectDraft,
+  selectDraftOfKind,
   startReportDraft,
   submitReportDraft,
   updateReportDraft,
@@ -41,7 +42,7 @@ async function attachMedia(context: SessionContext, draftId: string, mediaName: 
 
 async function submitDraft(context: SessionContext, draftId: string, tapCount = 1) {
   const { store, ledger, phone } = context;
-  const draft = selectDraft(store.getState(), draftId)!;
+  const draft = selectDraftOfKind(store.getState(), draftId, 'new_report')!;
   const { title, occurred_at } = draft.values;
   const description = `Submission ${ledger.generateUniqueNumber()}`;
   const site_id = selectConfig(store.getState())!.sites[0]!.id;
@@ -56,7 +57,7 @@ async function submitDraft(context: SessionContext, draftId: string, tapCount = 
       recordId: draftId,
       effect: { type: 'create', title, description },
       uploads,
-      matchesPayload: (payload) => payload.description === description,
+      matchesPayload: (payload) => 'description' in payload && payload.description === description,
     },
     (dispatch) =>
       Promise.all(

@@ -34,7 +34,7 @@ function listEditableReports({ state }: SessionContext, edit: ReportEdit): Repor
 
 async function updateReport(context: SessionContext, recordId: string, update: ReportUpdate) {
   const { patch, field, value, uploads = [] } = update;
-  const target = { table: 'reports', record_id: recordId, partition_key: recordId } as const;
+  const target = { table: 'reports', record_id: recordId } as const;
   const operations: QueueOperation[] = [
     ...uploads.map(({ payload }) => ({ ...target, op: 'upload_media' as const, payload })),
     { ...target, op: 'upsert', payload: patch },

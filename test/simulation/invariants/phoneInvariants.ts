@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { inspect } from 'node:util';
-import { selectDraft, selectRecord } from '../../../apps/mobile/src/store';
+import { selectDraftOfKind, selectRecord } from '../../../apps/mobile/src/store';
 import { InjectedStorageError } from '../model/faults';
 import { isSameOrigin, type ExpectedWrite, type Origin } from '../model/Ledger';
 import type { Simulation } from '../model/Simulation';
@@ -70,7 +70,7 @@ export function checkSavedDraftsAreIntact(simulation: Simulation): void {
     const state = findState(simulation, expectedDraft);
     // A kill during Submit or Edit as draft can leave the report in the queue instead.
     if (!state || selectRecord(state, recordId)) continue;
-    const draft = selectDraft(state, recordId);
+    const draft = selectDraftOfKind(state, recordId, 'new_report');
     assert(draft, `saved draft ${recordId} is not a draft, not queued and not on the server`);
     assert.equal(draft.values.title, title);
     for (const mediaId of mediaIds) {

@@ -1,5 +1,10 @@
 import type { FieldValue, ReportPatch } from '@toeboard/shared';
-import type { QueueItem } from '../../../apps/mobile/src/sync/queueItem';
+import {
+  isUploadItem,
+  isWriteItem,
+  type QueueItem,
+  type WriteItem,
+} from '../../../apps/mobile/src/sync/queueItem';
 
 /** One user on one phone, which is the scope of a queue and of a set of drafts. */
 export interface Origin {
@@ -21,7 +26,7 @@ export interface ExpectedWrite extends Origin {
   recordId: string;
   effect: ExpectedEffect;
   uploads: ExpectedUpload[];
-  matchesPayload: (payload: ReportPatch) => boolean;
+  matchesPayload: (payload: WriteItem['payload']) => boolean;
   /** What the app told the user. It stays `unknown` if the app is killed during the command. */
   outcome: 'unknown' | 'queued' | 'not_queued';
 }
@@ -51,7 +56,7 @@ export class Ledger {
 
   /** The writes that were reported as queued and were not discarded. */
   listRequiredWrites(): ExpectedWrite[] {
-    const discardedWrites = [...this.discardedItems].filter((item) => item.op === 'upsert');
+    const discardedWrites = [...this.discardedItems].filter(isWriteItem);
     return this.writes.filter(
       ({ outcome, matchesPayload }) =>
         outcome === 'queued' && !discardedWrites.some((item) => matchesPayload(item.payload)),
@@ -59,7 +64,7 @@ export class Ledger {
   }
 
   listRequiredUploads(write: ExpectedWrite): ExpectedUpload[] {
-    const discardedUploads = [...this.discardedItems].filter((item) => item.op === 'upload_media');
+    const discardedUploads = [...this.discardedItems].filter(isUploadItem);
     return write.uploads.filter(
       ({ mediaId }) => !discardedUploads.some((item) => item.payload.id === mediaId),
     );
