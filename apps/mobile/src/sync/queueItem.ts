@@ -88,5 +88,9 @@ export function listItemMedia(item: QueueItem): MediaReference[] {
   if (item.op === 'transition' && 'answers' in item.payload) {
     return item.payload.answers.flatMap(({ media = [] }) => media);
   }
+  if (item.op === 'upsert' && item.table === 'reports') {
+    const { media = [], added_media = [] } = item.payload;
+    return [...media, ...added_media];
+  }
   return ('media' in item.payload && item.payload.media) || [];
 }

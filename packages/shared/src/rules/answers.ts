@@ -67,3 +67,11 @@ export function mergeAnswers(answers: Answers, changes: Answers): Answers {
   const entries = Object.entries({ ...answers, ...changes });
   return Object.fromEntries(entries.filter(([, value]) => isAnswered(value)));
 }
+
+/** The changes that turn `before` into `after`. A removed answer is null. */
+export function diffAnswers(before: Answers, after: Answers): Answers {
+  const changedKeys = Object.keys({ ...before, ...after }).filter(
+    (key) => getAnswer(before, key) !== getAnswer(after, key),
+  );
+  return Object.fromEntries(changedKeys.map((key) => [key, getAnswer(after, key)]));
+}

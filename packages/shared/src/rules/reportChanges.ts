@@ -1,6 +1,7 @@
 import type { TenantConfig } from '../schemas/config';
+import type { Media } from '../schemas/media';
 import type { Report, ReportInput, ReportPatch } from '../schemas/report';
-import { getAnswer, mergeAnswers } from './answers';
+import { diffAnswers, getAnswer, mergeAnswers } from './answers';
 import type { Actor, ChangeContext } from './context';
 import { buildRecordBase, diffFields, diffMedia, type FieldDifference } from './history';
 import { addMedia, replaceOwnMedia, type MediaOwner } from './media';
@@ -69,19 +70,26 @@ export function startReview(report: Report, config: TenantConfig | null): Report
   };
 }
 
+function patchMedia(report: Report, patch: ReportPatch, actor: Actor): Media[] {
+  const { media, added_media = [], removed_media_ids = [] } = patch;
+  const owner = getMediaOwner(report.id, actor);
+  const listedMedia = media ? replaceOwnMedia(report.media, media, owner) : report.media;
+  const remainingMedia = listedMedia.filter(({ id }) => !removed_media_ids.includes(id));
+  return addMedia(remainingMedia, added_media, owner);
+}
+
 /** Overwrites the fields that `patch` names. `created_at` is fixed at creation. */
 export function applyReportPatch(
   report: Report,
   patch: ReportPatch,
   context: ChangeContext,
 ): Report {
-  const { answers, media, created_at, ...scalarFields } = patch;
-  const mediaOwner = getMediaOwner(report.id, context.actor);
+  const { answers, media, added_media, removed_media_ids, created_at, ...scalarFields } = patch;
   const patchedReport: Report = {
     ...report,
     ...omitUndefined(scalarFields),
     answers: answers ? mergeAnswers(report.answers, answers) : report.answers,
-    media: media ? replaceOwnMedia(report.media, media, mediaOwner) : report.media,
+    media: patchMedia(report, patch, context.actor),
   };
   if (hasSameSeverityLevels(report, patchedReport)) return patchedReport;
   return { ...patchedReport, ...calculateSeverity(patchedReport, context.config?.severity_matrix) };
@@ -92,13 +100,13 @@ export function hasSameSeverityLevels(before: Report, after: Report): boolean {
 }
 
 export function diffReports(before: Report, after: Report): FieldDifference[] {
-  const answerDifferences = Object.keys({ ...before.answers, ...after.answers })
-    .map((key) => ({
+  const answerDifferences = Object.entries(diffAnswers(before.answers, after.answers)).map(
+    ([key, value]) => ({
       field: `answers.${key}`,
       old_value: getAnswer(before.answers, key),
-      new_value: getAnswer(after.answers, key),
-    }))
-    .filter(({ old_value, new_value }) => old_value !== new_value);
+      new_value: value,
+    }),
+  );
   return [
     ...diffFields(SCALAR_FIELDS, before, after),
     ...answerDifferences,

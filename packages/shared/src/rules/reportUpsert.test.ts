@@ -127,6 +127,42 @@ describe('updating a report', () => {
     expect(() => updateReport(report, { media: [] })).toThrow('cannot set media');
   });
 
+  it('keeps the existing items when added_media lists another', () => {
+    const newPhoto = { ...photo, id: generateId() };
+
+    const report = updateReport(createReport({ media: [photo] }), { added_media: [newPhoto] });
+
+    expect(report.media).toMatchObject([photo, newPhoto]);
+  });
+
+  it('refuses added_media that takes the list over the limit', () => {
+    const media = Array.from({ length: 10 }, () => ({ ...photo, id: generateId() }));
+
+    expect(() => updateReport(createReport({ media }), { added_media: [photo] })).toThrow(
+      'must have at most 10 items',
+    );
+  });
+
+  it('removes only the items in removed_media_ids from a rejected report', () => {
+    const otherPhoto = { ...photo, id: generateId() };
+    const report = {
+      ...createReport({ media: [photo, otherPhoto] }),
+      status: 'rejected',
+    } as Report;
+
+    expect(updateReport(report, { removed_media_ids: [photo.id] }).media).toMatchObject([
+      otherPhoto,
+    ]);
+  });
+
+  it('refuses removed_media_ids during review', () => {
+    const report = createReport({ media: [photo] });
+
+    expect(() => updateReport(report, { removed_media_ids: [photo.id] })).toThrow(
+      'cannot set media',
+    );
+  });
+
   it('refuses a whole patch for one forbidden field', () => {
     const patch = { likelihood: 4, consequence: 3, title: 'Loose board' };
 

@@ -50,7 +50,11 @@ export const reportInputSchema = z.object({
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 /** The body of any report PUT. `answers` merges key by key, and null clears an answer. */
-export const reportPatchSchema = reportInputSchema.partial();
+export const reportPatchSchema = reportInputSchema.partial().extend({
+  // Unlike `media`, these two leave alone the items that the sender's copy does not list yet.
+  added_media: mediaReferenceListSchema.optional(),
+  removed_media_ids: z.array(idSchema).max(LIMITS.mediaPerParent).optional(),
+});
 export type ReportPatch = z.infer<typeof reportPatchSchema>;
 
 export const reportSchema = recordBaseSchema.extend({
