@@ -13,6 +13,8 @@ interface DateOptions {
 export interface Formatters {
   /** "Today", "7 Jan", or "7 Jan 2025" in another year. */
   formatDate: (value: DateValue, options?: DateOptions) => string;
+  /** "Tomorrow, 9 Jan" for a day that has a name, and otherwise as `formatDate`. */
+  formatDayAndDate: (value: DateValue) => string;
   /** "Today, 09:12" or "7 Jan, 14:05". */
   formatDateTime: (value: DateValue, options?: DateOptions) => string;
   /** "09:12" today, and otherwise as `formatDate`. */
@@ -51,14 +53,25 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
 export function createFormatters(t: TFunction, currentTimeMs: number): Formatters {
   const now = dayjs(currentTimeMs);
 
+  function formatCalendarDate(value: DateValue): string {
+    return dayjs(value).format(now.isSame(value, 'year') ? 'D MMM' : 'D MMM YYYY');
+  }
+
   function formatDate(value: DateValue, { isInline }: DateOptions = {}): string {
     const day = RELATIVE_DAYS.find(({ offset }) => now.add(offset, 'day').isSame(value, 'day'));
     if (day) return t(`common.${isInline ? 'inlineDay' : 'day'}.${day.name}`);
-    return dayjs(value).format(now.isSame(value, 'year') ? 'D MMM' : 'D MMM YYYY');
+    return formatCalendarDate(value);
+  }
+
+  function formatDayAndDate(value: DateValue): string {
+    const day = formatDate(value);
+    const date = formatCalendarDate(value);
+    return day === date ? date : t('common.dayAndDate', { day, date });
   }
 
   return {
     formatDate,
+    formatDayAndDate,
     formatDateTime: (value, options) =>
       t('common.dateTime', { date: formatDate(value, options), time: formatTime(value) }),
     formatTimeOrDate: (value) => (now.isSame(value, 'day') ? formatTime(value) : formatDate(value)),

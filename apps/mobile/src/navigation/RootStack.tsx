@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ActionCompletionScreen } from '../screens/actions/completion/ActionCompletionScreen';
+import { ActionDetailScreen } from '../screens/actions/detail/ActionDetailScreen';
+import { ActionEditScreen } from '../screens/actions/form/ActionEditScreen';
+import { ActionFormScreen } from '../screens/actions/form/ActionFormScreen';
+import { InspectionDetailScreen } from '../screens/inspections/detail/InspectionDetailScreen';
+import { InspectionRunScreen } from '../screens/inspections/run/InspectionRunScreen';
 import { RecordListScreen } from '../screens/records/RecordListScreen';
 import { ReportDetailScreen } from '../screens/reports/detail/ReportDetailScreen';
 import {
@@ -9,6 +15,8 @@ import {
   RecordMediaViewerScreen,
   usePendingPickRecovery,
 } from '../screens/media';
+import { ReportAnswersScreen } from '../screens/reports/edit/ReportAnswersScreen';
+import { ReportMediaScreen } from '../screens/reports/edit/ReportMediaScreen';
 import { NewReportScreen } from '../screens/reports/NewReportScreen';
 import { ReportFormScreen } from '../screens/reports/ReportFormScreen';
 import { RootTabs } from './RootTabs';
@@ -25,6 +33,14 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ReportForm" component={ReportFormScreen} />
       <Stack.Screen name="RecordList" component={RecordListScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen name="ReportAnswers" component={ReportAnswersScreen} />
+      <Stack.Screen name="ReportMedia" component={ReportMediaScreen} />
+      <Stack.Screen name="ActionForm" component={ActionFormScreen} />
+      <Stack.Screen name="ActionDetail" component={ActionDetailScreen} />
+      <Stack.Screen name="ActionEdit" component={ActionEditScreen} />
+      <Stack.Screen name="ActionCompletion" component={ActionCompletionScreen} />
+      <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+      <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
       {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}
       <Stack.Group screenOptions={{ animation: 'fade', fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Camera" component={CameraScreen} />

@@ -1,15 +1,9 @@
-import { getLocalDate, isActionOverdue, type CorrectiveAction } from '@toeboard/shared';
+import { isActionOverdue, type CorrectiveAction } from '@toeboard/shared';
 import dayjs from 'dayjs';
 
-// Every date here is a calendar date, `YYYY-MM-DD`.
-
-export function addDays(date: string, dayCount: number): string {
-  return getLocalDate(dayjs(date).add(dayCount, 'day').valueOf());
-}
-
-/** Zero unless the action is overdue. */
+/** Zero unless the action is overdue. `today` is `YYYY-MM-DD`. */
 export function countOverdueDays(action: CorrectiveAction, today: string): number {
   if (!isActionOverdue(action, today)) return 0;
-  // Where daylight saving starts at midnight, that day starts at 01:00 and the difference is fractional.
+  // The difference is fractional when daylight saving skips the midnight of either date.
   return Math.round(dayjs(today).diff(action.due_date, 'day', true));
 }

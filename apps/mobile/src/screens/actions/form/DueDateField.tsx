@@ -1,10 +1,10 @@
+import { addDays } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateField, FilterChip, type FormFieldProps } from '../../../components';
 import { useToday } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { addDays } from '../dueDates';
 
 interface DueDateFieldProps extends FormFieldProps {
   value: string | null;

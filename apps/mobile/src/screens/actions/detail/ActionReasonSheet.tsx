@@ -1,0 +1,42 @@
+import type { CorrectiveAction } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '../../../components';
+import { useTerms } from '../../../i18n';
+import { enqueueTransition } from '../../../store';
+import { useUserNames } from '../useUserNames';
+
+export interface ReasonRequest {
+  transition: 'close' | 'reopen';
+  /** The action as it was on screen when the sheet opened. */
+  action: CorrectiveAction;
+}
+
+interface ActionReasonSheetProps extends ReasonRequest {
+  onClose: () => void;
+}
+
+export function ActionReasonSheet({
+  transition,
+  action,
+  onClose,
+}: ActionReasonSheetProps): ReactElement {
+  const { id, owner_id, status_version } = action;
+  const { t } = useTranslation();
+  const { getTerm, getInlineTerm } = useTerms();
+  const getUserName = useUserNames();
+  const title = t(`actions.${transition}.title`, { action: getInlineTerm('action') });
+  return (
+    <ReasonSheet
+      title={title}
+      message={t(`actions.${transition}.message`, { name: getUserName(owner_id) })}
+      confirmLabel={title}
+      confirmVariant={transition === 'close' ? 'danger' : 'primary'}
+      successTitle={t(`actions.${transition}.success`, { action: getTerm('action') })}
+      buildCommand={(reason) =>
+        enqueueTransition(id, { table: 'corrective_actions', transition, status_version, reason })
+      }
+      onClose={onClose}
+    />
+  );
+}
