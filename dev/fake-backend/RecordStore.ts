@@ -9,10 +9,8 @@ import {
   recordTransitionSchema,
   transitionRecord,
   upsertRecord,
-  type ActionSource,
   type Manifest,
   type RecordTable,
-  type RecordUpsert,
   type RuleContext,
   type TableRecord,
   type TransitionRequest,
@@ -23,6 +21,7 @@ import {
 import { z } from 'zod';
 import { isSameJson } from './json';
 import type { MediaStore } from './MediaStore';
+import { assertUniqueAnswerIds, findActionSource, listReportActions } from './recordLinks';
 import { buildPage, selectWorkingSet } from './workingSet';
 
 const PAGE_SIZE = 100;
@@ -68,8 +67,8 @@ export class RecordStore {
   upsertRecord(request: UpsertRequest, context: RuleContext): TableRecord {
     const { id } = parseInput(idParameterSchema, request);
     const upsert = parseRecordUpsert(request.table, id, request.fields);
-    const actionSource = this.findActionSource(upsert, context);
-    return this.writeRecord(id, request.idempotencyKey, context, (current) =>
+    const actionSource = findActionSource(this.listRecords(), upsert, context.actor);
+    return this.writeRecord(upsert.table, id, request.idempotencyKey, context, (current) =>
       upsertRecord(current, upsert, { ...context, actionSource }),
     );
   }
@@ -77,12 +76,8 @@ export class RecordStore {
   transitionRecord(request: TransitionRequest, context: RuleContext): TableRecord {
     const { id } = parseInput(idParameterSchema, request);
     const body = parseInput(recordTransitionSchema, request.body);
-    const linkedActions = this.listRecords().flatMap(({ table, record }) =>
-      table === 'corrective_actions' && record.source_type === 'report' && record.source_id === id
-        ? [record]
-        : [],
-    );
-    return this.writeRecord(id, request.idempotencyKey, context, (current) =>
+    const linkedActions = listReportActions(this.listRecords(), id);
+    return this.writeRecord(body.table, id, request.idempotencyKey, context, (current) =>
       transitionRecord(id, current, body, { ...context, linkedActions }),
     );
   }
@@ -110,35 +105,20 @@ export class RecordStore {
   }
 
   private writeRecord(
+    table: RecordTable,
     id: string,
     idempotencyKey: string | undefined,
     { actor }: RuleContext,
     applyRule: (current: TableRecord | undefined) => TableRecord,
   ): TableRecord {
-    const requestKey = `${actor.id}/${id}/${idempotencyKey}`;
+    const requestKey = `${actor.id}/${table}/${id}/${idempotencyKey}`;
     const current = this.entriesById.get(id);
     if (current && this.appliedRequestKeys.has(requestKey)) return current;
     const next = applyRule(current);
+    assertUniqueAnswerIds(this.listRecords(), next);
     if (next.record !== current?.record) this.saveRecord(next);
     if (idempotencyKey) this.appliedRequestKeys.add(requestKey);
     return next;
-  }
-
-  private findActionSource(
-    { table, fields }: RecordUpsert,
-    { actor }: RuleContext,
-  ): ActionSource | undefined {
-    if (table !== 'corrective_actions') return undefined;
-    const { source_type, source_id } = fields;
-    return this.listRecords()
-      .filter((entry) => entry.table !== 'corrective_actions')
-      .filter(({ record }) => record.tenant_id === actor.tenant_id)
-      .find((entry) =>
-        entry.table === 'reports'
-          ? source_type === 'report' && entry.record.id === source_id
-          : source_type === 'inspection_answer' &&
-            entry.record.answers.some(({ id }) => id === source_id),
-      );
   }
 
   private listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {

@@ -60,3 +60,10 @@ export async function createTestTenant(
 
   return { file, addUser, updateTenant, worker: await addUser('worker') };
 }
+
+/** Creates a tenant with one signed-in user of each role. */
+export async function createStaffedTenant(backend: TestBackend, overrides?: Partial<TenantFile>) {
+  const tenant = await createTestTenant(backend, overrides);
+  const supervisor = await tenant.addUser('supervisor');
+  return { ...tenant, supervisor, office: await tenant.addUser('office') };
+}

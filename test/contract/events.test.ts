@@ -86,6 +86,33 @@ describe.each(BACKENDS)('events on %s', (_name, setUpBackend) => {
     expect(await waitForEvents(3)).toEqual([READY, buildChangeEvent(id), buildChangeEvent(id)]);
   });
 
+  it.each([
+    ['actions', 'owner_id'],
+    ['inspections', 'assignee_id'],
+  ] as const)('notifies the previous and the next user of %s.%s', async (table, field) => {
+    const { worker, addUser } = await createTestTenant(backend);
+    const [supervisor, nextWorker] = [await addUser('supervisor'), await addUser('worker')];
+    const connection = await openConnection(worker.options);
+    const nextConnection = await openConnection(nextWorker.options);
+    const { id } = await supervisor[table].create({ [field]: worker.id });
+
+    await supervisor[table].update(id, { [field]: nextWorker.id });
+
+    const event = { type: 'record_changed', record_id: id };
+    expect(await connection.waitForEvents(3)).toMatchObject([READY, event, event]);
+    expect(await nextConnection.waitForEvents(2)).toMatchObject([READY, event]);
+  });
+
+  it('notifies the author of a transition', async () => {
+    const { worker, addUser } = await createTestTenant(backend);
+    const supervisor = await addUser('supervisor');
+    const { waitForEvents } = await openConnection(worker.options);
+
+    const { id } = await supervisor.reports.transition(await worker.createReport(), 'approve');
+
+    expect(await waitForEvents(3)).toEqual([READY, buildChangeEvent(id), buildChangeEvent(id)]);
+  });
+
   // Events arrive in order, so a later event shows that an earlier one was never sent.
   it("does not notify a worker of another worker's report", async () => {
     const { worker, addUser } = await createTestTenant(backend);

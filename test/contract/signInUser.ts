@@ -1,5 +1,6 @@
 import type { BackendClient, Credentials, Report, ReportPatch } from '@toeboard/shared';
 import { buildReportInput, generateId } from '../support/builders';
+import { createTableClients } from './tableClients';
 
 /** Signs in, and returns the session with shorthands for the calls that most tests make. */
 export async function signInUser(client: BackendClient, credentials: Credentials) {
@@ -38,6 +39,7 @@ export async function signInUser(client: BackendClient, credentials: Credentials
     upsertReport,
     createReport,
     getReport,
+    ...createTableClients(client, options, user, config),
   };
 }
 

@@ -6,6 +6,7 @@ import {
   type StatusEvent,
   type TableRecord,
 } from '@toeboard/shared';
+import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { RecordLink, Tables } from '../db/tables';
 
@@ -19,11 +20,24 @@ function toRow(tableRecord: TableRecord): Tables[RecordTable] {
   return { ...columns, finished_at };
 }
 
-/** Returns false when the id is in use by a row that row-level security hides. */
+async function isRecordIdInUse(transaction: Transaction, id: string): Promise<boolean> {
+  const { rows } = await sql`
+    select id from reports where id = ${id}
+    union all select id from inspections where id = ${id}
+    union all select id from corrective_actions where id = ${id}
+  `.execute(transaction);
+  return rows.length > 0;
+}
+
+/**
+ * Returns false when the id is in use in any record table, because phones cache by id alone, or by
+ * a row that row-level security hides. The caller holds `lockRecord`, which spans the tables.
+ */
 export async function insertRecordRow(
   transaction: Transaction,
   tableRecord: TableRecord,
 ): Promise<boolean> {
+  if (await isRecordIdInUse(transaction, tableRecord.record.id)) return false;
   const result = await transaction
     .insertInto(tableRecord.table)
     .values(toRow(tableRecord))

@@ -1,6 +1,6 @@
 import {
+  createAnswerIdInUseError,
   createRecordNotFoundError,
-  createValidationError,
   type InspectionAnswer,
   type TableRecord,
 } from '@toeboard/shared';
@@ -43,7 +43,7 @@ export async function saveRecord(
 
   const newAnswers = excludeById(listAnswers(next), listAnswers(previous));
   if (!(await insertInspectionAnswers(transaction, record.tenant_id, newAnswers))) {
-    throw createValidationError({ answers: 'an answer id belongs to another inspection' });
+    throw createAnswerIdInUseError();
   }
 
   const link = { tenant_id: record.tenant_id, record_type: table, record_id: record.id };

@@ -12,6 +12,7 @@ import type { Actor, RuleContext } from './context';
 import { validateFixedFields, validateSite, validateUser } from './fieldValidation';
 import { appendFieldChanges } from './history';
 import { validateMediaCount } from './media';
+import { assertModule } from './modules';
 import { isRaiserOrReviewer } from './transitionPermissions';
 import { isReviewer } from './visibility';
 
@@ -24,6 +25,8 @@ export interface UpsertContext extends RuleContext {
 }
 
 const FIXED_FIELDS = ['source_type', 'source_id'] as const;
+
+const MODULE_BY_SOURCE_TYPE = { report: 'reports', inspection_answer: 'inspections' } as const;
 
 /** An answer arrives only when its run is finished, so an unknown one counts as the actor's own. */
 export function canRaiseAction(
@@ -66,6 +69,9 @@ export function createAction(
 ): CorrectiveAction {
   const { actor, config, actionSource } = context;
   const input = parseInput(actionInputSchema, patch);
+  if (input.source_type !== 'none') {
+    assertModule(config.tenant, actor.role, MODULE_BY_SOURCE_TYPE[input.source_type]);
+  }
   if (!canRaiseAction(actor, input.source_type, actionSource)) {
     throw createApiError(
       'forbidden',

@@ -16,3 +16,8 @@ export interface RuleContext {
 export interface ChangeContext extends Omit<RuleContext, 'config'> {
   config: TenantConfig | null;
 }
+
+/** What a history entry needs. `actor.id` is null when the server acts on its own. */
+export interface HistoryContext extends Pick<RuleContext, 'now' | 'generateId'> {
+  actor: { id: string | null; tenant_id: string };
+}

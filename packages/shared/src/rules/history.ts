@@ -1,6 +1,6 @@
 import type { Media } from '../schemas/media';
 import type { FieldChange, FieldValue, RecordBase, StatusEvent } from '../schemas/recordBase';
-import type { ChangeContext } from './context';
+import type { HistoryContext } from './context';
 
 export type FieldDifference = Pick<FieldChange, 'field' | 'old_value' | 'new_value'>;
 
@@ -34,7 +34,7 @@ export function diffMedia(before: Media[], after: Media[]): FieldDifference[] {
 export function appendFieldChanges<Target extends RecordBase>(
   record: Target,
   differences: FieldDifference[],
-  { actor, now, generateId }: ChangeContext,
+  { actor, now, generateId }: HistoryContext,
 ): Target {
   const fieldChanges = differences.map((difference) => ({
     ...difference,
@@ -58,7 +58,7 @@ type StatusEventDetails = Pick<
 export function appendStatusEvent<Target extends RecordBase & { status: string }>(
   record: Target,
   details: StatusEventDetails,
-  { actor, now, generateId }: ChangeContext,
+  { actor, now, generateId }: HistoryContext,
 ): Target {
   const event: StatusEvent = {
     ...details,
@@ -75,7 +75,7 @@ export function appendStatusEvent<Target extends RecordBase & { status: string }
 export function buildRecordBase(
   id: string,
   createdAt: string | undefined,
-  { actor, now }: ChangeContext,
+  { actor, now }: HistoryContext,
 ): RecordBase {
   return {
     id,

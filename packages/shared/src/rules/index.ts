@@ -1,6 +1,7 @@
 export * from './actionChanges';
 export * from './actionUpsert';
 export * from './answers';
+export * from './calendar';
 export * from './context';
 export * from './fieldValidation';
 export * from './history';

@@ -1,4 +1,4 @@
-import type { FieldErrors } from '../errors';
+import { createValidationError, type ApiError, type FieldErrors } from '../errors';
 import type { TenantConfig } from '../schemas/config';
 import type { AnswerResult, Inspection } from '../schemas/inspection';
 import type { InspectionAnswerInput, InspectionCompletion } from '../schemas/transition';
@@ -10,6 +10,11 @@ export function isFailNoteMissing(answer: {
   note?: string | null;
 }): boolean {
   return answer.result === 'fail' && !isAnswered(answer.note ?? null);
+}
+
+/** An action names its source by answer id alone, so no two inspections can share one. */
+export function createAnswerIdInUseError(): ApiError {
+  return createValidationError({ answers: 'an answer id belongs to another inspection' });
 }
 
 function hasDuplicateIds(answers: InspectionAnswerInput[]): boolean {

@@ -1,5 +1,5 @@
 import type { Inspection, InspectionInput, InspectionPatch } from '../schemas/inspection';
-import type { ChangeContext } from './context';
+import type { HistoryContext } from './context';
 import { appendStatusEvent, buildRecordBase, diffFields, type FieldDifference } from './history';
 import { omitUndefined } from './patch';
 
@@ -17,7 +17,7 @@ const SCALAR_FIELDS = [
 export function buildPlannedInspection(
   id: string,
   input: InspectionInput,
-  context: ChangeContext,
+  context: HistoryContext,
 ): Inspection {
   const { created_at, scheduled_for = null, ...requiredFields } = input;
   const inspection: Inspection = {

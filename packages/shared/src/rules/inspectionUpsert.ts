@@ -12,7 +12,8 @@ import { applyInspectionPatch, buildPlannedInspection, diffInspections } from '.
 import { findChecklist } from './templates';
 import { isReviewer } from './visibility';
 
-const FIXED_FIELDS = ['checklist_id', 'checklist_version', 'kind'] as const;
+/** A run may be under way offline, so what it inspects, and where, cannot change. */
+const FIXED_FIELDS = ['checklist_id', 'checklist_version', 'kind', 'site_id'] as const;
 
 /** Anyone runs an ad hoc inspection themselves. Only reviewers schedule or assign one. */
 function canCreateInspection(actor: Actor, { kind, assignee_id }: Inspection): boolean {

@@ -12,8 +12,10 @@ import type {
   RecordTransition,
   ReportTransition,
 } from '../schemas/transition';
+import { getActionMediaOwner } from './actionChanges';
 import type { Actor, RuleContext } from './context';
 import { validateInspectionCompletion } from './inspectionAnswers';
+import { addMedia, validateMediaCount } from './media';
 import { assertModule, MODULE_BY_TABLE } from './modules';
 import { applyTransition } from './transitionChanges';
 import {
@@ -70,10 +72,13 @@ function assertActionTransition(
   { actor }: RuleContext,
 ): void {
   assertRule(current, request.transition, ACTION_TRANSITIONS[request.transition], actor);
-  if (request.transition === 'close' && !request.reason && isCloseReasonRequired(current.record)) {
-    throw createValidationError({
-      reason: `is required to close from status ${current.record.status}`,
-    });
+  const action = current.record;
+  if (request.transition === 'close' && !request.reason && isCloseReasonRequired(action)) {
+    throw createValidationError({ reason: `is required to close from status ${action.status}` });
+  }
+  if (request.transition === 'complete' && request.media) {
+    const media = addMedia(action.media, request.media, getActionMediaOwner(action.id, actor));
+    assertNoFieldErrors(validateMediaCount(media));
   }
 }
 

@@ -5,12 +5,13 @@ import type { TableRecord } from '../schemas/records';
 import type { Report } from '../schemas/report';
 import type {
   ActionTransition,
-  InspectionTransition,
+  InspectionCancellation,
+  InspectionCompletion,
   RecordTransition,
   ReportTransition,
 } from '../schemas/transition';
 import { getActionMediaOwner } from './actionChanges';
-import type { ChangeContext } from './context';
+import type { ChangeContext, HistoryContext } from './context';
 import { appendStatusEvent, getNextUpdatedAt } from './history';
 import { addMedia } from './media';
 import { startReview } from './reportChanges';
@@ -58,18 +59,15 @@ function transitionAction(
   }
 }
 
-function transitionInspection(
+function completeInspection(
   inspection: Inspection,
-  request: InspectionTransition,
+  request: InspectionCompletion,
   { actor, now }: ChangeContext,
 ): Inspection {
-  const deviceTime = request.transitioned_at ?? now;
-  if (request.transition === 'cancel')
-    return { ...inspection, status: 'cancelled', cancelled_at: deviceTime };
   return {
     ...inspection,
     status: 'completed',
-    completed_at: deviceTime,
+    completed_at: request.transitioned_at ?? now,
     checklist_version: request.checklist_version,
     answers: request.answers.map(({ id, item_id, result, note }) => ({
       id,
@@ -94,36 +92,59 @@ export function getTransitionNote(request: RecordTransition): string | null {
   return ('reason' in request && request.reason) || null;
 }
 
+/** Gives `after` its next `status_version`, and the status event of `request`. */
+function appendTransition<Target extends RecordBase & { status: string }>(
+  before: Target,
+  after: Target,
+  request: RecordTransition,
+  context: HistoryContext,
+): Target {
+  const details = {
+    record_type: request.table,
+    transition: request.transition,
+    from_status: before.status,
+    reason: getTransitionNote(request),
+    at: request.transitioned_at ?? context.now,
+  };
+  return {
+    ...appendStatusEvent(after, details, context),
+    status_version: before.status_version + 1,
+    updated_at: getNextUpdatedAt(before.updated_at, context.now),
+  };
+}
+
+/** The one transition that the server also makes on its own, when a schedule changes. */
+export function applyInspectionCancellation(
+  inspection: Inspection,
+  request: InspectionCancellation,
+  context: HistoryContext,
+): Inspection {
+  const cancelled_at = request.transitioned_at ?? context.now;
+  const next: Inspection = { ...inspection, status: 'cancelled', cancelled_at };
+  return appendTransition(inspection, next, request, context);
+}
+
 /** Returns the record after `request`, with its next `status_version` and a status event. */
 export function applyTransition(
   current: TableRecord,
   request: RecordTransition,
   context: ChangeContext,
 ): TableRecord {
-  function addHistory<Target extends RecordBase & { status: string }>(record: Target): Target {
-    const details = {
-      record_type: current.table,
-      transition: request.transition,
-      from_status: current.record.status,
-      reason: getTransitionNote(request),
-      at: request.transitioned_at ?? context.now,
-    };
-    return {
-      ...appendStatusEvent(record, details, context),
-      status_version: record.status_version + 1,
-      updated_at: getNextUpdatedAt(record.updated_at, context.now),
-    };
-  }
-
   const { table, record } = current;
   if (table === 'reports' && request.table === table) {
-    return { table, record: addHistory(transitionReport(record, request, context)) };
+    const next = transitionReport(record, request, context);
+    return { table, record: appendTransition(record, next, request, context) };
   }
   if (table === 'corrective_actions' && request.table === table) {
-    return { table, record: addHistory(transitionAction(record, request, context)) };
+    const next = transitionAction(record, request, context);
+    return { table, record: appendTransition(record, next, request, context) };
   }
   if (table === 'inspections' && request.table === table) {
-    return { table, record: addHistory(transitionInspection(record, request, context)) };
+    if (request.transition === 'cancel') {
+      return { table, record: applyInspectionCancellation(record, request, context) };
+    }
+    const next = completeInspection(record, request, context);
+    return { table, record: appendTransition(record, next, request, context) };
   }
   return current;
 }

@@ -57,9 +57,15 @@ const inspectionCompletionSchema = inspectionBaseSchema.extend({
 });
 export type InspectionCompletion = z.infer<typeof inspectionCompletionSchema>;
 
+const inspectionCancellationSchema = inspectionBaseSchema.extend({
+  transition: z.literal('cancel'),
+  reason: noteSchema,
+});
+export type InspectionCancellation = z.infer<typeof inspectionCancellationSchema>;
+
 const inspectionTransitionSchema = z.discriminatedUnion('transition', [
   inspectionCompletionSchema,
-  inspectionBaseSchema.extend({ transition: z.literal('cancel'), reason: noteSchema }),
+  inspectionCancellationSchema,
 ]);
 export type InspectionTransition = z.infer<typeof inspectionTransitionSchema>;
 

@@ -1,0 +1,54 @@
+import type {
+  BackendClient,
+  RecordBase,
+  RecordByTable,
+  RecordTable,
+  RecordTransition,
+  RequestOptions,
+  TenantConfig,
+  User,
+} from '@toeboard/shared';
+import { generateId } from '../support/builders';
+import { buildRecordInput } from '../support/server/testRecords';
+
+/** The same four calls for each table. A new record is the user's own unless `fields` says otherwise. */
+export function createTableClients(
+  client: BackendClient,
+  options: RequestOptions,
+  user: User,
+  config: TenantConfig,
+) {
+  function createTableClient<Table extends RecordTable>(table: Table) {
+    async function update(id: string, fields: object) {
+      const { record } = await client.upsertRecord({ table, id, fields }, options);
+      return record as RecordByTable[Table];
+    }
+
+    function create(fields: object = {}, id = generateId()) {
+      return update(id, buildRecordInput({ id: user.id, config }, table, fields));
+    }
+
+    async function get(id: string) {
+      return (await client.getRecord(table, id, options)).record as RecordByTable[Table];
+    }
+
+    async function transition(
+      { id, status_version }: Pick<RecordBase, 'id' | 'status_version'>,
+      name: RecordTransition['transition'],
+      fields: object = {},
+      idempotencyKey?: string,
+    ) {
+      const body = { table, transition: name, status_version, ...fields } as RecordTransition;
+      const { record } = await client.transitionRecord({ id, body, idempotencyKey }, options);
+      return record as RecordByTable[Table];
+    }
+
+    return { create, update, get, transition };
+  }
+
+  return {
+    reports: createTableClient('reports'),
+    actions: createTableClient('corrective_actions'),
+    inspections: createTableClient('inspections'),
+  };
+}
