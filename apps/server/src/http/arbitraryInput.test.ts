@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { errorResponseSchema, reportInputSchema } from '@toeboard/shared';
+import {
+  actionInputSchema,
+  errorResponseSchema,
+  inspectionInputSchema,
+  reportInputSchema,
+  type RecordTable,
+} from '@toeboard/shared';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 import { startTestServer } from '../../../../test/support/server';
@@ -16,6 +22,13 @@ import {
   uploadFile,
 } from '../../../../test/support/server/testMedia';
 import {
+  buildAnswer,
+  createRecord,
+  postTransition,
+  putNewRecord,
+  putRecord,
+} from '../../../../test/support/server/testRecords';
+import {
   buildReportInput,
   createReport,
   createTestTenant,
@@ -27,9 +40,12 @@ import {
 const RUN_COUNT = 200;
 
 let worker: TestUser;
+let supervisor: TestUser;
 beforeAll(async () => {
   const server = await startTestServer();
-  ({ worker } = await createTestTenant(server));
+  const tenant = await createTestTenant(server);
+  worker = tenant.worker;
+  supervisor = await tenant.addUser('supervisor');
   return server.stop;
 });
 
@@ -40,7 +56,16 @@ const anyText = fc.oneof(
   }),
 );
 const anyTimestamp = fc.date({ noInvalidDate: true }).map((date) => date.toISOString());
-const anyValue = fc.oneof(fc.jsonValue(), anyText, fc.double(), fc.maxSafeInteger(), anyTimestamp);
+const anyDate = fc.stringMatching(/^\d{4}-[01]\d-[0-3]\d$/);
+const anyValue = fc.oneof(
+  fc.jsonValue(),
+  anyText,
+  fc.double(),
+  fc.maxSafeInteger(),
+  anyTimestamp,
+  anyDate,
+  fc.uuid(),
+);
 
 /** Asserts that every generated input is either accepted or refused with a 4xx in the API's format. */
 function assertNoServerError<Input>(
@@ -61,6 +86,41 @@ it('handles any value in any report field', async () => {
 
   await assertNoServerError(fc.dictionary(field, value, { maxKeys: 2 }), (fields) =>
     putReport(worker, randomUUID(), buildReportInput(worker, fields)),
+  );
+});
+
+function generateFields(...fieldNames: string[]) {
+  return fc.dictionary(fc.constantFrom(...fieldNames), anyValue, { minKeys: 1, maxKeys: 2 });
+}
+
+it.each([
+  ['corrective_actions', actionInputSchema.keyof().options],
+  ['inspections', inspectionInputSchema.keyof().options],
+] as const)('handles any value in any field of new and existing %s', async (table, fieldNames) => {
+  const record = await createRecord(supervisor, table);
+
+  await assertNoServerError(
+    fc.tuple(generateFields(...fieldNames), fc.boolean()),
+    ([fields, isNew]) =>
+      isNew ? putNewRecord(supervisor, table, fields) : putRecord(supervisor, record, fields),
+  );
+});
+
+it.each<[RecordTable, string, string[]]>([
+  ['reports', 'reject', ['table', 'transition', 'status_version', 'reason']],
+  ['corrective_actions', 'complete', ['completion_note', 'media']],
+  ['inspections', 'complete', ['checklist_version', 'answers']],
+])('handles any value in any field of %s %s', async (table, transition, fieldNames) => {
+  await assertNoServerError(generateFields('transitioned_at', ...fieldNames), async (fields) =>
+    postTransition(supervisor, await createRecord(supervisor, table), transition, fields),
+  );
+});
+
+it('handles any value in any field of an inspection answer', async () => {
+  const answer = generateFields('id', 'item_id', 'result', 'note', 'media').map(buildAnswer);
+
+  await assertNoServerError(fc.tuple(answer), async (answers) =>
+    postTransition(worker, await createRecord(worker, 'inspections'), 'complete', { answers }),
   );
 });
 
