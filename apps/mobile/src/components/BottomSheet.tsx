@@ -11,6 +11,8 @@ interface BottomSheetProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
+  /** The main action, pinned under content that may scroll. */
+  footer?: ReactElement;
   /** Mounted only while the sheet is visible, so its state resets each time. */
   children: ReactNode;
 }
@@ -19,6 +21,7 @@ export function BottomSheet({
   title,
   isVisible,
   onClose,
+  footer,
   children,
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
@@ -39,11 +42,12 @@ export function BottomSheet({
           </View>
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
             keyboardShouldPersistTaps="handled"
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </ModalBackdrop>
@@ -60,4 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { paddingTop: spacing.sm, paddingStart: spacing.lg, paddingEnd: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -17,6 +17,8 @@ interface ButtonProps {
   isLoading?: boolean;
   /** Disables the button, and is shown under it. */
   disabledReason?: string;
+  /** Disables a button whose reason the caller shows beside it. */
+  isDisabled?: boolean;
   /** Replaces `label` for screen readers, where several buttons share one label. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -39,11 +41,11 @@ export function Button({
   isCompact = variant === 'text',
   isLoading = false,
   disabledReason,
+  isDisabled = disabledReason !== undefined,
   'aria-label': accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const isDisabled = disabledReason !== undefined;
   const { foreground, background } = isDisabled
     ? theme.tones.neutral
     : getVariantColors(theme, variant);
@@ -71,7 +73,7 @@ export function Button({
           {label}
         </AppText>
       </AppPressable>
-      {isDisabled && (
+      {disabledReason !== undefined && (
         <AppText variant="caption" tone="neutral" style={styles.label}>
           {disabledReason}
         </AppText>

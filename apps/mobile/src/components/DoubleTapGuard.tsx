@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../theme';
 
 interface DoubleTapGuardProps {
   /** Must change whenever the buttons are replaced, and when a sheet over them opens or closes. */
@@ -31,9 +32,10 @@ export function DoubleTapGuard({ contentKey, style, children }: DoubleTapGuardPr
     return () => clearTimeout(timer);
   }, [state]);
 
-  return <View style={[style, state.isBlocked && styles.blocked]}>{children}</View>;
+  return <View style={[styles.guard, style, state.isBlocked && styles.blocked]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
+  guard: { gap: spacing.sm },
   blocked: { pointerEvents: 'none' },
 });

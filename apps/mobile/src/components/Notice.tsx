@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getOutlineColor, radii, sizes, spacing, useTheme, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
@@ -11,9 +11,18 @@ interface NoticeProps {
   title?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Shown between the message and the action. */
+  children?: ReactNode;
 }
 
-export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  message,
+  title,
+  icon,
+  action,
+  children,
+}: NoticeProps): ReactElement {
   const toneColors = useTheme().tones[tone];
   return (
     <View
@@ -34,6 +43,7 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps): Rea
             {message}
           </AppText>
         </View>
+        {children}
         {action && (
           <AppPressable
             onPress={() => action.onPress()}

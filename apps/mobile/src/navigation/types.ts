@@ -7,6 +7,7 @@ import type { DraftMedia } from '../store';
 export type TabParamList = {
   Dashboard: undefined;
   Records: undefined;
+  Inspections: undefined;
   Sync: undefined;
   Profile: undefined;
 };
@@ -16,11 +17,15 @@ export type RootStackParamList = {
   NewReport: undefined;
   ReportForm: { draftId: string };
   ReportDetail: { reportId: string };
-  RecordList: { list: 'open_actions' | 'approvals' };
+  ReportAnswers: { reportId: string };
+  ReportMedia: { draftId: string };
+  RecordList: { list: 'open_actions' | 'approvals' | 'due_inspections' };
   ActionForm: { draftId: string };
   ActionDetail: { actionId: string };
   ActionEdit: { actionId: string };
   ActionCompletion: { draftId: string };
+  InspectionDetail: { inspectionId: string };
+  InspectionRun: { draftId: string };
   Camera: { draftId: string };
   DraftMediaViewer: { draftId: string; initialIndex: number };
   RecordMediaViewer: { media: Media[]; initialIndex: number };

@@ -11,6 +11,7 @@ export * from './commands/mediaAccess';
 export * from './commands/queueCommands';
 export * from './commands/recordCommands';
 export * from './commands/reportCommands';
+export * from './commands/reportEditCommands';
 export * from './commands/syncCommands';
 export * from './createRuntime';
 export type * from './dependencies';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectMediaProcessingCount } from '../../store';
+import { selectDraft, selectMediaProcessingCount } from '../../store';
 import { spacing } from '../../theme';
 import { SaveDraftButton } from './SaveDraftButton';
 import type { DraftSubmission } from './useDraftSubmission';
@@ -27,6 +27,10 @@ export function DraftFormFooter({
   const isProcessingMedia = useAppSelector(
     (state) => selectMediaProcessingCount(state, draftId) > 0,
   );
+  // The form's own submission changes the record, which must not disable the button as it closes.
+  const isEditing = useAppSelector(
+    (state) => !isSubmitting && selectDraft(state, draftId) !== undefined,
+  );
   return (
     <>
       {isSubmitting && isProcessingMedia && (
@@ -45,7 +49,7 @@ export function DraftFormFooter({
           icon="send"
           label={submitLabel ?? t('forms.submit.label')}
           isLoading={isSubmitting}
-          disabledReason={disabledReason}
+          disabledReason={isEditing ? disabledReason : undefined}
           onPress={() => void submitDraft()}
           style={styles.submitButton}
         />

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScreenHeader } from '../../components';
 import { useAppSelector, useAppStore } from '../../hooks';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { selectConfig, selectDraftOfKind } from '../../store';
+import { selectConfig, selectDraftOfKind, selectReport } from '../../store';
+import { ResubmitForm } from './edit/ResubmitForm';
 import { DraftForm } from './form/DraftForm';
 import { MissingConfigState } from './MissingConfigState';
 
@@ -18,10 +19,13 @@ export function ReportFormScreen({
   const config = useAppSelector(selectConfig);
   // Read without subscribing: the form owns the values while it is open, and it stays on screen
   // during the transition that follows the draft's deletion.
-  const initialDraft = useMemo(
-    () => selectDraftOfKind(store.getState(), draftId, 'new_report'),
-    [store, draftId],
-  );
+  const { initialDraft, initialReport } = useMemo(() => {
+    const state = store.getState();
+    const draft =
+      selectDraftOfKind(state, draftId, 'new_report') ??
+      selectDraftOfKind(state, draftId, 'report_edit');
+    return { initialDraft: draft, initialReport: draft && selectReport(state, draft.record_id) };
+  }, [store, draftId]);
   const header = <ScreenHeader title={t('common.newReport')} onBack={navigation.goBack} />;
 
   if (!initialDraft) {
@@ -46,12 +50,7 @@ export function ReportFormScreen({
     );
   }
 
-  return (
-    <DraftForm
-      key={draftId}
-      initialDraft={initialDraft}
-      templateFields={template.fields}
-      sites={config.sites}
-    />
-  );
+  const formProps = { initialDraft, templateFields: template.fields, sites: config.sites };
+  if (initialDraft.kind === 'new_report') return <DraftForm key={draftId} {...formProps} />;
+  return <ResubmitForm key={draftId} {...formProps} initialReport={initialReport} />;
 }

@@ -1,5 +1,10 @@
 import type { Report } from '@toeboard/shared';
-import { buildDraftBase, type DraftMedia, type ReportDraft } from '../drafts';
+import {
+  buildDraftBase,
+  buildReportDraftValues,
+  type DraftMedia,
+  type ReportDraft,
+} from '../drafts';
 import type { RootState } from '../rootReducer';
 import { selectCanEditAsDraft } from '../selectors/queueSelectors';
 import { selectReport } from '../selectors/recordSelectors';
@@ -21,34 +26,13 @@ function listLocalMedia(state: RootState, report: Report): DraftMedia[] {
 }
 
 function buildDraft(report: Report, media: DraftMedia[], now: string): ReportDraft {
-  const {
-    id,
-    type,
-    template_version,
-    title,
-    description,
-    occurred_at,
-    site_id,
-    lat,
-    lng,
-    answers,
-  } = report;
-  const location = lat === null || lng === null ? null : { lat, lng, accuracy_m: null };
+  const { id, type, template_version } = report;
   return {
     ...buildDraftBase(id, id, now),
     kind: 'new_report',
     type,
     template_version,
-    values: {
-      title,
-      description,
-      occurred_at,
-      site_id,
-      is_site_chosen: true,
-      location,
-      has_requested_location: true,
-      answers,
-    },
+    values: buildReportDraftValues(report),
     media,
   };
 }

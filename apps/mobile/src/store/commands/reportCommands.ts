@@ -1,7 +1,12 @@
-import { findLatestTemplate, type ReportInput, type ReportType } from '@toeboard/shared';
+import {
+  findLatestTemplate,
+  isReviewer,
+  type ReportInput,
+  type ReportType,
+} from '@toeboard/shared';
 import { buildUpsertOperation } from '../../sync/queueOperations';
 import { buildDraftBase, type ReportDraft, type ReportDraftValues } from '../drafts';
-import { selectConfig } from '../selectors/sessionSelectors';
+import { selectConfig, selectUser } from '../selectors/sessionSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { metadataActions } from '../slices/metadataSlice';
 import type { AppThunk } from '../types';
@@ -34,6 +39,7 @@ export function startReportDraft(type: ReportType): AppThunk<string> {
         location: null,
         has_requested_location: false,
         answers: {},
+        severity: null,
       },
     };
     dispatch(removeEmptyDrafts());
@@ -50,13 +56,22 @@ export function submitReportDraft(
   draftId: string,
   fields: ReportFields,
 ): AppThunk<Promise<SubmitOutcome>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    // The user's role can change while the draft is stored.
+    const canSetSeverity = isReviewer(selectUser(getState()).role);
     const outcome = await dispatch(
-      submitDraft(draftId, 'new_report', ({ type, template_version, media }, now) => [
+      submitDraft(draftId, 'new_report', ({ type, template_version, media, values }, now) => [
         buildUpsertOperation({
           table: 'reports',
           id: draftId,
-          fields: { ...fields, type, template_version, media, created_at: now },
+          fields: {
+            ...fields,
+            ...(canSetSeverity && values.severity),
+            type,
+            template_version,
+            media,
+            created_at: now,
+          },
         }),
       ]),
     );

@@ -6,7 +6,12 @@ import {
   listChangedActionFields,
 } from './actionDrafts';
 import { inspectionAnswerDraftSchema, inspectionRunDraftSchema } from './inspectionDrafts';
-import { reportDraftSchema, reportEditDraftSchema, reportMediaDraftSchema } from './reportDrafts';
+import {
+  hasReportEdits,
+  reportDraftSchema,
+  reportEditDraftSchema,
+  reportMediaDraftSchema,
+} from './reportDrafts';
 
 export const draftSchema = z.discriminatedUnion('kind', [
   reportDraftSchema,
@@ -19,14 +24,16 @@ export const draftSchema = z.discriminatedUnion('kind', [
 ]);
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftOfKind<Kind extends Draft['kind']> = Extract<Draft, { kind: Kind }>;
+/** An answer is listed only as part of its run. */
+export type ListedDraft = Exclude<Draft, { kind: 'inspection_answer' }>;
 
 /** False while a draft holds only what the app filled in. Such a draft is not listed. */
 export function hasDraftContent(draft: Draft): boolean {
   if (draft.media.length > 0) return true;
   switch (draft.kind) {
     case 'new_report': {
-      const { title, description, answers } = draft.values;
-      return [title, description, ...Object.values(answers)].some(isAnswered);
+      const { title, description, answers, severity } = draft.values;
+      return severity !== null || [title, description, ...Object.values(answers)].some(isAnswered);
     }
     case 'new_action':
       return listChangedActionFields(draft.initial_values, draft.values).length > 0;
@@ -37,6 +44,7 @@ export function hasDraftContent(draft: Draft): boolean {
     case 'report_media':
       return false;
     case 'report_edit':
+      return hasReportEdits(draft);
     case 'inspection_answer':
       return true;
   }

@@ -1,17 +1,11 @@
-import {
-  findTemplate,
-  getAnswer,
-  isAnswered,
-  type Report,
-  type TemplateField,
-} from '@toeboard/shared';
+import { getAnswer, isAnswered, type Report, type TemplateField } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, ListCard, Notice, SectionHeading } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { useFormatters } from '../../../i18n';
-import { selectConfig } from '../../../store';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, ListCard, Notice, SectionHeading } from '../../../components';
+import { spacing } from '../../../theme';
+import { useTemplateFields } from '../useTemplateFields';
+import { useFormatAnswer } from './useFormatAnswer';
 
 interface DetailRowProps {
   label: string;
@@ -36,30 +30,48 @@ function DetailRow({ label, value, placeholder }: DetailRowProps): ReactElement 
   );
 }
 
+interface DetailsCardProps {
+  report: Report;
+  onCorrect?: () => void;
+}
+
 /** Every field of the template version that the report was started on, then its location. */
-export function DetailsCard({ report }: { report: Report }): ReactElement {
+export function DetailsCard({ report, onCorrect }: DetailsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const config = useAppSelector(selectConfig);
-  const template = config && findTemplate(config, report.type, report.template_version);
+  const formatAnswer = useFormatAnswer();
+  const templateFields = useTemplateFields(report);
+  const hasFields = templateFields !== undefined && templateFields.length > 0;
   const { lat, lng } = report;
 
-  function formatAnswer(field: TemplateField): string | null {
+  function getAnswerText(field: TemplateField): string | null {
     const answer = getAnswer(report.answers, field.key);
-    if (!isAnswered(answer)) return null;
-    if (typeof answer === 'boolean') return t(`reportDetail.details.${answer ? 'yes' : 'no'}`);
-    return field.kind === 'date' ? formatDate(String(answer)) : String(answer);
+    return isAnswered(answer) ? formatAnswer(field, answer) : null;
   }
 
   return (
     <ListCard>
-      <SectionHeading title={t('reportDetail.details.title')} />
-      {!template && <Notice tone="info" message={t('reportDetail.details.templateMissing')} />}
-      {template?.fields.map((field) => (
+      <SectionHeading
+        title={t('reportDetail.details.title')}
+        trailing={
+          hasFields &&
+          onCorrect && (
+            <Button
+              variant="text"
+              label={t('reports.answers.title')}
+              onPress={onCorrect}
+              style={styles.correctButton}
+            />
+          )
+        }
+      />
+      {!templateFields && (
+        <Notice tone="info" message={t('reportDetail.details.templateMissing')} />
+      )}
+      {templateFields?.map((field) => (
         <DetailRow
           key={field.key}
           label={field.label}
-          value={formatAnswer(field)}
+          value={getAnswerText(field)}
           placeholder={t('reportDetail.details.notAnswered')}
         />
       ))}
@@ -71,3 +83,7 @@ export function DetailsCard({ report }: { report: Report }): ReactElement {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  correctButton: { maxWidth: '60%', marginVertical: -spacing.sm, marginEnd: -spacing.xs },
+});

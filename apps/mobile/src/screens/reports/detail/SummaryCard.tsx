@@ -2,7 +2,7 @@ import type { Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Notice } from '../../../components';
+import { AppText, Button, Card } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import { selectSitesById, selectUsersById } from '../../../store';
@@ -11,8 +11,15 @@ import { MediaGallery } from '../../media';
 import { ReportStatusChip } from '../../records/ReportStatusChip';
 import { SyncFailureNotice } from '../../sync/SyncFailureNotice';
 import { SyncStateLabel } from '../../sync/SyncStateLabel';
+import { RejectionNotice } from '../RejectionNotice';
+import { ApprovalProgress } from './ApprovalProgress';
 
-export function SummaryCard({ report }: { report: Report }): ReactElement {
+interface SummaryCardProps {
+  report: Report;
+  onAddMedia?: () => void;
+}
+
+export function SummaryCard({ report, onAddMedia }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const author = useAppSelector(selectUsersById).get(report.author_id);
@@ -32,11 +39,19 @@ export function SummaryCard({ report }: { report: Report }): ReactElement {
         </AppText>
       </View>
       <SyncFailureNotice recordId={report.id} />
-      {report.status === 'rejected' && report.reject_reason !== null && (
-        <Notice tone="danger" title={t('reportDetail.rejected')} message={report.reject_reason} />
-      )}
+      <RejectionNotice report={report} />
       {report.description !== '' && <AppText selectable>{report.description}</AppText>}
       {report.media.length > 0 && <MediaGallery media={report.media} />}
+      {onAddMedia && (
+        <Button
+          variant="text"
+          icon="camera-outline"
+          label={t('reportDetail.addMedia')}
+          onPress={onAddMedia}
+          style={styles.addMediaButton}
+        />
+      )}
+      <ApprovalProgress report={report} />
     </Card>
   );
 }
@@ -49,6 +64,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+  },
+  addMediaButton: {
+    alignSelf: 'flex-start',
+    marginVertical: -spacing.sm,
+    marginStart: -spacing.xs,
   },
   title: { fontSize: 20, lineHeight: 26 },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { isReviewer } from '@toeboard/shared';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, ScreenHeader } from '../../../components';
+import { DoubleTapGuard, FormScreen, ScreenHeader } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
-import { selectHasModule } from '../../../store';
+import { selectConfig, selectHasModule, selectUser } from '../../../store';
 import {
   DeleteDraftButton,
   DraftFormFooter,
@@ -15,6 +16,7 @@ import {
 } from '../../forms';
 import { DraftMediaField } from '../../media';
 import { ReportFormFields } from '../fields/ReportFormFields';
+import { SeverityField } from '../severity/SeverityField';
 import { useDraftForm, type DraftFormOptions } from './useDraftForm';
 import { useReportSubmission } from './useReportSubmission';
 
@@ -25,6 +27,9 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
   const navigation = useNavigation();
   const { getTerm } = useTerms();
   const hasReportsModule = useAppSelector((state) => selectHasModule(state, 'reports'));
+  const config = useAppSelector(selectConfig);
+  const canSetSeverity = isReviewer(useAppSelector(selectUser).role);
+  const [isSeverityOpen, setIsSeverityOpen] = useState(false);
   const form = useDraftForm(props);
   const submission = useReportSubmission(form, props);
   useEmptyDraftCleanup(draftId);
@@ -40,11 +45,13 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
         />
       }
       footer={
-        <DraftFormFooter
-          draftId={draftId}
-          submission={submission}
-          disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
-        />
+        <DoubleTapGuard contentKey={String(isSeverityOpen)}>
+          <DraftFormFooter
+            draftId={draftId}
+            submission={submission}
+            disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
+          />
+        </DoubleTapGuard>
       }
     >
       <SaveFailureNotice />
@@ -55,6 +62,13 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
           templateFields={templateFields}
           shouldLocateOnMount={!initialDraft.values.has_requested_location}
         />
+        {canSetSeverity && config && (
+          <SeverityField
+            matrix={config.severity_matrix}
+            isSheetOpen={isSeverityOpen}
+            setIsSheetOpen={setIsSeverityOpen}
+          />
+        )}
       </FormProvider>
       <DeleteDraftButton draftId={draftId} />
     </FormScreen>

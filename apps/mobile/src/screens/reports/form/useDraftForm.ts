@@ -2,14 +2,19 @@ import type { Site, TemplateField } from '@toeboard/shared';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../../hooks';
-import { selectMetadata, updateReportDraft, type ReportDraft } from '../../../store';
+import {
+  selectMetadata,
+  updateDraftValues,
+  type ReportDraft,
+  type ReportEditDraft,
+} from '../../../store';
 import { buildRawAnswers, listAnswerValues } from '../fields/answerValues';
 import type { ReportFormValues } from '../fields/reportFormValues';
 import { findDefaultSite } from '../fields/sitePreselection';
 
 export interface DraftFormOptions {
   /** The draft as it was when the form opened. */
-  initialDraft: ReportDraft;
+  initialDraft: ReportDraft | ReportEditDraft;
   templateFields: TemplateField[];
   sites: Site[];
 }
@@ -36,10 +41,11 @@ export function useDraftForm({
   const updateDraft = useEffectEvent(() => {
     const values = getValues();
     dispatch(
-      updateReportDraft(initialDraft.id, {
+      updateDraftValues(initialDraft.id, initialDraft.kind, {
         ...values,
         // The store freezes what it receives, and react-hook-form mutates its own objects.
         location: values.location && { ...values.location },
+        severity: values.severity && { ...values.severity },
         has_requested_location: true,
         answers: buildRawAnswers(templateFields, values.answers),
       }),

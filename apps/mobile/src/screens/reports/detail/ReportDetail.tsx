@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Report } from '@toeboard/shared';
+import { useState, type ReactElement } from 'react';
+import { DoubleTapGuard, Screen } from '../../../components';
+import { useAppDispatch, usePullToRefresh } from '../../../hooks';
+import { getSeverityLevels, startReportMediaDraft } from '../../../store';
+import { LinkedActionsCard, useRaiseAction } from '../../actions';
+import { useSeverity } from '../../records/useSeverity';
+import { SeverityCard } from '../severity/SeverityCard';
+import { DetailsCard } from './DetailsCard';
+import { RejectSheet } from './RejectSheet';
+import { hasFooterButtons, ReportFooter } from './ReportFooter';
+import { ReportHistoryCard } from './ReportHistoryCard';
+import { ReportSeveritySheet } from './ReportSeveritySheet';
+import { SummaryCard } from './SummaryCard';
+import { useReportPermissions } from './useReportPermissions';
+
+interface ReportDetailProps {
+  report: Report;
+  header: ReactElement;
+}
+
+export function ReportDetail({ report, header }: ReportDetailProps): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const refreshControl = usePullToRefresh();
+  const raiseAction = useRaiseAction();
+  const permissions = useReportPermissions(report);
+  const severity = useSeverity(report);
+  const levels = getSeverityLevels(report);
+  const [openSheet, setOpenSheet] = useState<'severity' | 'reject' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function openMediaForm(): void {
+    navigation.navigate('ReportMedia', { draftId: dispatch(startReportMediaDraft(report.id)) });
+  }
+
+  function openActionForm(): void {
+    raiseAction({ sourceType: 'report', sourceId: report.id, siteId: report.site_id });
+  }
+
+  function openAnswersForm(): void {
+    navigation.navigate('ReportAnswers', { reportId: report.id });
+  }
+
+  const footer = (
+    <DoubleTapGuard contentKey={`${report.status_version}:${openSheet}`}>
+      <ReportFooter
+        report={report}
+        permissions={permissions}
+        onReject={() => setOpenSheet('reject')}
+      />
+    </DoubleTapGuard>
+  );
+
+  return (
+    <>
+      <Screen
+        header={header}
+        footer={hasFooterButtons(permissions) ? footer : undefined}
+        refreshControl={refreshControl}
+      >
+        <SummaryCard
+          report={report}
+          onAddMedia={permissions.canAddMedia ? openMediaForm : undefined}
+        />
+        <SeverityCard
+          rating={severity && levels && { ...severity, ...levels }}
+          onPress={permissions.canSetSeverity ? () => setOpenSheet('severity') : undefined}
+        />
+        <LinkedActionsCard
+          sourceId={report.id}
+          onRaiseAction={permissions.canRaise ? openActionForm : undefined}
+        />
+        <DetailsCard
+          report={report}
+          onCorrect={permissions.canCorrectAnswers ? openAnswersForm : undefined}
+        />
+        <ReportHistoryCard report={report} />
+      </Screen>
+      {openSheet === 'severity' && <ReportSeveritySheet report={report} onClose={closeSheet} />}
+      {openSheet === 'reject' && <RejectSheet report={report} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { countOpenActions, type Report } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../../../components';
+import { useAppDispatch, useAppSelector, useQueueCommand } from '../../../hooks';
+import { useTerms } from '../../../i18n';
+import { enqueueTransition, selectLinkedActions, startReportEditDraft } from '../../../store';
+import type { ReportPermissions } from './useReportPermissions';
+
+interface ReportFooterProps {
+  report: Report;
+  permissions: ReportPermissions;
+  onReject: () => void;
+}
+
+export function hasFooterButtons(permissions: ReportPermissions): boolean {
+  const { canApprove, canReject, canResubmit, canClose } = permissions;
+  return canApprove || canReject || canResubmit || canClose;
+}
+
+export function ReportFooter({ report, permissions, onReject }: ReportFooterProps): ReactElement {
+  const { id, status_version } = report;
+  const { t } = useTranslation();
+  const { getInlineTerm } = useTerms();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { runCommand, isRunning } = useQueueCommand();
+  const openActionCount = useAppSelector((state) =>
+    countOpenActions(selectLinkedActions(state, id)),
+  );
+  const openActionsMessage = t('reportDetail.footer.openActions', {
+    count: openActionCount,
+    action: getInlineTerm('action'),
+    actions: getInlineTerm('actions'),
+  });
+
+  function runTransition(transition: 'approve' | 'close'): void {
+    const command = enqueueTransition(id, { table: 'reports', transition, status_version });
+    void runCommand(command, t(`reportDetail.history.${transition}`));
+  }
+
+  function openEditForm(): void {
+    navigation.navigate('ReportForm', { draftId: dispatch(startReportEditDraft(report)) });
+  }
+
+  // The key cancels a press that began before another user's transition arrived.
+  return (
+    <ButtonRow key={status_version}>
+      {permissions.canReject && (
+        <Button variant="danger" label={t('reportDetail.footer.reject')} onPress={onReject} />
+      )}
+      {permissions.canApprove && (
+        <Button
+          icon="checkmark"
+          label={t('reportDetail.footer.approve')}
+          isLoading={isRunning}
+          onPress={() => runTransition('approve')}
+        />
+      )}
+      {permissions.canClose && (
+        <Button
+          icon="checkmark-done"
+          label={t('reportDetail.footer.close')}
+          isLoading={isRunning}
+          disabledReason={openActionCount > 0 ? openActionsMessage : undefined}
+          onPress={() => runTransition('close')}
+        />
+      )}
+      {permissions.canResubmit && (
+        <Button
+          icon="create-outline"
+          label={t('reportDetail.footer.resubmit')}
+          onPress={openEditForm}
+        />
+      )}
+    </ButtonRow>
+  );
+}

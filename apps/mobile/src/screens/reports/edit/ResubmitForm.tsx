@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Report } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, ScreenHeader } from '../../../components';
+import { useAppDispatch, useDevice, useQueuedFeedback } from '../../../hooks';
+import { useTerms } from '../../../i18n';
+import { removeReportMedia, resubmitReportDraft } from '../../../store';
+import {
+  DeleteDraftButton,
+  DraftFormFooter,
+  DraftSaveStatus,
+  SaveFailureNotice,
+  useDraftSubmission,
+  useEmptyDraftCleanup,
+} from '../../forms';
+import { parseAnswers } from '../fields/answerValues';
+import { ReportFormFields } from '../fields/ReportFormFields';
+import type { ReportFormValues } from '../fields/reportFormValues';
+import { useDraftForm, type DraftFormOptions } from '../form/useDraftForm';
+import { RejectionNotice } from '../RejectionNotice';
+import { ReportMediaField } from './ReportMediaField';
+import { useEditDisabledReason } from './useEditDisabledReason';
+
+interface ResubmitFormProps extends DraftFormOptions {
+  /** The report as it was when the form opened. Undefined when it is not cached. */
+  initialReport: Report | undefined;
+}
+
+/** The author's edit of a rejected report. */
+export function ResubmitForm({ initialReport, ...options }: ResubmitFormProps): ReactElement {
+  const { initialDraft, templateFields, sites } = options;
+  const draftId = initialDraft.id;
+  const { t } = useTranslation();
+  const { getInlineTerm } = useTerms();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { haptics, getDecimalSeparator } = useDevice();
+  const showQueuedFeedback = useQueuedFeedback();
+  const disabledReason = useEditDisabledReason(initialDraft.record_id, 'content');
+  const form = useDraftForm(options);
+  useEmptyDraftCleanup(draftId);
+
+  async function enqueueResubmission(values: ReportFormValues): Promise<void> {
+    if (!initialReport) throw new Error(`report ${initialDraft.record_id} is not cached`);
+    const { status_version } = initialReport;
+    const answers = parseAnswers(templateFields, values.answers, getDecimalSeparator());
+    const outcome = await dispatch(resubmitReportDraft(draftId, { answers, status_version }));
+    if (outcome === 'duplicate') return;
+    showQueuedFeedback(t('reportDetail.history.resubmit'));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const submission = useDraftSubmission(
+    draftId,
+    form.handleSubmit(enqueueResubmission, () => haptics.playFeedback('error')),
+  );
+
+  return (
+    <FormScreen
+      submitCount={form.formState.submitCount}
+      header={
+        <ScreenHeader
+          title={t('reports.resubmit.title', { type: getInlineTerm(initialDraft.type) })}
+          onBack={navigation.goBack}
+          trailing={<DraftSaveStatus draftId={draftId} />}
+        />
+      }
+      footer={
+        <DraftFormFooter
+          draftId={draftId}
+          submission={submission}
+          submitLabel={t('reports.resubmit.label')}
+          disabledReason={disabledReason}
+        />
+      }
+    >
+      <SaveFailureNotice />
+      {initialReport && <RejectionNotice report={initialReport} />}
+      <ReportMediaField
+        draftId={draftId}
+        onRemove={(mediaId) => dispatch(removeReportMedia(draftId, mediaId))}
+      />
+      <FormProvider {...form}>
+        <ReportFormFields
+          sites={sites}
+          templateFields={templateFields}
+          shouldLocateOnMount={false}
+        />
+      </FormProvider>
+      <DeleteDraftButton draftId={draftId} />
+    </FormScreen>
+  );
+}
