@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { Credentials } from '@toeboard/shared';
 import { APP_VIEW_PATH, setAirplaneMode } from '../../support/browser';
 import { BrowserErrorLog } from '../support/BrowserErrorLog';
+import { ActionPage } from './ActionPage';
 import { CameraPage } from './CameraPage';
 import { DashboardPage } from './DashboardPage';
 import { MediaViewerPage } from './MediaViewerPage';
@@ -16,6 +17,7 @@ export class Phone extends PageObject {
   readonly signInForm = new SignInPage(this.page);
   readonly dashboard = new DashboardPage(this.page);
   readonly reportForm = new ReportFormPage(this.page);
+  readonly action = new ActionPage(this.page);
   readonly camera = new CameraPage(this.page);
   readonly mediaViewer = new MediaViewerPage(this.page);
   readonly profile = new ProfilePage(this.page);
@@ -38,7 +40,7 @@ export class Phone extends PageObject {
     await expect(this.dashboard.newReportButton).toBeVisible();
   }
 
-  async openTab(name: 'Dashboard' | 'Records' | 'Sync' | 'Profile'): Promise<void> {
+  async openTab(name: 'Dashboard' | 'Records' | 'Inspections' | 'Sync' | 'Profile'): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }
 

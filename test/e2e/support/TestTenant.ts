@@ -1,11 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Media, Report, Role } from '@toeboard/shared';
+import type { CorrectiveAction, Media, Report, Role } from '@toeboard/shared';
 import type { UserInput } from '../../../dev/demo';
 import { buildTenantFile, buildUserInput } from '../../support/builders';
 import type { TestServer } from '../../support/server';
 
 type ReportRow = Pick<Report, 'id' | 'type' | 'title' | 'status'>;
+type ActionRow = Pick<CorrectiveAction, 'title' | 'status' | 'source_id' | 'completion_note'>;
 type MediaRow = Pick<Media, 'parent_id' | 'kind' | 'remote_key' | 'upload_state'>;
 
 /** One test's tenant. It reads PostgreSQL and the media directory directly, not through the API. */
@@ -34,6 +35,14 @@ export class TestTenant {
   listReports(): Promise<ReportRow[]> {
     return this.server.query(
       'select id, type, title, status from reports where tenant_id = $1 order by received_at',
+      [this.id],
+    );
+  }
+
+  listActions(): Promise<ActionRow[]> {
+    return this.server.query(
+      `select title, status, source_id, completion_note
+       from corrective_actions where tenant_id = $1 order by received_at`,
       [this.id],
     );
   }

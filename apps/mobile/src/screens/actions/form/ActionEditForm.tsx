@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { canEditAction, type CorrectiveAction } from '@toeboard/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, FormScreen, ScreenHeader } from '../../../components';
+import { Button, FormScreen, ScreenHeader } from '../../../components';
 import { useAppSelector, useDevice, useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import {
@@ -15,6 +15,7 @@ import {
   type ActionDraftValues,
   type RootState,
 } from '../../../store';
+import { UnsavedChangesDialog } from '../../forms';
 import { ActionFields } from './ActionFields';
 
 function selectIsEditable(state: RootState, actionId: string): boolean {
@@ -39,12 +40,9 @@ export function ActionEditForm({
   const isEditable = useAppSelector((state) => selectIsEditable(state, id));
   const form = useForm<ActionDraftValues>({ defaultValues: initialValues });
   const [isSaved, setIsSaved] = useState(false);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const terms = { action: getInlineTerm('action') };
 
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setLeaveAction(data.action));
-
-  // Leaving waits for the render in which `usePreventRemove` is off.
+  // Leaving waits for the render in which `UnsavedChangesDialog` stops blocking it.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [navigation, isSaved]);
@@ -79,17 +77,7 @@ export function ActionEditForm({
           savedDueDate={due_date}
         />
       </FormScreen>
-      {leaveAction && (
-        <ConfirmDialog
-          isVisible
-          title={t('actions.edit.discardTitle')}
-          message={t('actions.edit.discardMessage')}
-          confirmLabel={t('actions.edit.discard')}
-          cancelLabel={t('actions.edit.keep')}
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <UnsavedChangesDialog hasChanges={form.formState.isDirty && !isSaved} />
     </>
   );
 }

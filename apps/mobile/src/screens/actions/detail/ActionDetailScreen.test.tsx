@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+import { DEMO_USERS } from '../../../../../../dev/demo';
+import { createDemoBackend } from '../../../../../../dev/fake-backend';
+import { pressButton } from '../../../../../../test/support/jest';
+import {
+  findServerAction,
+  getRelativeDate,
+  openAction,
+  refreshApp,
+  seedAction,
+  seedTransition,
+  typeText,
+} from '../../../../../../test/support/jest/actionFixtures';
+import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
+
+const { worker, supervisor, office } = DEMO_USERS;
+
+let backend;
+
+beforeEach(() => {
+  backend = createDemoBackend();
+});
+
+function seedCompletedAction() {
+  seedAction(backend);
+  seedTransition(backend, worker, 'complete', 'New board fitted');
+}
+
+function seedActionFromReport() {
+  const report = seedReport(backend, { title: 'Coupler fell' }, office);
+  seedAction(backend, { source_type: 'report', source_id: report.id });
+}
+
+describe('an open action', () => {
+  it('says in words how overdue it is', async () => {
+    seedAction(backend, { due_date: getRelativeDate(-2) });
+    await openAction(backend, worker);
+    expect(screen.getByText('2 days overdue')).toBeOnTheScreen();
+  });
+
+  it('opens the report that it was raised from', async () => {
+    seedActionFromReport();
+    await openAction(backend, supervisor);
+    await pressButton(/Raised from/);
+    expect(screen.getByRole('heading', { name: 'Coupler fell' })).toBeOnTheScreen();
+  });
+
+  it('has no link to a report that the user may not see', async () => {
+    seedActionFromReport();
+    await openAction(backend, worker);
+    expect(screen.getByText(/^Report [\dA-F]{4}-[\dA-F]{4}$/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Raised from/ })).toBeNull();
+  });
+
+  it('is not closed without a reason', async () => {
+    seedAction(backend);
+    await openAction(backend, supervisor);
+    await pressButton('Close');
+    await pressButton('Close action');
+    expect(screen.getByText('Enter a reason')).toBeOnTheScreen();
+    expect(findServerAction(backend).status).toBe('open');
+  });
+
+  it('is closed with a reason', async () => {
+    seedAction(backend);
+    const app = await openAction(backend, supervisor);
+    await pressButton('Close');
+    typeText('Reason', 'Raised twice');
+    await pressButton('Close action');
+    await app.waitForSync();
+    expect(findServerAction(backend).status_events.at(-1)).toMatchObject({
+      to_status: 'closed',
+      reason: 'Raised twice',
+    });
+  });
+});
+
+describe('an action that awaits verification', () => {
+  it('tells its owner who verifies it, and offers no Close button', async () => {
+    seedCompletedAction();
+    await openAction(backend, worker);
+    expect(screen.getByText('Demo Supervisor will verify and close it.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /close/i })).toBeNull();
+  });
+
+  it('offers no Close button to a supervisor who did the work', async () => {
+    seedAction(backend, { owner_id: backend.getUser(supervisor.email).id });
+    seedTransition(backend, supervisor, 'complete', 'New board fitted');
+    await openAction(backend, supervisor);
+    expect(screen.getByText(/^Another supervisor or safety office/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /close/i })).toBeNull();
+  });
+
+  it('shows as closed and queued once it is verified offline', async () => {
+    seedCompletedAction();
+    const app = await openAction(backend, supervisor);
+    await app.setAirplaneMode(true);
+    await pressButton('Verify and close');
+    expect(screen.getByText('Verified and closed')).toBeOnTheScreen();
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+  });
+
+  it('is reopened with a reason', async () => {
+    seedCompletedAction();
+    const app = await openAction(backend, supervisor);
+    await pressButton('Reopen');
+    typeText('Reason', 'One clip is missing');
+    await pressButton('Reopen action');
+    await app.waitForSync();
+    expect(findServerAction(backend).status_events.at(-1)).toMatchObject({
+      to_status: 'reopened',
+      reason: 'One clip is missing',
+    });
+  });
+
+  it('shows a conflict and the reason when the work was redone while the sheet was open', async () => {
+    seedCompletedAction();
+    const app = await openAction(backend, supervisor);
+    await pressButton('Reopen');
+    typeText('Reason', 'One clip is missing');
+    seedTransition(backend, office, 'reopen', 'Wrong edge');
+    seedTransition(backend, worker, 'complete', 'Moved to the east edge');
+    await refreshApp(app);
+    await pressButton('Reopen action');
+    expect(await screen.findByText('Record changed by someone else')).toBeOnTheScreen();
+    expect(screen.getByText(/One clip is missing/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Verify and close' })).toBeNull();
+  });
+});
+
+describe('a reopened action', () => {
+  it('shows its owner the reason in a notice', async () => {
+    seedCompletedAction();
+    seedTransition(backend, supervisor, 'reopen', 'One clip is missing');
+    await openAction(backend, worker);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /Reopened by Demo Supervisor.*One clip is missing/,
+    );
+  });
+});
