@@ -21,12 +21,16 @@ import { mediaRoutes } from './media/mediaRoutes';
 import { createMediaDirectories } from './media/mediaStorage';
 import { tusRoutes } from './media/tusRoutes';
 import { recordRoutes } from './records/recordRoutes';
+import { registerScheduleJob } from './schedules/scheduleJob';
 import type { Settings } from './settings';
 
 export type AppOptions = Omit<Settings, 'host' | 'port'>;
 
 /** Closes a connection that carries no bytes for this long. A slow upload has no total limit. */
 const IDLE_TIMEOUT_MS = 120_000;
+
+/** Short enough that a phone gets its 503 before its own timeout of 30 s. */
+const STATEMENT_TIMEOUT_MS = 10_000;
 
 async function createHttpApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
@@ -57,9 +61,10 @@ async function createHttpApp(options: AppOptions): Promise<FastifyInstance> {
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const mediaDirectories = await createMediaDirectories(options.mediaDirectory);
   const app = await createHttpApp(options);
-  const database = openDatabase(options.databaseUrl);
+  const database = openDatabase(options.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS });
   app.addHook('onClose', () => database.destroy());
   scheduleMediaCleanup(app, mediaDirectories);
+  registerScheduleJob(app, database);
 
   const dependencies: Dependencies = {
     database,

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-/** Connection, authorisation, unknown database, resources, closed database and shutdown. */
-const UNAVAILABLE_SQLSTATE = /^(08|28|3D000|53|55000|57P)/;
+/** Connection, authorisation, unknown database, resources, closed database, shutdown, timeouts. */
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D000|53|55000|57P|57014|25P03)/;
 
 const NETWORK_ERROR_CODE = /^E(CONN|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN|PIPE|TIMEDOUT)/;
 

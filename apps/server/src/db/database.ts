@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -8,6 +9,9 @@ export type Transaction = KyselyTransaction<Tables>;
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** Gives PostgreSQL time to report a statement timeout before its connection is closed. */
+const SOCKET_TIMEOUT_FACTOR = 1.5;
 
 export function getConnectionConfig(databaseUrl: string): pg.ClientConfig {
   return {
@@ -37,10 +41,34 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-/** Opens a connection pool as the database's owner. Close it with `destroy()`. */
-export function openDatabase(databaseUrl: string): Database {
+/**
+ * PostgreSQL cancels a slow statement, and releases the locks of a client that has gone silent.
+ * When PostgreSQL itself is silent, the socket is destroyed. pg's `query_timeout` would instead
+ * return the connection to the pool with its statement, which may be a BEGIN, still pending.
+ */
+function getTimeoutConfig(statementTimeoutMs: number): pg.ClientConfig {
+  const socketTimeoutMs = statementTimeoutMs * SOCKET_TIMEOUT_FACTOR;
+  return {
+    statement_timeout: statementTimeoutMs,
+    idle_in_transaction_session_timeout: socketTimeoutMs,
+    stream: () => {
+      const socket = new Socket();
+      return socket.setTimeout(socketTimeoutMs, () => socket.destroy());
+    },
+  };
+}
+
+/**
+ * Opens a connection pool as the database's owner. Close it with `destroy()`. Without
+ * `statementTimeoutMs`, a statement has no time limit.
+ */
+export function openDatabase(
+  databaseUrl: string,
+  { statementTimeoutMs }: { statementTimeoutMs?: number } = {},
+): Database {
   const pool = new pg.Pool({
     ...getConnectionConfig(databaseUrl),
+    ...(statementTimeoutMs ? getTimeoutConfig(statementTimeoutMs) : {}),
     max: POOL_SIZE,
     types: createTypeParsers(),
   });
