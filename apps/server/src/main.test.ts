@@ -8,6 +8,7 @@ import {
   spawnServerProcess,
   type TestEnvironment,
 } from '../../../test/support/server';
+import { startDatabaseProxy } from '../../../test/support/server/databaseProxy';
 import { subscribeToEvents } from '../../../test/support/server/eventClient';
 import { startPartialUpload } from '../../../test/support/server/partialRequest';
 import {
@@ -93,5 +94,14 @@ describe('SIGTERM', () => {
     await server.stop();
 
     expect(await closeCode).toBe(1005);
+  });
+
+  it('ends the process when the database has stopped answering', async () => {
+    const proxy = await startDatabaseProxy(environment.databaseUrl);
+    onTestFinished(proxy.close);
+    const server = await spawnServerProcess({ ...environment, databaseUrl: proxy.databaseUrl });
+    proxy.stallConnections();
+
+    expect(await server.stop()).toBe(1);
   });
 });

@@ -5,6 +5,9 @@ import { reportFailure } from './reportFailure';
 import { startServer } from './server';
 import { readSettings } from './settings';
 
+/** Above the time that `server.stop()` gives requests in progress. */
+const EXIT_TIMEOUT_MS = 10_000;
+
 // The default of 10 frames ends inside the query builder, before any frame of this server.
 Error.stackTraceLimit = 25;
 
@@ -22,6 +25,14 @@ function waitForStopSignal(): Promise<void> {
   });
 }
 
+/** A database that has stopped answering never closes its connections. */
+function startExitTimer(): void {
+  setTimeout(() => {
+    console.error(`Shutdown did not finish within ${EXIT_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, EXIT_TIMEOUT_MS).unref();
+}
+
 async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   await assertMediaDirectoryWritable(settings.mediaDirectory);
@@ -29,6 +40,7 @@ async function runServer(): Promise<void> {
   const stopSignal = waitForStopSignal();
   const server = await startServer(settings);
   await stopSignal;
+  startExitTimer();
   await server.stop();
 }
 
