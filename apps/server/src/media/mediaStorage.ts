@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Subdirectories of the media directory. They share a file system, so a rename is atomic. */
@@ -62,6 +62,18 @@ export async function publishFile(temporaryPath: string, targetPath: string): Pr
   if (createdDirectory) await syncDirectory(path.dirname(directory));
   await rename(temporaryPath, targetPath);
   await syncDirectory(directory);
+}
+
+/** Frees a file's disk space but keeps its length. A reader that has it open is not affected. */
+export function replaceWithSparseFile(
+  directories: MediaDirectories,
+  filePath: string,
+  sizeBytes: number,
+): Promise<void> {
+  return withTemporaryFile(directories, new Uint8Array(0), async (temporaryPath) => {
+    await truncate(temporaryPath, sizeBytes);
+    await rename(temporaryPath, filePath);
+  });
 }
 
 /** Returns undefined when `filePath` does not exist. */

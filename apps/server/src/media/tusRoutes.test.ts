@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { LIMITS } from '@toeboard/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
@@ -13,6 +14,7 @@ import {
   generateVideoBytes,
   getTusOffset,
   headTusUpload,
+  listMediaFiles,
   patchTusUpload,
   uploadFile,
   waitForTusBytes,
@@ -173,6 +175,35 @@ describe('sending chunks', () => {
     const { body } = await sendRequest(worker, 'PATCH', `/media/uploads/${id}`, { headers });
 
     expect(Object.keys(body.error.fields)).toEqual([name]);
+  });
+});
+
+describe('a finished upload', () => {
+  it('keeps no second copy on disk', async () => {
+    const { worker, id } = await startUpload();
+
+    await patchTusUpload(worker, id, 0, VIDEO);
+
+    const uploadPath = (await listMediaFiles(server, 'uploads')).find((name) => name.endsWith(id));
+    const allocatedBytes = (await stat(uploadPath!)).blocks * 512;
+    expect(allocatedBytes).toBeLessThan(VIDEO.length);
+  });
+
+  it('reports its full offset', async () => {
+    const { worker, id } = await startUpload();
+
+    await patchTusUpload(worker, id, 0, VIDEO);
+
+    expect(await getTusOffset(worker, id)).toBe(VIDEO.length);
+  });
+
+  it('keeps the stored bytes when it is finished again', async () => {
+    const { worker, id } = await startUpload();
+    await patchTusUpload(worker, id, 0, VIDEO);
+
+    await patchTusUpload(worker, id, VIDEO.length, Buffer.alloc(0));
+
+    expect((await downloadFile(worker, id)).bytes).toEqual(VIDEO);
   });
 });
 

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {
   createApiError,
   mediaUploadSchema,
@@ -8,6 +9,7 @@ import { FileStore } from '@tus/file-store';
 import { ERRORS, MemoryLocker, Server, type Upload } from '@tus/server';
 import type { Session } from '../auth/session';
 import type { Dependencies } from '../dependencies';
+import { replaceWithSparseFile } from './mediaStorage';
 import { assertUploadAllowed, receiveFile } from './uploadService';
 
 export const TUS_PATH = '/media/uploads';
@@ -35,7 +37,8 @@ function convertTusError(error: Error | { status_code: number; body: string }): 
 }
 
 export function createTusHandler(dependencies: Dependencies): TusHandler {
-  const datastore = new FileStore({ directory: dependencies.mediaDirectories.uploads });
+  const { mediaDirectories } = dependencies;
+  const datastore = new FileStore({ directory: mediaDirectories.uploads });
   const locker = new MemoryLocker();
 
   /** A second POST would otherwise truncate the bytes received so far. */
@@ -54,13 +57,19 @@ export function createTusHandler(dependencies: Dependencies): TusHandler {
     yield* datastore.read(uploadId);
   }
 
-  /** Copies the file, so that the upload can be finished again if the response is lost. */
-  function finishUpload(session: Session, upload: Upload): Promise<MediaUploadResult> {
-    return receiveFile(dependencies, session, {
+  /**
+   * The store reads an upload's offset from its file's length. That length is kept, so after a lost
+   * response the client resends nothing, and its empty PATCH gets the first result again.
+   */
+  async function finishUpload(session: Session, upload: Upload): Promise<MediaUploadResult> {
+    const result = await receiveFile(dependencies, session, {
       upload: parseInput(mediaUploadSchema, upload.metadata),
       minSizeBytes: upload.offset,
       content: readUpload(upload.id),
     });
+    const uploadPath = path.join(mediaDirectories.uploads, upload.id);
+    await replaceWithSparseFile(mediaDirectories, uploadPath, upload.offset);
+    return result;
   }
 
   // A Server holds no state of its own, so each request gets one whose hooks know its session.
