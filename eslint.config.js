@@ -1,3 +1,4 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -20,19 +21,27 @@ const SERVER_IMPORTS = {
 };
 const REACT_IMPORTS = {
   regex:
-    '^(react|expo|@react-|@expo)|^(\\.\\./)+(components|device|hooks|i18n|navigation|providers|screens|theme)(/|$)',
+    '^(react|expo|@react-|@expo|@shopify)|^(\\.\\./)+(App|components|device|hooks|i18n|navigation|providers|screens|theme)(/|$)',
   message: 'This code also runs in Node, so it must not import React, Expo or the UI layer.',
 };
 const NODE_IMPORTS = {
-  regex: '^node:',
+  regex: `^node:|^(${builtinModules.join('|')})$`,
   message: 'This code runs on the phone, which has no Node modules.',
+};
+
+const DYNAMIC_IMPORT = {
+  selector: 'ImportExpression',
+  message: 'Use a static import: no-restricted-imports does not check import().',
 };
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS, ...patterns] }],
+      'no-restricted-syntax': ['error', DYNAMIC_IMPORT],
+    },
   };
 }
 
