@@ -16,7 +16,9 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** React Navigation gives a tab the button role on iOS. A badge adds a count to the label. */
-export async function openTab(tabName: 'Dashboard' | 'Records' | 'Sync' | 'Profile') {
+export async function openTab(
+  tabName: 'Dashboard' | 'Records' | 'Inspections' | 'Sync' | 'Profile',
+) {
   const name = new RegExp(`^${tabName}(, \\d+ failed)?$`);
   await fireEventAsync.press(screen.getByRole(/^(tab|button)$/, { name }));
   await waitForTabTransition();

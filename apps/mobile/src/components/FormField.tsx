@@ -17,8 +17,9 @@ export function FormField({
   hint,
   error,
   style,
+  isLabelHidden = false,
   children,
-}: PropsWithChildren<FormFieldProps>): ReactElement {
+}: PropsWithChildren<FormFieldProps & { isLabelHidden?: boolean }>): ReactElement {
   const viewRef = useRef<View>(null);
   const invalidFields = useContext(InvalidFieldsContext);
 
@@ -33,16 +34,18 @@ export function FormField({
 
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
-      <View style={styles.labelRow}>
-        <AppText variant="captionStrong" tone="neutral" style={styles.label}>
-          {label}
-        </AppText>
-        {hint !== undefined && (
-          <AppText variant="caption" tone="neutral">
-            {hint}
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <AppText variant="captionStrong" tone="neutral" style={styles.label}>
+            {label}
           </AppText>
-        )}
-      </View>
+          {hint !== undefined && (
+            <AppText variant="caption" tone="neutral">
+              {hint}
+            </AppText>
+          )}
+        </View>
+      )}
       {children}
       {error !== undefined && (
         <AppText role="alert" variant="caption" tone="danger">

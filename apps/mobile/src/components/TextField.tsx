@@ -9,6 +9,8 @@ import { InputFrame } from './InputFrame';
 interface TextFieldProps extends FormFieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
+  /** Starts one line high and hides `label`, for a card whose heading names the field. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -18,6 +20,7 @@ export function TextField({
   error,
   style,
   isPassword = false,
+  isCompact = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -29,14 +32,18 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FormField label={label} hint={hint} error={error} style={style}>
+    <FormField label={label} hint={hint} error={error} isLabelHidden={isCompact} style={style}>
       <InputFrame isInvalid={error !== undefined} isFocused={isFocused}>
         <TextInput
           aria-label={label}
           accessibilityHint={error}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={isPassword && !isRevealed}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            isCompact && styles.compactInput,
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -80,4 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  compactInput: { minHeight: sizes.touchTarget },
 }));

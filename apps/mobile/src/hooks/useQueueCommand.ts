@@ -2,11 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../providers/DeviceContext';
 import { useToast } from '../providers/ToastProvider';
-import { CommandError, logError, type AppThunk, type SubmitOutcome } from '../store';
+import { CommandError, logError, type AppThunk } from '../store';
 import { useAppDispatch } from './storeHooks';
 import { useQueuedFeedback } from './useQueuedFeedback';
 
-export type QueueCommand = AppThunk<Promise<SubmitOutcome>> | AppThunk<Promise<void>>;
+/** A command that resolves to `duplicate` queued nothing. Any other result is a success. */
+export type QueueCommand = AppThunk<Promise<unknown>>;
 
 interface QueueCommandRunner {
   /** Resolves to true once this call has queued the change. Never rejects. */
@@ -43,7 +44,7 @@ export function useQueueCommand(): QueueCommandRunner {
     setIsRunning(true);
     setFailureMessage(null);
     try {
-      if ((await dispatch<Promise<unknown>>(command)) === 'duplicate') return false;
+      if ((await dispatch(command)) === 'duplicate') return false;
       showQueuedFeedback(successTitle);
       return true;
     } catch (error) {

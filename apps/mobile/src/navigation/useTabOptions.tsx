@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import { useAppSelector } from '../hooks';
+import { useTerms } from '../i18n';
 import { selectFailedRecordIds } from '../store';
 import { fontFamilies, typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
@@ -12,18 +13,20 @@ const TAB_BAR_HEIGHT = 56;
 const ICON_BY_TAB = {
   Dashboard: 'home',
   Records: 'documents',
+  Inspections: 'clipboard',
   Sync: 'cloud-upload',
   Profile: 'person',
 } as const;
 
 export function useTabOptions(): (tabName: keyof TabParamList) => BottomTabNavigationOptions {
   const { t } = useTranslation();
+  const { getTerm } = useTerms();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const failedCount = useAppSelector((state) => selectFailedRecordIds(state).length);
 
   return function getTabOptions(tabName) {
-    const title = t(`common.tabs.${tabName}`);
+    const title = tabName === 'Inspections' ? getTerm('inspections') : t(`common.tabs.${tabName}`);
     const icon = ICON_BY_TAB[tabName];
     const hasBadge = tabName === 'Sync' && failedCount > 0;
     return {

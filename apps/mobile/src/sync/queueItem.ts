@@ -49,6 +49,10 @@ const transitionItemSchema = queueItemBaseSchema.extend({
   op: z.literal('transition'),
   table: recordTableSchema,
   payload: recordTransitionSchema,
+  /** On a scheduled inspection's completion: what resending it as ad hoc needs, without the cache. */
+  run: z
+    .object({ checklist_id: z.string(), site_id: z.string(), started_at: z.string() })
+    .optional(),
 });
 export type TransitionItem = z.infer<typeof transitionItemSchema>;
 
@@ -71,7 +75,7 @@ export type WriteItem = Exclude<QueueItem, UploadItem>;
 
 /** What a command supplies for an item. `enqueueItems` adds the rest. */
 export type QueueOperation<Item extends QueueItem = QueueItem> = Item extends unknown
-  ? Pick<Item, 'op' | 'table' | 'payload' | 'record_id'>
+  ? Pick<Item, Extract<keyof Item, 'op' | 'table' | 'payload' | 'record_id' | 'run'>>
   : never;
 
 export function isUploadItem(item: QueueItem): item is UploadItem {

@@ -3,12 +3,17 @@ import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
 import { recordActions } from '../store/slices/recordsSlice';
 import type { AppStore, SyncContext } from '../store/types';
 
-/** A record with queue items or a draft stays cached, because unsent work is shown on top of it. */
+/**
+ * A record with queue items or a draft stays cached, because unsent work is shown on top of it. An
+ * inspection run needs no cached copy, and the copy's absence is how it detects a reassignment.
+ */
 function dropRecords(store: AppStore, recordIds: string[]): void {
   const state = store.getState();
   const itemsByRecordId = selectQueueItemsByRecordId(state);
   const draftRecordIds = new Set(
-    Object.values(state.drafts.entities).map((draft) => draft.record_id),
+    Object.values(state.drafts.entities)
+      .filter(({ kind }) => kind !== 'inspection_run' && kind !== 'inspection_answer')
+      .map((draft) => draft.record_id),
   );
   const droppableIds = recordIds.filter(
     (id) => !itemsByRecordId.has(id) && !draftRecordIds.has(id),

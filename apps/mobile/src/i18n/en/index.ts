@@ -5,6 +5,7 @@ import dashboard from './dashboard.json';
 import drafts from './drafts.json';
 import forms from './forms.json';
 import history from './history.json';
+import inspections from './inspections.json';
 import media from './media.json';
 import profile from './profile.json';
 import records from './records.json';
@@ -26,6 +27,7 @@ export default {
   records,
   reportDetail,
   actions,
+  inspections,
   sync,
   profile,
 };

@@ -96,13 +96,13 @@ export function updateAnswerNote(answerId: string, note: string): AppThunk {
 }
 
 function listAnswerInputs(state: RootState, runId: string): InspectionAnswerInput[] {
-  const { isComplete, answeredCount, itemCount, missingNoteCount } = selectRunProgress(
+  const { isComplete, answeredCount, itemCount, invalidNoteCount } = selectRunProgress(
     state,
     runId,
   );
   if (!isComplete) {
     throw createValidationError({
-      answers: `${answeredCount} of ${itemCount} items are answered, and ${missingNoteCount} lack a note`,
+      answers: `${answeredCount} of ${itemCount} items are answered, and ${invalidNoteCount} notes are missing or too long`,
     });
   }
   const answersByItemId = selectRunAnswers(state, runId);
@@ -123,9 +123,13 @@ function buildRunWrites(state: RootState, run: InspectionRunDraft, now: string):
     },
     now,
   );
-  if (!isAdHocRun(run)) return [completion];
-  const fields = buildAdHocInput(run, selectUser(state).id);
-  return [buildUpsertOperation({ table: 'inspections', id: run.id, fields }), completion];
+  if (isAdHocRun(run)) {
+    const fields = buildAdHocInput(run, selectUser(state).id);
+    return [buildUpsertOperation({ table: 'inspections', id: run.id, fields }), completion];
+  }
+  const { checklist_id, site_id, started_at = now } = run;
+  const scheduledCompletion = { ...completion, run: { checklist_id, site_id, started_at } };
+  return [scheduledCompletion];
 }
 
 /** True for a delivered run whose draft came back after a restart because its deletion failed. */

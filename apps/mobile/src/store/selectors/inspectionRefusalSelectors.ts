@@ -14,7 +14,7 @@ import { classifyRunConflict, type RunConflict } from './inspectionRunSelectors'
 import { selectQueueItemsByRecordId } from './queueSelectors';
 import { selectUser } from './sessionSelectors';
 
-/** A finished run of a scheduled inspection that the server no longer accepts it for. */
+/** A finished run that the server refused, because its scheduled inspection changed meanwhile. */
 export interface RefusedRun {
   conflict: RunConflict;
   completionItem: TransitionItem;
@@ -43,11 +43,10 @@ export const selectRefusedRuns = createSelector(
     [...itemsByRecordId.values()].flatMap((items): RefusedRun[] => {
       const completionItem = findRefusedCompletion(items);
       if (!completionItem) return [];
-      const { record_id, draft_id: adHocId, payload } = completionItem;
+      const { record_id, draft_id: adHocId, payload, run } = completionItem;
+      if (!run || !('answers' in payload) || adHocId === null) return [];
       const serverCopy = serverCopies[record_id];
       const inspection = serverCopy?.table === 'inspections' ? serverCopy.record : undefined;
-      const run = inspection;
-      if (!run || !('answers' in payload) || adHocId === null || adHocId === record_id) return [];
       // The server holds these answers already if a restored draft was finished a second time.
       if (inspection?.answers.some(({ id }) => id === payload.answers[0]?.id)) return [];
 

@@ -3,14 +3,21 @@ import {
   canTransition,
   findChecklist,
   INSPECTION_TRANSITIONS,
+  isAnswered,
   isFailNoteMissing,
+  noteSchema,
   type AnswerResult,
   type Checklist,
   type Inspection,
 } from '@toeboard/shared';
 import { isAdHocRun, type InspectionAnswerDraft, type InspectionRunDraft } from '../drafts';
 import type { RootState } from '../rootReducer';
-import { selectDraftOfKind, selectDrafts, selectIsDraftSubmitted } from './draftSelectors';
+import {
+  selectDraftOfKind,
+  selectDrafts,
+  selectIsDraftSubmitted,
+  selectMediaProcessingCount,
+} from './draftSelectors';
 import { selectInspection } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 import { selectIsCacheIncomplete } from './storageSelectors';
@@ -23,7 +30,8 @@ export type ResultCounts = Record<AnswerResult, number>;
 export interface RunProgress {
   itemCount: number;
   answeredCount: number;
-  missingNoteCount: number;
+  /** Notes that a failed item lacks, or that exceed the length limit. */
+  invalidNoteCount: number;
   resultCounts: ResultCounts;
   isComplete: boolean;
 }
@@ -92,17 +100,22 @@ export function countResults(answers: { result: AnswerResult }[]): ResultCounts 
   return resultCounts;
 }
 
+function isNoteInvalid(answer: InspectionAnswerDraft['values']): boolean {
+  if (isFailNoteMissing(answer)) return true;
+  return isAnswered(answer.note) && !noteSchema.safeParse(answer.note).success;
+}
+
 export const selectRunProgress = createSelector(
   [selectRunChecklist, selectRunAnswers],
   (checklist, answersByItemId): RunProgress => {
     const answers = [...answersByItemId.values()].map(({ values }) => values);
-    const missingNoteCount = answers.filter(isFailNoteMissing).length;
+    const invalidNoteCount = answers.filter(isNoteInvalid).length;
     return {
       itemCount: checklist?.items.length ?? answers.length,
       answeredCount: answers.length,
-      missingNoteCount,
+      invalidNoteCount,
       resultCounts: countResults(answers),
-      isComplete: answers.length === checklist?.items.length && missingNoteCount === 0,
+      isComplete: answers.length === checklist?.items.length && invalidNoteCount === 0,
     };
   },
 );
@@ -113,9 +126,14 @@ export const selectIncompleteItemIndexes = createSelector(
   (checklist, answersByItemId) =>
     (checklist?.items ?? []).flatMap((item, index) => {
       const answer = answersByItemId.get(item.id);
-      return !answer || isFailNoteMissing(answer.values) ? [index] : [];
+      return !answer || isNoteInvalid(answer.values) ? [index] : [];
     }),
 );
+
+export function selectIsRunProcessingMedia(state: RootState, runId: string): boolean {
+  const answers = [...selectRunAnswers(state, runId).values()];
+  return answers.some(({ id }) => selectMediaProcessingCount(state, id) > 0);
+}
 
 /** A worker stops receiving an inspection once it is reassigned, so `inspection` can be missing. */
 export function classifyRunConflict(inspection: Inspection | undefined): RunConflict {
@@ -133,4 +151,13 @@ export function selectRunConflict(state: RootState, runId: string): RunConflict 
   const canComplete =
     inspection && canTransition(selectUser(state), inspection, INSPECTION_TRANSITIONS.complete);
   return canComplete ? null : classifyRunConflict(inspection);
+}
+
+/** The inspection's unfinished run, provided that finishing it would complete the inspection. */
+export function selectOpenRun(
+  state: RootState,
+  inspectionId: string,
+): InspectionRunDraft | undefined {
+  const run = selectUnfinishedRun(state, inspectionId);
+  return run && selectRunConflict(state, run.id) === null ? run : undefined;
 }

@@ -1,12 +1,17 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { isInspectionOverdue, type Inspection, type InspectionStatus } from '@toeboard/shared';
+import {
+  findLatestChecklist,
+  isInspectionOverdue,
+  type Inspection,
+  type InspectionStatus,
+} from '@toeboard/shared';
 import dayjs from 'dayjs';
 import type { RootState } from '../rootReducer';
 import { selectDraftOfKind } from './draftSelectors';
 import { selectRefusedRuns } from './inspectionRefusalSelectors';
 import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
 import { selectRecords } from './recordSelectors';
-import { selectUser } from './sessionSelectors';
+import { selectConfig, selectUser } from './sessionSelectors';
 
 const DUE_SOON_DAY_COUNT = 7;
 const RECENT_FAILURE_DAY_COUNT = 14;
@@ -63,6 +68,22 @@ export const selectPlannedInspections = createSelector(
       .filter(({ status }) => status === 'planned')
       .filter(({ id }) => !refusedRuns.some(({ result }) => result.id === id))
       .sort(compareDueDates),
+);
+
+/** Most recently completed first. */
+export const selectCompletedInspections = createSelector([selectInspections], (inspections) =>
+  inspections
+    .filter(({ status }) => status === 'completed')
+    .sort((first, second) => ((first.completed_at ?? '') < (second.completed_at ?? '') ? 1 : -1)),
+);
+
+/** The latest version of each checklist that can be scheduled or run ad hoc. */
+export const selectActiveChecklists = createSelector(
+  [selectConfig],
+  (config) =>
+    config?.checklists.filter(
+      (checklist) => checklist.active && checklist === findLatestChecklist(config, checklist.id),
+    ) ?? [],
 );
 
 /** The user's inspections that are overdue or due within 7 days of `today`. */

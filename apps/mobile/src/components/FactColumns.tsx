@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+
+export interface Fact {
+  label: string;
+  value: string;
+  /** Shown in red under the value, as in "2 days overdue". */
+  warning?: string | null;
+}
+
+/** At the default text size. Columns that do not fit side by side are stacked. */
+const MIN_COLUMN_WIDTH = 110;
+
+/** Labelled values, side by side. */
+export function FactColumns({ facts }: { facts: Fact[] }): ReactElement {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.columns}>
+      {facts.map(({ label, value, warning }) => (
+        <View key={label} accessible style={[styles.column, { flexBasis }]}>
+          <AppText variant="caption" tone="neutral">
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong">{value}</AppText>
+          {typeof warning === 'string' && (
+            <AppText variant="captionStrong" tone="danger">
+              {warning}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Inspection } from '@toeboard/shared';
+import {
+  getDueGroup,
+  isAdHocRun,
+  selectCompletedInspections,
+  selectPlannedInspections,
+  selectRefusedRuns,
+  selectUnfinishedRuns,
+  selectUser,
+  type DueGroup,
+  type InspectionRunDraft,
+  type RefusedRun,
+  type RootState,
+} from '../../../store';
+
+export const LIST_SCOPES = ['mine', 'everyone'] as const;
+export type ListScope = (typeof LIST_SCOPES)[number];
+
+type Section = DueGroup | 'attention' | 'unfinished' | 'completed';
+
+export type InspectionRow = { id: string } & (
+  | { type: 'heading'; section: Section; rowCount: number }
+  | { type: 'inspection'; inspection: Inspection }
+  | { type: 'run'; run: InspectionRunDraft }
+  | { type: 'refused_run'; refusedRun: RefusedRun }
+);
+
+const DUE_GROUPS: DueGroup[] = ['overdue', 'today', 'soon', 'later'];
+
+/** Older results are in My records. */
+const COMPLETED_ROW_COUNT = 5;
+
+function buildSection(section: Section, rows: InspectionRow[]): InspectionRow[] {
+  if (rows.length === 0) return [];
+  return [{ type: 'heading', id: section, section, rowCount: rows.length }, ...rows];
+}
+
+function buildInspectionRow(inspection: Inspection): InspectionRow {
+  return { type: 'inspection', id: inspection.id, inspection };
+}
+
+function buildRunRow(run: InspectionRunDraft): InspectionRow {
+  return { type: 'run', id: `run/${run.id}`, run };
+}
+
+function buildRefusedRunRow(refusedRun: RefusedRun): InspectionRow {
+  return { type: 'refused_run', id: refusedRun.completionItem.id, refusedRun };
+}
+
+export const selectInspectionRows = createSelector(
+  [
+    selectPlannedInspections,
+    selectCompletedInspections,
+    selectUnfinishedRuns,
+    selectRefusedRuns,
+    selectUser,
+    (_state: RootState, scope: ListScope) => scope,
+    (_state: RootState, _scope: ListScope, today: string) => today,
+  ],
+  (plannedInspections, completedInspections, runs, refusedRuns, user, scope, today) => {
+    const isOwn = (inspection: Inspection): boolean => inspection.assignee_id === user.id;
+    const isInScope = (inspection: Inspection): boolean =>
+      scope === 'everyone' || isOwn(inspection);
+    const ownPlannedIds = new Set(plannedInspections.filter(isOwn).map(({ id }) => id));
+    const orphanedRuns = runs.filter(
+      (run) => !isAdHocRun(run) && !ownPlannedIds.has(run.record_id),
+    );
+
+    function buildDueSection(group: DueGroup): InspectionRow[] {
+      const inspections = plannedInspections
+        .filter(isInScope)
+        .filter((inspection) => getDueGroup(inspection, today) === group);
+      return buildSection(group, inspections.map(buildInspectionRow));
+    }
+
+    return [
+      ...buildSection('attention', [
+        ...refusedRuns.map(buildRefusedRunRow),
+        ...orphanedRuns.map(buildRunRow),
+      ]),
+      ...buildSection('unfinished', runs.filter(isAdHocRun).map(buildRunRow)),
+      ...DUE_GROUPS.flatMap(buildDueSection),
+      ...buildSection(
+        'completed',
+        completedInspections
+          .filter(isInScope)
+          .slice(0, COMPLETED_ROW_COUNT)
+          .map(buildInspectionRow),
+      ),
+    ];
+  },
+);

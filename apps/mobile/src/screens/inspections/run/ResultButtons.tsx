@@ -1,0 +1,69 @@
+import { answerResultSchema, type AnswerResult } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppPressable, AppText, Icon } from '../../../components';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
+import { RESULT_APPEARANCE } from '../resultAppearance';
+
+interface ResultButtonsProps {
+  /** Read by screen readers. */
+  label: string;
+  value: AnswerResult | undefined;
+  onChange: (result: AnswerResult) => void;
+}
+
+export function ResultButtons({ label, value, onChange }: ResultButtonsProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+
+  function renderButton(result: AnswerResult): ReactElement {
+    const { icon, tone } = RESULT_APPEARANCE[result];
+    const isSelected = result === value;
+    const fillColor = tones[tone].foreground;
+    const color = isSelected ? colors.surface : colors.text;
+    return (
+      <AppPressable
+        key={result}
+        role="radio"
+        aria-label={t(`inspections.result.${result}`)}
+        aria-checked={isSelected}
+        onPress={() => onChange(result)}
+        style={[
+          styles.button,
+          isSelected && { backgroundColor: fillColor, borderColor: fillColor },
+        ]}
+      >
+        <Icon name={icon} size={18} color={color} />
+        <AppText variant="bodyStrong" style={{ color }}>
+          {t(`inspections.result.${result}`)}
+        </AppText>
+      </AppPressable>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {answerResultSchema.options.map(renderButton)}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  group: { flexDirection: 'row', gap: spacing.sm },
+  // At large text sizes, the label wraps below the icon.
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    minHeight: sizes.input,
+    borderWidth: 1,
+    borderRadius: radii.input,
+    borderColor: colors.inputBorder,
+  },
+}));

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Checklist } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { ScreenFooter } from '../../../components';
+import { useBottomInset } from '../../../hooks';
+import { spacing } from '../../../theme';
+import type { DraftSubmission } from '../../forms';
+import { ChecklistItemCard } from './ChecklistItemCard';
+import { RunFooter } from './RunFooter';
+import { RunNotices } from './RunNotices';
+import { RunProgressHeader } from './RunProgressHeader';
+import { useChecklistScroll } from './useChecklistScroll';
+
+/** The height of the footer and a note's error message, at the default text size. */
+const FOCUSED_NOTE_OFFSET = 120;
+
+function ChecklistScrollView(props: ScrollViewProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_NOTE_OFFSET * fontScale} />;
+}
+
+interface RunChecklistProps {
+  runId: string;
+  siteId: string;
+  checklist: Checklist;
+  submission: DraftSubmission;
+}
+
+/** Selects nothing that an answer changes: the rows, the progress and the footer each do. */
+export function RunChecklist({
+  runId,
+  siteId,
+  checklist,
+  submission,
+}: RunChecklistProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const { listRef, restorePosition, scrollToNextIncomplete, advanceAfterAnswer } =
+    useChecklistScroll(runId);
+  return (
+    <>
+      <RunProgressHeader runId={runId} siteId={siteId} />
+      <RunNotices runId={runId} />
+      {/* An answer changed after Finish would miss the queued inspection. */}
+      <View style={[styles.list, submission.isSubmitting && styles.locked]}>
+        <FlashList
+          ref={listRef}
+          role="list"
+          data={checklist.items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item, index }) => (
+            <ChecklistItemCard
+              runId={runId}
+              siteId={siteId}
+              item={item}
+              index={index}
+              onAnswered={advanceAfterAnswer}
+            />
+          )}
+          renderScrollComponent={ChecklistScrollView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          onLoad={restorePosition}
+        />
+      </View>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <ScreenFooter>
+          <RunFooter runId={runId} submission={submission} onGoToNext={scrollToNextIncomplete} />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  content: { paddingBottom: spacing.lg },
+});

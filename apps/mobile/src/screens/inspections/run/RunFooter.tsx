@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable, AppText, Button } from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import {
+  selectIsRunProcessingMedia,
+  selectRunConflict,
+  selectRunProgress,
+  type RunProgress,
+} from '../../../store';
+import { sizes, spacing } from '../../../theme';
+import type { DraftSubmission } from '../../forms';
+
+interface RunSummaryProps {
+  progress: RunProgress;
+  onGoToNext: () => void;
+}
+
+function RunSummary({ progress, onGoToNext }: RunSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { itemCount, answeredCount, invalidNoteCount, resultCounts, isComplete } = progress;
+
+  if (isComplete) {
+    const count = resultCounts.fail;
+    return (
+      <View accessible style={styles.summary}>
+        <AppText variant="bodyStrong">{t('inspections.run.allAnswered')}</AppText>
+        <AppText variant="captionStrong" tone={count > 0 ? 'danger' : 'success'}>
+          {count > 0 ? t('inspections.failedCount', { count }) : t('inspections.run.noneFailed')}
+        </AppText>
+      </View>
+    );
+  }
+
+  const unansweredCount = itemCount - answeredCount;
+  const remainingParts = [
+    unansweredCount > 0 && t('inspections.itemCount', { count: unansweredCount }),
+    invalidNoteCount > 0 && t('inspections.run.noteCount', { count: invalidNoteCount }),
+  ];
+  return (
+    <AppPressable onPress={() => onGoToNext()} style={styles.summary}>
+      <AppText variant="bodyStrong">
+        {t('inspections.run.remaining', { work: remainingParts.filter(Boolean).join(', ') })}
+      </AppText>
+      <AppText variant="captionStrong" tone="info">
+        {t('inspections.run.goToNext')}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+interface RunFooterProps {
+  runId: string;
+  submission: DraftSubmission;
+  onGoToNext: () => void;
+}
+
+export function RunFooter({ runId, submission, onGoToNext }: RunFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const progress = useAppSelector((state) => selectRunProgress(state, runId));
+  const hasConflict = useAppSelector((state) => selectRunConflict(state, runId) !== null);
+  const isProcessingMedia = useAppSelector((state) => selectIsRunProcessingMedia(state, runId));
+  const { isSubmitting, failureMessage, submitDraft } = submission;
+  return (
+    <>
+      {isSubmitting && isProcessingMedia && (
+        <AppText aria-live="polite" variant="caption" tone="neutral">
+          {t('inspections.run.waitingForMedia')}
+        </AppText>
+      )}
+      {failureMessage !== null && (
+        <AppText role="alert" variant="captionStrong" tone="danger">
+          {failureMessage}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <RunSummary progress={progress} onGoToNext={onGoToNext} />
+        <Button
+          label={t(hasConflict ? 'inspections.sendAsAdHoc' : 'inspections.run.finish')}
+          isDisabled={!progress.isComplete}
+          isLoading={isSubmitting}
+          onPress={() => void submitDraft()}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.button },
+  button: { flex: 1 },
+});

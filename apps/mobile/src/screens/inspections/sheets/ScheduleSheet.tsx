@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, Notice } from '../../../components';
+import { useQueueCommand } from '../../../hooks';
+import { useTerms } from '../../../i18n';
+import { scheduleInspection } from '../../../store';
+import {
+  AssigneeField,
+  ChecklistAndSiteFields,
+  ScheduledDateField,
+  useNewInspectionForm,
+} from './scheduleFields';
+
+interface ScheduleSheetProps {
+  onScheduled: (assigneeId: string) => void;
+  onClose: () => void;
+}
+
+export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { getTerm, getInlineTerm } = useTerms();
+  const { runCommand, isRunning, failureMessage } = useQueueCommand();
+  const { control, handleSubmit } = useNewInspectionForm();
+
+  const saveSchedule = handleSubmit(async (fields) => {
+    const successTitle = t('inspections.form.scheduled', { inspection: getTerm('inspection') });
+    if (await runCommand(scheduleInspection(fields), successTitle)) onScheduled(fields.assignee_id);
+  });
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t('inspections.form.scheduleTitle', { inspection: getInlineTerm('inspection') })}
+      onClose={onClose}
+    >
+      <ChecklistAndSiteFields control={control} />
+      <AssigneeField control={control} />
+      <ScheduledDateField control={control} />
+      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
+      <Button
+        label={t('inspections.form.save')}
+        isLoading={isRunning}
+        onPress={() => void saveSchedule()}
+      />
+    </BottomSheet>
+  );
+}
