@@ -7,6 +7,7 @@ test('acceptance 1: New user sign-in', async ({ openPhone, worker }) => {
 
   await expect(phone.getText('Nothing assigned to you.')).toBeVisible();
   await expect(phone.dashboard.getCount('My open actions')).toHaveText('0');
+  await expect(phone.dashboard.getCount('Inspections due')).toHaveText('0');
   await expect(phone.dashboard.getCount('Sync queue')).toHaveText('0');
 });
 

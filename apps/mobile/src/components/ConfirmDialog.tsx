@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Shown under `items`. */
+  children?: ReactNode;
 }
 
 /** Asks before an action that cannot be undone. */
@@ -29,6 +31,7 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function ConfirmDialog({
                 ))}
               </View>
             )}
+            {children}
           </ScrollView>
           <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
           <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />

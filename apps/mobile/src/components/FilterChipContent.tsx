@@ -20,7 +20,9 @@ export function FilterChipContent({
   const { colors } = useTheme();
   const color = isSelected ? colors.onPrimary : colors.text;
   return (
-    <View style={[styles.chip, isSelected && styles.selectedChip]}>
+    <View
+      style={[styles.chip, hasChevron && styles.chevronChip, isSelected && styles.selectedChip]}
+    >
       <AppText variant="captionStrong" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </AppText>
@@ -42,6 +44,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.chipBorder,
     backgroundColor: colors.surface,
   },
+  // The icon's own margin completes the padding.
+  chevronChip: { paddingEnd: 10 },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));

@@ -11,9 +11,16 @@ interface ScreenHeaderProps {
   /** A stack screen passes this for a back button. A tab omits it and gets the large title. */
   onBack?: () => void;
   trailing?: ReactNode;
+  /** Shown under the title. */
+  children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  onBack,
+  trailing,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -39,6 +46,7 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
         </AppText>
         {trailing}
       </View>
+      {children}
     </View>
   );
 }

@@ -57,6 +57,7 @@ export function findDraftTitle(
   config: TenantConfig | null,
 ): string | undefined {
   if (draft.kind === 'inspection_run') return findChecklistName(draft, config);
+  if (draft.kind === 'action_completion') return draft.action_title;
   if ('values' in draft && 'title' in draft.values) return draft.values.title.trim() || undefined;
   return target && findRecordTitle(target, config);
 }

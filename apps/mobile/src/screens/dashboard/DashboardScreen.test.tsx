@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { RefreshControl } from 'react-native';
 import { CONSTRUCTION_TENANT, DEMO_USERS, QUARRY_USERS } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
-import { buildAction, buildReport, buildRuleContext } from '../../../../../test/support/builders';
+import { buildReport, buildRuleContext } from '../../../../../test/support/builders';
 import {
   createDraft,
   enqueueReport,
@@ -11,6 +11,13 @@ import {
   renderApp,
   waitForTabTransition,
 } from '../../../../../test/support/jest';
+import {
+  getDateFromToday,
+  getUserId,
+  seedAction,
+  seedInspection,
+  startAnsweredRun,
+} from '../../../../../test/support/workFixtures';
 import { lightTheme } from '../../theme/colors';
 
 const { supervisor, worker } = DEMO_USERS;
@@ -19,17 +26,11 @@ function getTileLabels() {
   return screen.getAllByLabelText(/: \d+, /).map((tile) => tile.props.accessibilityLabel);
 }
 
-function seedAction(backend, dueInDays) {
-  const record = buildAction(buildRuleContext('supervisor'), {
-    owner_id: backend.getUser(worker.email).id,
-    due_date: dayjs().add(dueInDays, 'day').format('YYYY-MM-DD'),
-  });
-  backend.seedRecord({ table: 'corrective_actions', record });
-}
-
 function renderWorkerWithActions(dueInDaysList) {
   const backend = createDemoBackend();
-  dueInDaysList.forEach((dueInDays) => seedAction(backend, dueInDays));
+  dueInDaysList.forEach((dueInDays) =>
+    seedAction(backend, { due_date: getDateFromToday(dueInDays) }),
+  );
   return renderApp({ backend });
 }
 
@@ -53,23 +54,54 @@ async function pullToRefresh(app) {
 
 describe('count tiles', () => {
   it.each([
-    [worker.name, worker, ['My open actions: 0, None overdue']],
+    [
+      worker.name,
+      worker,
+      ['My open actions: 0, None overdue', 'Inspections due: 0, Within 7 days'],
+    ],
     [
       supervisor.name,
       supervisor,
-      ['My open actions: 0, None overdue', 'Approvals waiting: 0, Nothing to review'],
+      [
+        'My open actions: 0, None overdue',
+        'Approvals waiting: 0, Nothing to review',
+        'Inspections due: 0, Within 7 days',
+      ],
+    ],
+    [
+      QUARRY_USERS.supervisor.name,
+      QUARRY_USERS.supervisor,
+      ['My open tasks: 0, None overdue', 'Approvals waiting: 0, Nothing to review'],
     ],
     [QUARRY_USERS.worker.name, QUARRY_USERS.worker, []],
-  ])('follow the role and modules of %s', async (_userName, user, expectedLabels) => {
+  ])('follow the role, modules and terminology of %s', async (_userName, user, expectedLabels) => {
     await renderApp({ user });
 
     expect(getTileLabels()).toEqual([...expectedLabels, 'Sync queue: 0, Nothing to send']);
   });
 
-  it("use the tenant's terminology", async () => {
-    await renderApp({ user: QUARRY_USERS.supervisor });
+  it('count overdue inspections and those due within 7 days', async () => {
+    const backend = createDemoBackend();
+    for (const dayCount of [-1, 7, 8])
+      seedInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
 
-    expect(screen.getByText('My open tasks')).toBeOnTheScreen();
+    await renderApp({ backend });
+
+    expect(getTileLabels()).toContain('Inspections due: 2, 1 overdue');
+  });
+
+  it('lead a worker to an action that awaits their verification', async () => {
+    const backend = createDemoBackend();
+    seedAction(backend, {
+      status: 'done_pending_verification',
+      raised_by: getUserId(backend, 'worker'),
+      owner_id: getUserId(backend, 'office'),
+    });
+    await renderApp({ backend });
+
+    await pressButton(/^Work to verify: 1/);
+
+    expect(screen.getByRole('heading', { name: 'Actions to verify' })).toBeOnTheScreen();
   });
 
   it('show the overdue count in red', async () => {
@@ -89,14 +121,17 @@ describe('count tiles', () => {
     expect(getTileLabels()).toContain(`Approvals waiting: 1, ${expectedCaption}`);
   });
 
-  it.each(['My open actions', 'Approvals waiting', 'Sync queue'])('open %s', async (label) => {
-    await renderApp({ user: supervisor });
+  it.each(['My open actions', 'Approvals waiting', 'Inspections due', 'Sync queue'])(
+    'open %s',
+    async (label) => {
+      await renderApp({ user: supervisor });
 
-    await pressButton(new RegExp(`^${label}: `));
-    await waitForTabTransition();
+      await pressButton(new RegExp(`^${label}: `));
+      await waitForTabTransition();
 
-    expect(await screen.findByRole('heading', { name: label })).toBeOnTheScreen();
-  });
+      expect(await screen.findByRole('heading', { name: label })).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('offline banner', () => {
@@ -152,6 +187,25 @@ describe('Up next', () => {
       'Due today',
       'Due tomorrow',
     ]);
+  });
+
+  it('lists the rest after Show more', async () => {
+    await renderWorkerWithActions([0, 0, 0, 0, 0, 1]);
+
+    await pressButton('Show more');
+
+    expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
+  });
+
+  it('resumes an unfinished run', async () => {
+    const backend = createDemoBackend();
+    const inspection = seedInspection(backend);
+    const app = await renderApp({ backend });
+    await app.dispatch(startAnsweredRun(inspection));
+
+    await pressButton(/In progress · 1 answer/);
+
+    expect(await screen.findByText(/Base plates sit on firm ground/)).toBeOnTheScreen();
   });
 
   it('opens a report that awaits review', async () => {

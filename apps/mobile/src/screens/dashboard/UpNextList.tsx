@@ -1,16 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  IconDisc,
-  ListCard,
-  ListRow,
-  LoadingState,
-  SectionHeading,
-} from '../../components';
-import { useAppSelector } from '../../hooks';
+import { Button, EmptyState, ListCard, LoadingState, SectionHeading } from '../../components';
+import { useAppSelector, useToday } from '../../hooks';
 import { selectIsRefreshing, selectMetadata, type RootState } from '../../store';
-import { useUpNextItems } from './useUpNextItems';
+import { selectUpNextItems } from './upNextItems';
+import { UpNextRow } from './UpNextRow';
+
+const PAGE_SIZE = 5;
 
 function selectIsFirstRefreshRunning(state: RootState): boolean {
   return selectMetadata(state).last_synced_at === undefined && selectIsRefreshing(state);
@@ -18,8 +14,10 @@ function selectIsFirstRefreshRunning(state: RootState): boolean {
 
 export function UpNextList(): ReactElement {
   const { t } = useTranslation();
-  const items = useUpNextItems();
+  const today = useToday();
+  const items = useAppSelector((state) => selectUpNextItems(state, today));
   const isFirstRefreshRunning = useAppSelector(selectIsFirstRefreshRunning);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   if (items.length === 0 && isFirstRefreshRunning) return <LoadingState />;
   if (items.length === 0) {
@@ -36,15 +34,17 @@ export function UpNextList(): ReactElement {
     <>
       <SectionHeading title={t('dashboard.upNext.title')} />
       <ListCard>
-        {items.map(({ key, appearance, isUrgent, ...rowProps }) => (
-          <ListRow
-            key={key}
-            {...rowProps}
-            leading={<IconDisc {...appearance} />}
-            subtitleTone={isUrgent ? 'danger' : undefined}
-          />
+        {items.slice(0, visibleCount).map((item) => (
+          <UpNextRow key={item.recordId} item={item} />
         ))}
       </ListCard>
+      {items.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('dashboard.upNext.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

@@ -1,25 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { getLocalDate, isActionOverdue, isReviewer } from '@toeboard/shared';
+import { isActionOverdue, isInspectionOverdue, isReviewer } from '@toeboard/shared';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { RECORD_APPEARANCE } from '../../components';
-import { useAppSelector, useCurrentTime } from '../../hooks';
+import { useAppSelector, useToday } from '../../hooks';
 import { useTerms } from '../../i18n';
 import {
+  getWaitStartTime,
+  selectApprovals,
+  selectDueInspections,
   selectFailedRecordIds,
   selectHasModule,
   selectMyOpenActions,
   selectQueuedRecordCount,
-  selectReportsToReview,
   selectUser,
+  type RootState,
 } from '../../store';
+import { countDaysSince } from './countDaysSince';
 import type { CountTileContent } from './CountTile';
-import { countDaysSince, getStepStartTime } from './waitingTime';
 
-function useActionsTile(): CountTileContent | null {
+function describeOverdueCount(
+  t: TFunction,
+  count: number,
+  defaultCaption: string,
+): Pick<CountTileContent, 'caption' | 'isUrgent'> {
+  if (count === 0) return { caption: defaultCaption };
+  return { caption: t('dashboard.overdue', { count }), isUrgent: true };
+}
+
+function useActionsTile(today: string): CountTileContent | null {
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();
   const navigation = useNavigation();
-  const today = getLocalDate(useCurrentTime());
   const actions = useAppSelector(selectMyOpenActions);
   const hasActionsModule = useAppSelector((state) => selectHasModule(state, 'actions'));
   if (!hasActionsModule) return null;
@@ -27,37 +39,56 @@ function useActionsTile(): CountTileContent | null {
   const overdueCount = actions.filter(({ record }) => isActionOverdue(record, today)).length;
   return {
     ...RECORD_APPEARANCE.action,
+    ...describeOverdueCount(t, overdueCount, t('dashboard.actions.noneOverdue')),
     label: t('dashboard.actions.label', { actions: getInlineTerm('actions') }),
     count: actions.length,
-    caption:
-      overdueCount > 0
-        ? t('dashboard.actions.overdue', { count: overdueCount })
-        : t('dashboard.actions.noneOverdue'),
-    isUrgent: overdueCount > 0,
     onPress: () => navigation.navigate('RecordList', { list: 'open_actions' }),
   };
 }
 
-function useApprovalsTile(): CountTileContent | null {
+function selectCanReview(state: RootState): boolean {
+  if (!isReviewer(selectUser(state).role)) return false;
+  return selectHasModule(state, 'reports') || selectHasModule(state, 'actions');
+}
+
+/** A worker has this tile only while an action that they raised awaits their verification. */
+function useApprovalsTile(today: string): CountTileContent | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentTimeMs = useCurrentTime();
-  const reports = useAppSelector(selectReportsToReview);
-  const canReview = useAppSelector(
-    (state) => isReviewer(selectUser(state).role) && selectHasModule(state, 'reports'),
-  );
-  if (!canReview) return null;
+  const approvals = useAppSelector(selectApprovals);
+  const canReview = useAppSelector(selectCanReview);
+  const [oldest] = approvals;
+  if (!canReview && !oldest) return null;
 
-  const [oldestTime] = reports.map(({ record }) => getStepStartTime(record)).sort();
   return {
     icon: 'checkmark-done',
     tone: 'warning',
-    label: t('dashboard.approvals.label'),
-    count: reports.length,
-    caption: oldestTime
-      ? t('dashboard.approvals.oldest', { count: countDaysSince(oldestTime, currentTimeMs) })
+    label: t(canReview ? 'dashboard.approvals.label' : 'dashboard.approvals.workerLabel'),
+    count: approvals.length,
+    caption: oldest
+      ? t('dashboard.approvals.oldest', {
+          count: countDaysSince(getWaitStartTime(oldest.record), today),
+        })
       : t('dashboard.approvals.none'),
     onPress: () => navigation.navigate('RecordList', { list: 'approvals' }),
+  };
+}
+
+function useInspectionsTile(today: string): CountTileContent | null {
+  const { t } = useTranslation();
+  const { getTerm } = useTerms();
+  const navigation = useNavigation();
+  const inspections = useAppSelector((state) => selectDueInspections(state, today));
+  const hasInspectionsModule = useAppSelector((state) => selectHasModule(state, 'inspections'));
+  if (!hasInspectionsModule) return null;
+
+  const overdueCount = inspections.filter((record) => isInspectionOverdue(record, today)).length;
+  return {
+    ...RECORD_APPEARANCE.inspection,
+    ...describeOverdueCount(t, overdueCount, t('dashboard.inspections.noneOverdue')),
+    label: t('dashboard.inspections.label', { inspections: getTerm('inspections') }),
+    count: inspections.length,
+    onPress: () => navigation.navigate('RecordList', { list: 'due_inspections' }),
   };
 }
 
@@ -82,5 +113,12 @@ function useQueueTile(): CountTileContent {
 
 /** The tiles for the modules that the user's role has. */
 export function useCountTiles(): CountTileContent[] {
-  return [useActionsTile(), useApprovalsTile(), useQueueTile()].filter((tile) => tile !== null);
+  const today = useToday();
+  const tiles = [
+    useActionsTile(today),
+    useApprovalsTile(today),
+    useInspectionsTile(today),
+    useQueueTile(),
+  ];
+  return tiles.filter((tile) => tile !== null);
 }

@@ -1,13 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppPressable,
-  IconButton,
-  IconDisc,
-  ListRow,
-  RECORD_APPEARANCE,
-} from '../../components';
+import { AppPressable, IconButton, IconDisc, ListRow, RECORD_APPEARANCE } from '../../components';
 import { joinDetails } from '../../i18n';
 import type { ReportDraft } from '../../store';
 import { spacing, useTheme } from '../../theme';

@@ -2,9 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, useRecordTitles } from '../../hooks';
 import { joinDetails, listMediaCounts, useFormatters } from '../../i18n';
-import { selectDraftWithAnswers, type Draft } from '../../store';
+import {
+  findDraftKind,
+  selectDraftWithAnswers,
+  selectRecord,
+  type Draft,
+  type RecordKind,
+} from '../../store';
 
 interface DraftDescription {
+  kind: RecordKind | undefined;
   /** The draft's title, or "No title yet". */
   title: string;
   /** "Saved yesterday, 16:20". */
@@ -17,6 +24,9 @@ export function useDraftDescription(draft: Draft): DraftDescription {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { getDraftTitle } = useRecordTitles();
+  const kind = useAppSelector((state) =>
+    findDraftKind(draft, selectRecord(state, draft.record_id)),
+  );
   const answers = useAppSelector(
     (state) => selectDraftWithAnswers(state, draft.id).filter(({ id }) => id !== draft.id),
     shallowEqual,
@@ -25,6 +35,7 @@ export function useDraftDescription(draft: Draft): DraftDescription {
   const media = parts.flatMap((part) => part.media);
   const savedTimeMs = Math.max(...parts.map((part) => Date.parse(part.updated_at)));
   return {
+    kind,
     title: getDraftTitle(draft),
     savedAt: t('drafts.savedAt', { time: formatDateTime(savedTimeMs, { isInline: true }) }),
     contentSummary: joinDetails([

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { QUARRY_USERS } from '../../../../../dev/demo';
+import { createDemoBackend } from '../../../../../dev/fake-backend';
 import {
   createDraft,
   enqueueReport,
@@ -7,6 +8,12 @@ import {
   pressButton,
   renderApp,
 } from '../../../../../test/support/jest';
+import {
+  seedAction,
+  seedInspection,
+  startAnsweredRun,
+} from '../../../../../test/support/workFixtures';
+import { startActionCompletion, updateDraftValues } from '../../store';
 
 const DIALOG_TITLE = 'Sign out and lose unsent work?';
 
@@ -60,6 +67,31 @@ describe('sign-out', () => {
     await requestSignOut();
 
     expect(screen.getByText('Draft: Oil spill')).toBeOnTheScreen();
+  });
+
+  it('names an unfinished run that would be lost', async () => {
+    const backend = createDemoBackend();
+    const inspection = seedInspection(backend);
+    const app = await renderApp({ backend });
+    await app.dispatch(startAnsweredRun(inspection));
+
+    await requestSignOut();
+
+    expect(screen.getByText('In progress: Weekly scaffold check')).toBeOnTheScreen();
+  });
+
+  it('names a completion note that would be lost', async () => {
+    const backend = createDemoBackend();
+    const action = seedAction(backend, { title: 'Replace sling' });
+    const app = await renderApp({ backend });
+    const draftId = await app.dispatch(startActionCompletion(action));
+    await app.dispatch(
+      updateDraftValues(draftId, 'action_completion', { completion_note: 'Fitted' }),
+    );
+
+    await requestSignOut();
+
+    expect(screen.getByText('Draft note: Replace sling')).toBeOnTheScreen();
   });
 
   it('keeps the queue when the user cancels', async () => {

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset, usePullToRefresh } from '../../hooks';
 import { spacing } from '../../theme';
@@ -16,6 +16,7 @@ interface CardListProps<Row> {
   renderRow: (row: Row) => ReactElement;
   header: ReactElement;
   emptyState: ReactElement;
+  ref?: Ref<FlashListRef<Row>>;
 }
 
 /** FlashList's default anchors the old first row, which leaves a new first row scrolled out of view. */
@@ -27,11 +28,13 @@ export function CardList<Row extends CardListRow>({
   renderRow,
   header,
   emptyState,
+  ref,
 }: CardListProps<Row>): ReactElement {
   const refreshControl = usePullToRefresh();
   const paddingBottom = spacing.xs + useBottomInset();
   return (
     <FlashList
+      ref={ref}
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
@@ -47,6 +50,8 @@ export function CardList<Row extends CardListRow>({
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
     />
   );
 }

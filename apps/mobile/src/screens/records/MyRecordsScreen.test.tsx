@@ -12,6 +12,12 @@ import {
   type RenderAppOptions,
 } from '../../../../../test/support/jest';
 import { seedReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  getDateFromToday,
+  seedAction,
+  seedInspection,
+} from '../../../../../test/support/workFixtures';
+import { startActionDraft, updateDraftValues } from '../../store';
 
 async function renderMyRecords(options?: RenderAppOptions) {
   const app = await renderApp(options);
@@ -70,6 +76,17 @@ describe('My records', () => {
     expect(listTitles()).toEqual(['Record B']);
   });
 
+  it('lists actions and inspections with their status', async () => {
+    const backend = createDemoBackend();
+    seedAction(backend, { title: 'Replace sling', due_date: getDateFromToday(-1) });
+    seedInspection(backend, { status: 'cancelled' });
+
+    await renderMyRecords({ backend });
+
+    expect(getRow('Replace sling')).toHaveTextContent(/Open.*Overdue.*Synced/);
+    expect(getRow('Weekly scaffold check')).toHaveTextContent(/Cancelled.*Synced/);
+  });
+
   it('keeps each sync state with its record when rows are inserted', async () => {
     const app = await renderMyRecords();
     await enqueueReport(app, 'Record A');
@@ -104,6 +121,16 @@ describe('drafts in My records', () => {
     expect(await screen.findByDisplayValue('Loose board')).toBeOnTheScreen();
   });
 
+  it('resumes an action draft', async () => {
+    const app = await renderMyRecords();
+    const draftId = await app.dispatch(startActionDraft());
+    await app.dispatch(updateDraftValues(draftId, 'new_action', { title: 'Replace sling' }));
+
+    await fireEventAsync.press(getRow('Replace sling'));
+
+    expect(await screen.findByDisplayValue('Replace sling')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Delete draft', []],
     ['Keep draft', ['Record A']],
@@ -135,6 +162,46 @@ describe('filters in My records', () => {
     selectOption(filterLabel, optionLabel);
 
     expect(listTitles()).toEqual(expectedTitles);
+  });
+
+  async function searchRecords(searchText: string) {
+    await pressButton('Search');
+    await fireEventAsync.changeText(screen.getByLabelText('Search records'), searchText);
+  }
+
+  it('filters by search text', async () => {
+    await renderMixedRecords();
+
+    await searchRecords('BARRIER');
+
+    expect(listTitles()).toEqual(['Record A', 'Record B']);
+  });
+
+  it('lists every record again once the search is closed', async () => {
+    await renderMixedRecords();
+    await searchRecords('barrier');
+
+    await pressButton('Close search');
+
+    expect(listTitles()).toHaveLength(3);
+  });
+
+  it('offers a worker no Everyone filter', async () => {
+    await renderMixedRecords();
+
+    expect(screen.queryByText('Everyone')).not.toBeOnTheScreen();
+  });
+
+  it("lets office staff list everyone's overdue work", async () => {
+    const backend = createDemoBackend();
+    seedAction(backend, { title: 'Record A', due_date: getDateFromToday(-1) });
+    seedAction(backend, { title: 'Record B' });
+    await renderMyRecords({ backend, user: DEMO_USERS.office });
+
+    await pressButton("Show everyone's");
+    await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Overdue' }));
+
+    expect(listTitles()).toEqual(['Record A']);
   });
 
   it('offers to clear filters that together match nothing', async () => {

@@ -1,33 +1,40 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, ScreenHeader } from '../../components';
-import { useAppSelector } from '../../hooks';
+import { Screen } from '../../components';
+import { useAppSelector, useToday } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
-import { selectHasModule, type ReportDraft } from '../../store';
+import { selectHasModule, type Draft } from '../../store';
 import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { CardList } from './CardList';
 import { DraftCard } from './DraftCard';
 import { EmptyRecordList } from './EmptyRecordList';
+import { MyRecordsHeader } from './MyRecordsHeader';
+import { NoMatchState } from './NoMatchState';
+import { DEFAULT_FILTER, filterRecordRows, type RecordFilter } from './recordFilter';
 import { RecordFilterBar } from './RecordFilterBar';
 import { RecordListNotices } from './RecordListNotices';
-import { EMPTY_FILTER, filterRecordRows, selectMyRecordRows, type RecordRow } from './recordRows';
-import { ReportCard } from './ReportCard';
+import { selectRecordRows, type RecordRow } from './recordRows';
+import { TableRecordCard } from './TableRecordCard';
 
 export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactElement {
   const { t } = useTranslation();
-  const rows = useAppSelector(selectMyRecordRows);
+  const today = useToday();
+  const rows = useAppSelector((state) => selectRecordRows(state, today));
   const canReport = useAppSelector((state) => selectHasModule(state, 'reports'));
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [draftToDelete, setDraftToDelete] = useState<ReportDraft | null>(null);
+  const listRef = useRef<FlashListRef<RecordRow>>(null);
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
   const matchingRows = useMemo(() => filterRecordRows(rows, filter), [rows, filter]);
 
+  function changeFilter(changes: Partial<RecordFilter>): void {
+    setFilter((current) => ({ ...current, ...changes }));
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
   function renderRow(row: RecordRow): ReactElement {
-    switch (row.type) {
-      case 'draft':
-        return <DraftCard draft={row.draft} onDelete={setDraftToDelete} />;
-      case 'report':
-        return <ReportCard report={row.report} />;
-    }
+    if (row.type === 'draft') return <DraftCard draft={row.draft} onDelete={setDraftToDelete} />;
+    return <TableRecordCard {...row.tableRecord} />;
   }
 
   const newReportAction = {
@@ -43,23 +50,27 @@ export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): Reac
         action={canReport ? newReportAction : undefined}
       />
     ) : (
-      <EmptyState
-        icon="funnel"
-        title={t('records.noMatch.title')}
-        message={t('records.noMatch.message')}
-        action={{ label: t('records.noMatch.action'), onPress: () => setFilter(EMPTY_FILTER) }}
-      />
+      <NoMatchState rows={rows} filter={filter} onChange={changeFilter} />
     );
 
   return (
-    <Screen header={<ScreenHeader title={t('records.title')} />} isScrollable={false}>
+    <Screen
+      header={
+        <MyRecordsHeader
+          searchText={filter.searchText}
+          onChangeSearchText={(searchText) => changeFilter({ searchText })}
+        />
+      }
+      isScrollable={false}
+    >
       <CardList
+        ref={listRef}
         rows={matchingRows}
         renderRow={renderRow}
         header={
           <>
             <RecordListNotices onOpenQueue={() => navigation.navigate('Sync')} />
-            {rows.length > 0 && <RecordFilterBar filter={filter} onChange={setFilter} />}
+            {rows.length > 0 && <RecordFilterBar filter={filter} onChange={changeFilter} />}
           </>
         }
         emptyState={emptyState}

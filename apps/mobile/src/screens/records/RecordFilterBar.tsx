@@ -1,43 +1,106 @@
-import { reportStatusSchema, reportTypeSchema } from '@toeboard/shared';
+import { isReviewer } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FilterSelect } from '../../components';
-import { useTerms } from '../../i18n';
-import { spacing } from '../../theme';
-import type { RecordFilter } from './recordRows';
+import { FilterChip, FilterSelect } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectHasModule, selectUser, type RecordKind, type RootState } from '../../store';
+import { FilterChipRow } from './FilterChipRow';
+import type { RecordFilter } from './recordFilter';
+import { useFilterOptions } from './useFilterOptions';
 
 interface RecordFilterBarProps {
   filter: RecordFilter;
-  onChange: (filter: RecordFilter) => void;
+  onChange: (changes: Partial<RecordFilter>) => void;
 }
 
-export function RecordFilterBar({ filter, onChange }: RecordFilterBarProps): ReactElement {
+const SCOPES = ['mine', 'everyone'] as const;
+
+function selectHasDueDates(state: RootState): boolean {
+  return selectHasModule(state, 'actions') || selectHasModule(state, 'inspections');
+}
+
+function MainFilters({ filter, onChange }: RecordFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const { getTerm } = useTerms();
+  const { kindOptions, listStatusOptions } = useFilterOptions();
+  const canSeeEveryone = useAppSelector((state) => isReviewer(selectUser(state).role));
+
+  function changeKind(kind: RecordKind | null): void {
+    const isStatusValid = listStatusOptions(kind).some(({ value }) => value === filter.status);
+    onChange({ kind, status: isStatusValid ? filter.status : null });
+  }
+
   return (
-    <View style={styles.bar}>
+    <FilterChipRow>
+      {canSeeEveryone &&
+        SCOPES.map((scope) => (
+          <FilterChip
+            key={scope}
+            label={t(`records.filter.${scope}`)}
+            isSelected={filter.scope === scope}
+            onPress={() => onChange({ scope })}
+          />
+        ))}
       <FilterSelect
         label={t('records.filter.type')}
         clearLabel={t('records.filter.allTypes')}
-        options={reportTypeSchema.options.map((value) => ({ value, label: getTerm(value) }))}
+        options={kindOptions}
         value={filter.kind}
-        onChange={(kind) => onChange({ ...filter, kind })}
+        onChange={changeKind}
       />
       <FilterSelect
         label={t('records.filter.status')}
         clearLabel={t('records.filter.allStatuses')}
-        options={reportStatusSchema.options.map((value) => ({
-          value,
-          label: t(`records.status.${value}`),
-        }))}
+        options={listStatusOptions(filter.kind)}
         value={filter.status}
-        onChange={(status) => onChange({ ...filter, status })}
+        onChange={(status) => onChange({ status })}
       />
-    </View>
+    </FilterChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
+function ReviewerFilters({ filter, onChange }: RecordFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { ownerOptions, severityOptions } = useFilterOptions();
+  const hasDueDates = useAppSelector(selectHasDueDates);
+  return (
+    <FilterChipRow>
+      {hasDueDates && (
+        <FilterChip
+          role="checkbox"
+          label={t('records.filter.overdue')}
+          isSelected={filter.isOverdueOnly}
+          onPress={() => onChange({ isOverdueOnly: !filter.isOverdueOnly })}
+        />
+      )}
+      <FilterSelect
+        label={t('records.filter.owner')}
+        clearLabel={t('records.filter.anyOwner')}
+        options={ownerOptions}
+        value={filter.ownerId}
+        onChange={(ownerId) => onChange({ ownerId })}
+      />
+      {severityOptions.length > 0 && (
+        <FilterSelect
+          label={t('records.filter.severity')}
+          clearLabel={t('records.filter.anySeverity')}
+          options={severityOptions}
+          value={filter.severityLabel}
+          onChange={(severityLabel) => onChange({ severityLabel })}
+        />
+      )}
+    </FilterChipRow>
+  );
+}
+
+export function RecordFilterBar(props: RecordFilterBarProps): ReactElement {
+  const { scope, isOverdueOnly, ownerId, severityLabel } = props.filter;
+  // A filter that is in use stays visible after a switch back to Mine.
+  const hasReviewerFilters =
+    scope === 'everyone' || isOverdueOnly || ownerId !== null || severityLabel !== null;
+  return (
+    <>
+      <MainFilters {...props} />
+      {hasReviewerFilters && <ReviewerFilters {...props} />}
+    </>
+  );
+}

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_USERS, QUARRY_USERS } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
-import { buildAction } from '../../../../../test/support/builders';
 import { pressButton, renderApp } from '../../../../../test/support/jest';
-import { buildUserContext, seedReport } from '../../../../../test/support/jest/recordFixtures';
+import { seedReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  getDateFromToday,
+  seedAction,
+  seedInspection,
+} from '../../../../../test/support/workFixtures';
 
 describe('the list behind a Dashboard count', () => {
   it("lists only the reports at the user's approval step", async () => {
@@ -23,14 +27,47 @@ describe('the list behind a Dashboard count', () => {
   it("lists only the user's open actions", async () => {
     const backend = createDemoBackend();
     for (const status of ['open', 'closed'] as const) {
-      const record = buildAction(buildUserContext(backend), { status, due_date: '2025-03-15' });
-      backend.seedRecord({ table: 'corrective_actions', record });
+      seedAction(backend, { status, due_date: '2025-03-15' });
     }
     await renderApp({ backend });
 
     await pressButton(/My open actions/);
 
     expect(screen.getAllByText('Action · Due 15 Mar 2025')).toHaveLength(1);
+  });
+
+  it('has a section for each kind of approval', async () => {
+    const backend = createDemoBackend();
+    seedReport(backend);
+    seedAction(backend, { status: 'done_pending_verification' });
+    seedReport(backend, { status: 'approved' });
+    await renderApp({ backend, user: DEMO_USERS.supervisor });
+
+    await pressButton(/^Approvals waiting: 3/);
+
+    for (const name of ['Reports to review', 'Actions to verify', 'Reports ready to close']) {
+      expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('lists only the inspections that are overdue or due within 7 days', async () => {
+    const backend = createDemoBackend();
+    for (const dayCount of [-1, 7, 8])
+      seedInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
+    await renderApp({ backend });
+
+    await pressButton(/^Inspections due/);
+
+    expect(screen.getAllByText('Weekly scaffold check')).toHaveLength(2);
+  });
+
+  it('opens the form for an action with no source', async () => {
+    await renderApp();
+    await pressButton(/^My open actions/);
+
+    await pressButton('Raise action');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
   it.each([

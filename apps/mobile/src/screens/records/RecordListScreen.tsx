@@ -1,90 +1,106 @@
+import { isReviewer } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RECORD_APPEARANCE, Screen, ScreenHeader } from '../../components';
-import { useAppSelector } from '../../hooks';
-import { joinDetails, useFormatters, useTerms } from '../../i18n';
+import { Button, RECORD_APPEARANCE } from '../../components';
+import { useAppSelector, useToday } from '../../hooks';
+import { useTerms } from '../../i18n';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { selectMyOpenActions, selectReportsToReview } from '../../store';
-import { SyncStateLabel } from '../sync/SyncStateLabel';
-import { CardList } from './CardList';
-import { EmptyRecordList } from './EmptyRecordList';
-import { RecordCard } from './RecordCard';
-import { RecordListNotices } from './RecordListNotices';
-import { ReportCard } from './ReportCard';
+import {
+  selectActionsToVerify,
+  selectDueInspections,
+  selectHasModule,
+  selectMyOpenActions,
+  selectReportsToClose,
+  selectReportsToReview,
+  selectUser,
+} from '../../store';
+import { useRaiseAction } from '../actions';
+import { RecordSectionsScreen } from './RecordSectionsScreen';
 
-function ApprovalList({ header }: { header: ReactElement }): ReactElement {
-  const { t } = useTranslation();
-  const reports = useAppSelector(selectReportsToReview);
-  return (
-    <CardList
-      rows={reports.map(({ table, record }) => ({ id: record.id, type: table, report: record }))}
-      renderRow={({ report }) => <ReportCard report={report} />}
-      header={header}
-      emptyState={
-        <EmptyRecordList
-          icon="checkmark-done"
-          tone="success"
-          title={t('records.approvals.emptyTitle')}
-          message={t('records.approvals.emptyMessage')}
-        />
-      }
-    />
-  );
-}
-
-function OpenActionList({ header }: { header: ReactElement }): ReactElement {
-  const { t } = useTranslation();
-  const { getTerm, getInlineTerm } = useTerms();
-  const { formatDate } = useFormatters();
-  const actions = useAppSelector(selectMyOpenActions);
-  return (
-    <CardList
-      rows={actions.map(({ table, record }) => ({ id: record.id, type: table, action: record }))}
-      renderRow={({ action }) => (
-        <RecordCard
-          kind="action"
-          title={action.title}
-          details={joinDetails([
-            getTerm('action'),
-            t('records.due', { date: formatDate(action.due_date, { isInline: true }) }),
-          ])}
-          trailing={<SyncStateLabel recordId={action.id} />}
-        />
-      )}
-      header={header}
-      emptyState={
-        <EmptyRecordList
-          {...RECORD_APPEARANCE.action}
-          title={t('records.openActions.emptyTitle', { actions: getInlineTerm('actions') })}
-          message={t('records.openActions.emptyMessage')}
-        />
-      }
-    />
-  );
-}
-
-/** The records behind one of the Dashboard's counts. */
-export function RecordListScreen({
-  navigation,
-  route,
-}: RootStackScreenProps<'RecordList'>): ReactElement {
+function OpenActionList(): ReactElement {
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();
-  const { title, List } = {
-    approvals: { title: t('records.approvals.title'), List: ApprovalList },
-    open_actions: {
-      title: t('records.openActions.title', { actions: getInlineTerm('actions') }),
-      List: OpenActionList,
-    },
-  }[route.params.list];
-
-  return (
-    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />} isScrollable={false}>
-      <List
-        header={
-          <RecordListNotices onOpenQueue={() => navigation.popTo('Tabs', { screen: 'Sync' })} />
-        }
-      />
-    </Screen>
+  const raiseAction = useRaiseAction();
+  const records = useAppSelector(selectMyOpenActions);
+  const hasActionsModule = useAppSelector((state) => selectHasModule(state, 'actions'));
+  const actions = getInlineTerm('actions');
+  const raiseButton = (
+    <Button
+      icon="add-circle"
+      label={t('actions.raise', { action: getInlineTerm('action') })}
+      onPress={() => raiseAction()}
+    />
   );
+  return (
+    <RecordSectionsScreen
+      title={t('dashboard.actions.label', { actions })}
+      sections={[{ records }]}
+      emptyState={{
+        ...RECORD_APPEARANCE.action,
+        title: t('records.openActions.emptyTitle', { actions }),
+        message: t('records.openActions.emptyMessage'),
+      }}
+      footer={hasActionsModule ? raiseButton : undefined}
+    />
+  );
+}
+
+function ApprovalList(): ReactElement {
+  const { t } = useTranslation();
+  const { getTerm } = useTerms();
+  const { role } = useAppSelector(selectUser);
+  const reportsToReview = useAppSelector(selectReportsToReview);
+  const actionsToVerify = useAppSelector(selectActionsToVerify);
+  const reportsToClose = useAppSelector(selectReportsToClose);
+  return (
+    <RecordSectionsScreen
+      title={t(isReviewer(role) ? 'dashboard.approvals.label' : 'dashboard.approvals.workerLabel')}
+      sections={[
+        { heading: t('records.approvals.toReview'), records: reportsToReview },
+        {
+          heading: t('records.approvals.toVerify', { actions: getTerm('actions') }),
+          records: actionsToVerify,
+        },
+        { heading: t('records.approvals.toClose'), records: reportsToClose },
+      ]}
+      emptyState={{
+        icon: 'checkmark-done',
+        tone: 'success',
+        title: t('records.approvals.emptyTitle'),
+        message: t('records.approvals.emptyMessage'),
+      }}
+    />
+  );
+}
+
+function DueInspectionList(): ReactElement {
+  const { t } = useTranslation();
+  const { getTerm, getInlineTerm } = useTerms();
+  const today = useToday();
+  const inspections = useAppSelector((state) => selectDueInspections(state, today));
+  return (
+    <RecordSectionsScreen
+      title={t('dashboard.inspections.label', { inspections: getTerm('inspections') })}
+      sections={[{ records: inspections.map((record) => ({ table: 'inspections', record })) }]}
+      emptyState={{
+        ...RECORD_APPEARANCE.inspection,
+        title: t('records.dueInspections.emptyTitle', {
+          inspections: getInlineTerm('inspections'),
+        }),
+        message: t('records.dueInspections.emptyMessage'),
+      }}
+    />
+  );
+}
+
+const LIST_BY_NAME = {
+  open_actions: OpenActionList,
+  approvals: ApprovalList,
+  due_inspections: DueInspectionList,
+};
+
+/** The records behind one of the Dashboard's counts. */
+export function RecordListScreen({ route }: RootStackScreenProps<'RecordList'>): ReactElement {
+  const List = LIST_BY_NAME[route.params.list];
+  return <List />;
 }

@@ -1,43 +1,105 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Report, ReportStatus, ReportType } from '@toeboard/shared';
-import { selectReportDrafts, selectOwnRecords, type ReportDraft } from '../../store';
+import {
+  getParticipantIds,
+  isActionOverdue,
+  isInspectionOverdue,
+  type TableRecord,
+} from '@toeboard/shared';
+import {
+  findDraftKind,
+  getInspectionStatus,
+  getRecordKind,
+  selectConfig,
+  selectDrafts,
+  selectListedRecords,
+  selectRecordsById,
+  selectUnfinishedRuns,
+  selectUser,
+  type ListedDraft,
+  type RecordKind,
+  type RootState,
+} from '../../store';
+import { getDraftSearchableText, getOwnerId, getRecordSearchableText } from './searchText';
 
-interface FilterValues {
-  kind: ReportType;
-  status: ReportStatus;
+export type RecordStatus = TableRecord['record']['status'];
+
+/** What the filters read from a row. */
+export interface FilterableRow {
+  kind: RecordKind | undefined;
+  status: RecordStatus;
+  isMine: boolean;
+  isOverdue: boolean;
+  ownerId: string;
+  severityLabel: string | null;
+  /** A function, so that the text is built only when the user searches. */
+  getSearchableText: () => string;
 }
 
-/** Null matches every value. */
-export type RecordFilter = { [Name in keyof FilterValues]: FilterValues[Name] | null };
+type RowContent =
+  { type: 'draft'; draft: ListedDraft } | { type: TableRecord['table']; tableRecord: TableRecord };
 
-export const EMPTY_FILTER: RecordFilter = { kind: null, status: null };
+export type RecordRow = { id: string } & FilterableRow & RowContent;
 
-type RowContent = { type: 'draft'; draft: ReportDraft } | { type: 'report'; report: Report };
-
-export type RecordRow = { id: string } & FilterValues & RowContent;
-
-/** A draft and its report have the same id, and both exist for a moment during a submit. */
-function createDraftRow(draft: ReportDraft): RecordRow {
-  return { type: 'draft', id: `draft/${draft.id}`, kind: draft.type, status: 'draft', draft };
+function isRecordOverdue({ table, record }: TableRecord, today: string): boolean {
+  if (table === 'reports') return false;
+  return table === 'inspections'
+    ? isInspectionOverdue(record, today)
+    : isActionOverdue(record, today);
 }
 
-function createReportRow(report: Report): RecordRow {
-  return { type: 'report', id: report.id, kind: report.type, status: report.status, report };
+function selectToday(_state: RootState, today: string): string {
+  return today;
 }
 
-/** The user's drafts, then their reports, each newest first. */
-export const selectMyRecordRows = createSelector(
-  [selectReportDrafts, selectOwnRecords],
-  (drafts, records) => [
-    ...drafts.map(createDraftRow),
-    ...records
-      .filter((tableRecord) => tableRecord.table === 'reports')
-      .map(({ record }) => createReportRow(record)),
-  ],
+const selectDraftRows = createSelector(
+  [selectDrafts, selectRecordsById, selectUser, selectConfig, selectToday],
+  (drafts, recordsById, user, config, today) =>
+    drafts.map((draft): RecordRow => {
+      const target = recordsById.get(draft.record_id);
+      return {
+        // A draft and its new record have the same id, and both exist for a moment during a submit.
+        id: `draft/${draft.id}`,
+        type: 'draft',
+        draft,
+        kind: findDraftKind(draft, target),
+        status: draft.kind === 'inspection_run' ? 'in_progress' : 'draft',
+        isMine: true,
+        isOverdue:
+          draft.kind === 'inspection_run' && target !== undefined && isRecordOverdue(target, today),
+        ownerId: user.id,
+        severityLabel: null,
+        getSearchableText: () => getDraftSearchableText(draft, target, config),
+      };
+    }),
 );
 
-export function filterRecordRows(rows: RecordRow[], { kind, status }: RecordFilter): RecordRow[] {
-  return rows.filter(
-    (row) => (kind === null || row.kind === kind) && (status === null || row.status === status),
-  );
-}
+const selectSubmittedRows = createSelector(
+  [selectListedRecords, selectUser, selectConfig, selectToday],
+  (records, user, config, today) =>
+    records.map((tableRecord): RecordRow => {
+      const { table, record } = tableRecord;
+      return {
+        id: record.id,
+        type: table,
+        tableRecord,
+        kind: getRecordKind(tableRecord),
+        status: table === 'inspections' ? getInspectionStatus(record, today, false) : record.status,
+        isMine: getParticipantIds(tableRecord).includes(user.id),
+        isOverdue: isRecordOverdue(tableRecord, today),
+        ownerId: getOwnerId(tableRecord),
+        severityLabel: table === 'reports' ? record.severity_label : null,
+        getSearchableText: () => getRecordSearchableText(tableRecord, config),
+      };
+    }),
+);
+
+/** Drafts, then records, each newest first. An unfinished run replaces its planned inspection. */
+export const selectRecordRows = createSelector(
+  [selectDraftRows, selectSubmittedRows, selectUnfinishedRuns, selectRecordsById],
+  (draftRows, submittedRows, runs, recordsById) => {
+    const replacedIds = runs
+      .map((run) => run.record_id)
+      .filter((id) => recordsById.get(id)?.record.status === 'planned');
+    return [...draftRows, ...submittedRows.filter((row) => !replacedIds.includes(row.id))];
+  },
+);

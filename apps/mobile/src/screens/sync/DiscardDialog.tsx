@@ -4,6 +4,7 @@ import { ConfirmDialog } from '../../components';
 import { useAppDispatch, useToast } from '../../hooks';
 import { discardRecordItems, logError } from '../../store';
 import { describeDiscard } from './describeDiscard';
+import { UnlinkedActionsNotice } from './UnlinkedActionsNotice';
 import { useQueuedRecord } from './useQueuedRecord';
 
 interface DiscardDialogProps {
@@ -44,6 +45,8 @@ export function DiscardDialog({ recordId, onClose }: DiscardDialogProps): ReactE
       cancelLabel={t('sync.discard.keep')}
       onConfirm={() => void discardRecord()}
       onCancel={onClose}
-    />
+    >
+      <UnlinkedActionsNotice recordId={recordId} />
+    </ConfirmDialog>
   );
 }

@@ -1,36 +1,37 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Notice } from '../../components';
+import { Card } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectHasRefusedWrite } from '../../store';
 import { isUploadItem } from '../../sync/queueItem';
-import { isItemFailed } from '../../sync/retryPolicy';
-import { QueueCardActions } from './QueueCardActions';
+import { QueueCardActions, type ConfirmationRequest } from './QueueCardActions';
 import { QueueCardHeader } from './QueueCardHeader';
+import { QueueCardNotice } from './QueueCardNotice';
+import { UnsentContent } from './UnsentContent';
 import { UploadProgressBar } from './UploadProgress';
 import { useQueuedRecord } from './useQueuedRecord';
-import { useSyncErrorText } from './useSyncErrorText';
 
 interface QueueCardProps {
   recordId: string;
-  onDiscard: (recordId: string) => void;
+  onRequestConfirmation: (request: ConfirmationRequest) => void;
 }
 
 export const QueueCard = memo(function QueueCard({
   recordId,
-  onDiscard,
+  onRequestConfirmation,
 }: QueueCardProps): ReactElement {
   const record = useQueuedRecord(recordId);
-  const errorText = useSyncErrorText(recordId);
-  const { title, items, activeItem } = record;
+  const hasRefusedWrite = useAppSelector((state) => selectHasRefusedWrite(state, recordId));
+  const { title, tableRecord, activeItem } = record;
   return (
     <Card style={styles.card}>
       <QueueCardHeader record={record} />
       {activeItem && isUploadItem(activeItem) && (
         <UploadProgressBar item={activeItem} title={title} />
       )}
-      {!activeItem && errorText !== null && (
-        <Notice tone={items.some(isItemFailed) ? 'danger' : 'warning'} message={errorText} />
-      )}
-      <QueueCardActions recordId={recordId} title={title} onDiscard={() => onDiscard(recordId)} />
+      {!activeItem && <QueueCardNotice record={record} />}
+      {(hasRefusedWrite || !tableRecord) && <UnsentContent record={record} />}
+      <QueueCardActions record={record} onRequestConfirmation={onRequestConfirmation} />
     </Card>
   );
 });

@@ -1,66 +1,50 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Button } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectCanEditAsDraft } from '../../store';
+import { selectCanEditAsDraft, selectCanSendAsAdHoc } from '../../store';
+import { isItemInConflict } from '../../sync/retryPolicy';
 import { spacing } from '../../theme';
-import { selectCanRetry, selectCanSendFirst, selectFrontRecordId } from './queueCardSelectors';
+import { useOpenRecord } from '../records/useOpenRecord';
+import { QueueButton } from './QueueButton';
+import {
+  selectCanRetry,
+  selectCanSendFirst,
+  selectDependentActionCount,
+  selectFrontRecordId,
+} from './queueCardSelectors';
 import { useQueueActions } from './useQueueActions';
+import type { QueuedRecord } from './useQueuedRecord';
 
-/** Two buttons fit on a line at 320 pt. With large text, each wraps to a line of its own. */
-const MIN_BUTTON_WIDTH = 120;
-/** In a narrower window, an icon would make its label wrap. */
-const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
-
-const APPEARANCE_BY_ACTION = {
-  discard: { variant: 'danger', icon: undefined },
-  retry: { variant: 'tinted', icon: 'refresh-outline' },
-  sendFirst: { variant: 'tinted', icon: 'arrow-up-outline' },
-  editAsDraft: { variant: 'primary', icon: 'create-outline' },
-} as const;
-
-interface ActionButtonProps {
-  action: keyof typeof APPEARANCE_BY_ACTION;
-  title: string;
-  onPress: () => void;
-}
-
-function ActionButton({ action, title, onPress }: ActionButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const { variant, icon } = APPEARANCE_BY_ACTION[action];
-  const label = t(`sync.actions.${action}`);
-  return (
-    <Button
-      isCompact
-      variant={variant}
-      icon={width >= MIN_WINDOW_WIDTH_FOR_ICONS * fontScale ? icon : undefined}
-      label={label}
-      aria-label={t('sync.actions.label', { action: label, title })}
-      onPress={onPress}
-      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale, maxWidth: '100%' }}
-    />
-  );
+export interface ConfirmationRequest {
+  action: 'discard' | 'editAsDraft';
+  recordId: string;
 }
 
 interface QueueCardActionsProps {
-  recordId: string;
-  title: string;
-  onDiscard: () => void;
+  record: QueuedRecord;
+  onRequestConfirmation: (request: ConfirmationRequest) => void;
 }
 
 export function QueueCardActions({
-  recordId,
-  title,
-  onDiscard,
+  record: { id: recordId, title, tableRecord, items },
+  onRequestConfirmation,
 }: QueueCardActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { retryRecord, sendFirst, editAsDraft } = useQueueActions(recordId);
+  const openRecord = useOpenRecord();
+  const { retryRecord, sendFirst, editAsDraft, convertToAdHoc } = useQueueActions(recordId);
   const canRetry = useAppSelector((state) => selectCanRetry(state, recordId));
   const canSendFirst = useAppSelector((state) => selectCanSendFirst(state, recordId));
   const canEditAsDraft = useAppSelector((state) => selectCanEditAsDraft(state, recordId));
+  const canSendAsAdHoc = useAppSelector((state) => selectCanSendAsAdHoc(state, recordId));
+  const hasActions = useAppSelector((state) => selectDependentActionCount(state, recordId) > 0);
   const isAtFront = useAppSelector((state) => selectFrontRecordId(state) === recordId);
+
+  function handleEditPress(): void {
+    if (hasActions) onRequestConfirmation({ action: 'editAsDraft', recordId });
+    else void editAsDraft();
+  }
 
   return (
     <>
@@ -70,11 +54,21 @@ export function QueueCardActions({
         </AppText>
       )}
       <View style={styles.row}>
-        <ActionButton action="discard" title={title} onPress={onDiscard} />
-        {canRetry && <ActionButton action="retry" title={title} onPress={retryRecord} />}
-        {canSendFirst && <ActionButton action="sendFirst" title={title} onPress={sendFirst} />}
+        <QueueButton
+          action="discard"
+          title={title}
+          onPress={() => onRequestConfirmation({ action: 'discard', recordId })}
+        />
+        {canRetry && <QueueButton action="retry" title={title} onPress={retryRecord} />}
+        {tableRecord && (canSendAsAdHoc || items.some(isItemInConflict)) && (
+          <QueueButton action="openRecord" title={title} onPress={() => openRecord(tableRecord)} />
+        )}
+        {canSendFirst && <QueueButton action="sendFirst" title={title} onPress={sendFirst} />}
         {canEditAsDraft && (
-          <ActionButton action="editAsDraft" title={title} onPress={() => void editAsDraft()} />
+          <QueueButton action="editAsDraft" title={title} onPress={handleEditPress} />
+        )}
+        {canSendAsAdHoc && (
+          <QueueButton action="sendAsAdHoc" title={title} onPress={convertToAdHoc} />
         )}
       </View>
     </>

@@ -4,6 +4,7 @@ import { useAppSelector, useCurrentTime } from '../../hooks';
 import { joinDetails, listMediaCounts, useFormatters } from '../../i18n';
 import { selectRetryTimeMs } from '../../store';
 import { isUploadItem, type QueueItem } from '../../sync/queueItem';
+import { isItemInConflict } from '../../sync/retryPolicy';
 import { formatRetryDelay } from './formatRetryDelay';
 import { selectAttemptedItem, selectWaitReason } from './queueCardSelectors';
 import { UploadProgressText } from './UploadProgress';
@@ -34,8 +35,9 @@ export function QueueCardDetails({ record }: { record: QueuedRecord }): ReactEle
   const { activeItem, items } = record;
 
   if (activeItem && isUploadItem(activeItem)) return <UploadProgressText item={activeItem} />;
-  if (activeItem) return t('sync.card.sendingReport');
-  if (attemptedItem) return <AttemptDetails item={attemptedItem} />;
+  if (activeItem) return t('sync.card.sending');
+  if (attemptedItem && !items.some(isItemInConflict))
+    return <AttemptDetails item={attemptedItem} />;
   const uploads = items.filter(isUploadItem).map((item) => item.payload);
   const [firstItem] = items;
   return joinDetails([

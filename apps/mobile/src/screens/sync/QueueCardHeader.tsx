@@ -1,36 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppPressable,
-  AppText,
-  IconDisc,
-  RECORD_APPEARANCE,
-  type IconAppearance,
-} from '../../components';
-import { sizes, spacing } from '../../theme';
+import { AppPressable, AppText, getRecordAppearance, IconDisc } from '../../components';
+import { getRecordKind } from '../../store';
 import { isUploadItem } from '../../sync/queueItem';
+import { sizes, spacing } from '../../theme';
+import { useOpenRecord } from '../records/useOpenRecord';
 import { QueueCardDetails } from './QueueCardDetails';
+import { summarizeChanges } from './queuedChanges';
 import { SyncStateLabel } from './SyncStateLabel';
 import type { QueuedRecord } from './useQueuedRecord';
 
-const UNCACHED_RECORD_APPEARANCE: IconAppearance = { icon: 'images', tone: 'neutral' };
-
 export function QueueCardHeader({ record }: { record: QueuedRecord }): ReactElement {
-  const navigation = useNavigation();
-  const { id, title, report, activeItem } = record;
+  const { t } = useTranslation();
+  const openRecord = useOpenRecord();
+  const { id, title, tableRecord, items, activeItem } = record;
   const hasProgressBar = activeItem !== undefined && isUploadItem(activeItem);
   return (
     <AppPressable
-      disabled={!report}
-      onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
+      disabled={!tableRecord}
+      onPress={() => tableRecord && openRecord(tableRecord)}
       style={styles.header}
     >
-      <IconDisc {...(report ? RECORD_APPEARANCE[report.type] : UNCACHED_RECORD_APPEARANCE)} />
+      <IconDisc {...getRecordAppearance(tableRecord && getRecordKind(tableRecord))} />
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
+          </AppText>
+          <AppText variant="captionStrong" tone="neutral">
+            {summarizeChanges(t, items)}
           </AppText>
           <AppText variant="caption" tone="neutral">
             <QueueCardDetails record={record} />

@@ -8,7 +8,9 @@ import { selectFailedRecordIds, selectPendingRecordIds } from '../../store';
 import { spacing } from '../../theme';
 import { CardList } from '../records/CardList';
 import { DiscardDialog } from './DiscardDialog';
+import { EditAsDraftDialog } from './EditAsDraftDialog';
 import { QueueCard } from './QueueCard';
+import type { ConfirmationRequest } from './QueueCardActions';
 import { SyncSummary } from './SyncSummary';
 
 interface QueueRow {
@@ -34,11 +36,12 @@ const selectQueueRows = createSelector(
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const rows = useAppSelector(selectQueueRows);
-  const [discardRecordId, setDiscardRecordId] = useState<string | null>(null);
-  const closeDialog = useCallback(() => setDiscardRecordId(null), []);
+  const [confirmation, setConfirmation] = useState<ConfirmationRequest | null>(null);
+  const closeDialog = useCallback(() => setConfirmation(null), []);
 
   function renderRow({ type, id }: QueueRow): ReactElement {
-    if (type === 'record') return <QueueCard recordId={id} onDiscard={setDiscardRecordId} />;
+    if (type === 'record')
+      return <QueueCard recordId={id} onRequestConfirmation={setConfirmation} />;
     return (
       <View style={styles.heading}>
         <SectionHeading title={t('sync.needsAttention')} />
@@ -66,8 +69,11 @@ export function SyncScreen(): ReactElement {
           />
         }
       />
-      {discardRecordId !== null && (
-        <DiscardDialog recordId={discardRecordId} onClose={closeDialog} />
+      {confirmation?.action === 'discard' && (
+        <DiscardDialog recordId={confirmation.recordId} onClose={closeDialog} />
+      )}
+      {confirmation?.action === 'editAsDraft' && (
+        <EditAsDraftDialog recordId={confirmation.recordId} onClose={closeDialog} />
       )}
     </Screen>
   );

@@ -1,14 +1,23 @@
-import type { Report } from '@toeboard/shared';
+import type { TableRecord } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
 import { listMediaCounts } from '../../i18n/listMediaCounts';
 import { createTerms } from '../../i18n/terms';
+import { getRecordKind } from '../../store';
 import { isUploadItem, isWriteItem } from '../../sync/queueItem';
 import { isItemRefused } from '../../sync/retryPolicy';
+import {
+  describeWrite,
+  findInspectionCompletion,
+  getRecordNoun,
+  isCreation,
+  listUnsentMedia,
+} from './queuedChanges';
 import type { QueuedRecord } from './useQueuedRecord';
+import { listWrittenText } from './writtenText';
 
 interface DiscardDescription {
   title: string;
-  /** Says what stays on the server. */
+  /** Says what is kept. */
   message: string;
   /** Everything that the user loses. */
   items: string[];
@@ -21,46 +30,72 @@ function hasUnconfirmedWrite({ items, activeItem }: QueuedRecord): boolean {
     .some((item) => item === activeItem || (item.attempts > 0 && !isItemRefused(item)));
 }
 
-function describeReportDiscard(
+/** Each change after the record's creation with its text, then the answers and the files. */
+function listLostChanges(
+  t: TFunction,
+  { items, serverCopy, answerLabels }: QueuedRecord,
+): string[] {
+  const changes = items.filter(isWriteItem).filter((item) => !isCreation(item));
+  const answerCount = findInspectionCompletion(items)?.answers.length;
+  return [
+    ...changes.flatMap((item) => [
+      describeWrite(t, item),
+      ...listWrittenText(t, item, answerLabels).map(({ label, text }) =>
+        t('sync.discard.textItem', { label, text }),
+      ),
+    ]),
+    ...(answerCount ? [t('drafts.answerCount', { count: answerCount })] : []),
+    ...listMediaCounts(t, listUnsentMedia(items, serverCopy)),
+  ];
+}
+
+function listLostContent(t: TFunction, { table, record }: TableRecord): string[] {
+  if (table === 'inspections') return [];
+  if (table === 'corrective_actions') {
+    return record.description === '' ? [] : [t('sync.discard.descriptionItem')];
+  }
+  const hasAnswers = record.description !== '' || Object.keys(record.answers).length > 0;
+  return hasAnswers ? [t('sync.discard.answersItem')] : [];
+}
+
+function describeNewRecordDiscard(
   t: TFunction,
   record: QueuedRecord,
-  report: Report,
+  tableRecord: TableRecord,
 ): DiscardDescription {
-  const uploadedCount = report.media.length - record.items.filter(isUploadItem).length;
-  const hasAnswers = report.description !== '' || Object.keys(report.answers).length > 0;
-  const type = createTerms(t).getTerm(report.type);
+  const noun = getRecordNoun(t, tableRecord.table);
+  const type = createTerms(t).getTerm(getRecordKind(tableRecord));
+  const uploadedCount = tableRecord.record.media.length - record.items.filter(isUploadItem).length;
   return {
-    title: t('sync.discard.reportTitle'),
+    title: t('sync.discard.recordTitle', { noun }),
     message: [
-      t(hasUnconfirmedWrite(record) ? 'sync.discard.possiblyReceived' : 'sync.discard.notReceived'),
+      t(`sync.discard.${hasUnconfirmedWrite(record) ? 'possiblyReceived' : 'notReceived'}`, {
+        noun,
+      }),
       ...(uploadedCount > 0 ? [t('sync.discard.uploadedFiles', { count: uploadedCount })] : []),
       t('sync.discard.deleted'),
     ].join(' '),
     items: [
-      t('sync.discard.reportItem', { type, title: report.title }),
-      ...(hasAnswers ? [t('sync.discard.answersItem')] : []),
-      ...listMediaCounts(t, report.media),
+      t('sync.discard.recordItem', { type, title: record.title }),
+      ...listLostContent(t, tableRecord),
+      ...listLostChanges(t, record),
     ],
   };
 }
 
-function describeRemainderDiscard(
-  t: TFunction,
-  { title, items }: QueuedRecord,
-): DiscardDescription {
-  const uploads = items.filter(isUploadItem).map((item) => item.payload);
+function describeRemainderDiscard(t: TFunction, record: QueuedRecord): DiscardDescription {
   return {
     title: t('sync.discard.remainderTitle'),
-    message: t('sync.discard.received', { title }),
-    items: [
-      ...(items.some(isWriteItem) ? [t('sync.discard.changesItem')] : []),
-      ...listMediaCounts(t, uploads),
-    ],
+    message: [
+      t('sync.discard.received', { title: record.title }),
+      ...(hasUnconfirmedWrite(record) ? [t('sync.discard.possiblyApplied')] : []),
+    ].join(' '),
+    items: listLostChanges(t, record),
   };
 }
 
 export function describeDiscard(t: TFunction, record: QueuedRecord): DiscardDescription {
-  return record.report && !record.isReceived
-    ? describeReportDiscard(t, record, record.report)
+  return record.tableRecord && !record.serverCopy
+    ? describeNewRecordDiscard(t, record, record.tableRecord)
     : describeRemainderDiscard(t, record);
 }

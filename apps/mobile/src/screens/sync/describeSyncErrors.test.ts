@@ -1,4 +1,4 @@
-import type { MediaKind, TemplateField } from '@toeboard/shared';
+import type { MediaKind } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { createI18n } from '../../i18n/createI18n';
 import type { QueueItem, SyncError } from '../../sync/queueItem';
@@ -6,9 +6,7 @@ import { describeSyncErrors } from './describeSyncErrors';
 
 const { t } = createI18n({ site: 'Pit' });
 
-const templateFields: TemplateField[] = [
-  { key: 'treatment', label: 'Treatment given', kind: 'text', required: true },
-];
+const answerLabels = new Map([['treatment', 'Treatment given']]);
 
 function buildItemBase(error: Partial<SyncError> | null) {
   return {
@@ -38,8 +36,8 @@ function buildUpload(kind: MediaKind, code: string): QueueItem {
   return { ...buildItemBase({ code }), op: 'upload_media', payload };
 }
 
-function describeItems(items: QueueItem[], { isReceived = false } = {}) {
-  return describeSyncErrors(t, { items, isReceived, templateFields });
+function describeItems(items: QueueItem[]) {
+  return describeSyncErrors(t, items, answerLabels);
 }
 
 describe('describeSyncErrors', () => {
@@ -53,7 +51,7 @@ describe('describeSyncErrors', () => {
     ['invalid_token', 'did not recognise your sign-in'],
     ['account_disabled', 'Your account was disabled'],
     ['forbidden', 'not allowed to send this report'],
-    ['module_disabled', 'Reporting is switched off'],
+    ['module_disabled', 'is switched off for your account'],
     ['not_found', 'could not find this report'],
     ['request_timeout', 'too slow'],
     ['upload_conflict', 'was interrupted'],
@@ -100,6 +98,26 @@ describe('describeSyncErrors', () => {
     );
   });
 
+  it('gives the conflict message alone', () => {
+    expect(describeItems([buildUpsert({ code: 'record_conflict' })])).toBe(
+      'Record changed by someone else',
+    );
+  });
+
+  it.each(['forbidden', 'not_found'])('explains %s on a completion as a reassignment', (code) => {
+    const table = 'corrective_actions';
+    const payload = {
+      table,
+      transition: 'complete',
+      status_version: 0,
+      completion_note: 'Done',
+    } as const;
+
+    expect(describeItems([{ ...buildItemBase({ code }), op: 'transition', table, payload }])).toBe(
+      'You are no longer assigned to this action. Your work is still safe on this phone.',
+    );
+  });
+
   it('groups uploads by kind and error', () => {
     const items = [
       buildUpload('photo', 'payload_too_large'),
@@ -107,7 +125,7 @@ describe('describeSyncErrors', () => {
       buildUpload('photo', 'payload_too_large'),
     ];
 
-    expect(describeItems(items, { isReceived: true })).toBe(
+    expect(describeItems(items)).toBe(
       'The server refused 2 photos as too large. Toeboard can no longer find a video on this phone. The report itself has arrived.',
     );
   });

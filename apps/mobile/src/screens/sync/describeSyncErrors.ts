@@ -1,8 +1,9 @@
-import type { ErrorCode, TemplateField, TransportErrorCode } from '@toeboard/shared';
+import type { ErrorCode, TransportErrorCode } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
 import { isUploadItem, isWriteItem, type QueueItem, type SyncError } from '../../sync/queueItem';
-import { isItemFailed } from '../../sync/retryPolicy';
-import { findFieldLabel } from './fieldLabels';
+import { isItemFailed, isItemInConflict } from '../../sync/retryPolicy';
+import { findFieldLabel, type AnswerLabels } from './fieldLabels';
+import { getRecordNoun } from './queuedChanges';
 
 type KnownErrorCode = ErrorCode | TransportErrorCode | 'file_missing' | 'unexpected';
 
@@ -33,16 +34,9 @@ const MESSAGE_KEY_BY_CODE = new Map(
   } as const satisfies Record<KnownErrorCode, string>),
 );
 
-interface SyncErrorContext {
-  /** One record's queue items. */
-  items: QueueItem[];
-  isReceived: boolean;
-  templateFields: TemplateField[];
-}
-
 /** "this report", "a video", or "2 photos" for uploads of one kind that have the same error. */
 function describeSubject(t: TFunction, item: QueueItem, items: QueueItem[]): string {
-  if (isWriteItem(item)) return t('sync.subject.report');
+  if (isWriteItem(item)) return t('sync.subject.record', { noun: getRecordNoun(t, item.table) });
   const { kind } = item.payload;
   const similarUploads = items
     .filter(isUploadItem)
@@ -54,36 +48,55 @@ function describeSubject(t: TFunction, item: QueueItem, items: QueueItem[]): str
 function describeInvalidFields(
   t: TFunction,
   { fields = {} }: SyncError,
-  templateFields: TemplateField[],
+  answerLabels: AnswerLabels,
 ): string[] {
   const labels = Object.keys(fields)
-    .map((path) => findFieldLabel(t, path, templateFields))
+    .map((path) => findFieldLabel(t, path, answerLabels))
     .filter((label) => label !== undefined)
     .map((label) => t('sync.field.quoted', { label }));
   if (labels.length === 0) return [];
   return [t('sync.checkFields', { fields: [...new Set(labels)].join(', ') })];
 }
 
-function describeDelivery(t: TFunction, { items, isReceived }: SyncErrorContext): string {
-  if (isReceived) return t('sync.delivery.received');
-  const failedItems = items.filter(isItemFailed);
-  const haveOnlyUploadsFailed = failedItems.length > 0 && failedItems.every(isUploadItem);
-  return t(haveOnlyUploadsFailed ? 'sync.delivery.unaffected' : 'sync.delivery.kept');
+/** Only the assignee may complete a record, and a worker stops seeing one that is reassigned. */
+function isReassigned({ op, payload }: QueueItem, { code }: SyncError): boolean {
+  const isCompletion = op === 'transition' && payload.transition === 'complete';
+  return isCompletion && (code === 'forbidden' || code === 'not_found');
 }
 
-/** Describes each distinct error, then the state of the report. Null when no item has an error. */
-export function describeSyncErrors(t: TFunction, context: SyncErrorContext): string | null {
-  const { items, templateFields } = context;
+function getDeliveryState(items: QueueItem[]): 'received' | 'unaffected' | 'kept' {
+  if (!items.some(isWriteItem)) return 'received';
+  const failedItems = items.filter(isItemFailed);
+  return failedItems.length > 0 && failedItems.every(isUploadItem) ? 'unaffected' : 'kept';
+}
+
+/**
+ * Describes each distinct error of one record's `items`, then the state of the record. Null when no
+ * item has an error.
+ */
+export function describeSyncErrors(
+  t: TFunction,
+  items: QueueItem[],
+  answerLabels: AnswerLabels,
+): string | null {
+  const itemWithError = items.find((item) => item.last_error !== null);
+  if (!itemWithError) return null;
+  if (items.some(isItemInConflict)) return t('sync.error.conflict');
+
   const sentences = items.flatMap((item) => {
     const error = item.last_error;
     if (!error) return [];
     // A newer server can send a code that this release does not know.
     const messageKey = MESSAGE_KEY_BY_CODE.get(error.code) ?? 'server';
     return [
-      t(`sync.error.${messageKey}`, { subject: describeSubject(t, item, items) }),
-      ...describeInvalidFields(t, error, templateFields),
+      t(`sync.error.${isReassigned(item, error) ? 'reassigned' : messageKey}`, {
+        subject: describeSubject(t, item, items),
+      }),
+      ...describeInvalidFields(t, error, answerLabels),
     ];
   });
-  if (sentences.length === 0) return null;
-  return [...new Set(sentences), describeDelivery(t, context)].join(' ');
+  const delivery = t(`sync.delivery.${getDeliveryState(items)}`, {
+    noun: getRecordNoun(t, itemWithError.table),
+  });
+  return [...new Set(sentences), delivery].join(' ');
 }

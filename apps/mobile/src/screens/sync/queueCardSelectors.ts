@@ -1,7 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { TableRecord } from '@toeboard/shared';
 import {
   selectActiveItem,
+  selectCanSendAsAdHoc,
+  selectDrafts,
   selectIsOffline,
+  selectLinkedActions,
   selectQueueItems,
   selectRecordQueueItems,
   selectRetryTimeMs,
@@ -9,7 +13,8 @@ import {
   type RootState,
 } from '../../store';
 import { isUploadItem, isWriteItem, type QueueItem } from '../../sync/queueItem';
-import { isItemFailed, isItemRefused } from '../../sync/retryPolicy';
+import { isItemFailed, isItemInConflict, isItemRefused } from '../../sync/retryPolicy';
+import { findInspectionCompletion } from './queuedChanges';
 
 /** Why an item that has failed before is not in flight. */
 export type WaitReason = 'refused' | 'session_ended' | 'offline' | 'queue_order';
@@ -26,11 +31,30 @@ export function selectRecordActiveItem(state: RootState, recordId: string): Queu
   return activeItem?.record_id === recordId ? activeItem : undefined;
 }
 
-/** True when the server is known to hold the record: its copy is cached, or only uploads remain. */
-export function selectIsRecordReceived(state: RootState, recordId: string): boolean {
-  return (
-    recordId in state.records.entities || !selectRecordQueueItems(state, recordId).some(isWriteItem)
+export function selectServerCopy(state: RootState, recordId: string): TableRecord | undefined {
+  return state.records.entities[recordId];
+}
+
+/** Another record of the same partition, whose failed write holds this record back. */
+export function selectBlockingRecordId(state: RootState, recordId: string): string | undefined {
+  const [firstItem] = selectRecordQueueItems(state, recordId);
+  if (!firstItem) return undefined;
+  return selectQueueItems(state)
+    .filter((item) => item.partition_key === firstItem.partition_key)
+    .filter((item) => item.sequence_number < firstItem.sequence_number)
+    .find((item) => isWriteItem(item) && isItemFailed(item) && !isItemInConflict(item))?.record_id;
+}
+
+/** The actions, drafts included, whose source exists only in the record's queue items. */
+export function selectDependentActionCount(state: RootState, recordId: string): number {
+  const answers = findInspectionCompletion(selectRecordQueueItems(state, recordId))?.answers ?? [];
+  const sourceIds = answers.map(({ id }) => id);
+  if (!selectServerCopy(state, recordId)) sourceIds.push(recordId);
+  const actions = sourceIds.flatMap((sourceId) => selectLinkedActions(state, sourceId));
+  const drafts = selectDrafts(state).filter(
+    (draft) => draft.kind === 'new_action' && sourceIds.some((id) => id === draft.source_id),
   );
+  return actions.length + drafts.length;
 }
 
 function selectItemInBackOff(state: RootState, recordId: string): QueueItem | undefined {
@@ -53,16 +77,19 @@ export function selectWaitReason(state: RootState, item: QueueItem): WaitReason 
   return selectIsOffline(state) ? 'offline' : 'queue_order';
 }
 
+/** A conflict is final, because a retry would send the same stale `status_version`. */
 export function selectCanRetry(state: RootState, recordId: string): boolean {
-  if (selectRecordActiveItem(state, recordId)) return false;
-  const hasFailedItem = selectRecordQueueItems(state, recordId).some(isItemFailed);
-  return hasFailedItem || selectItemInBackOff(state, recordId) !== undefined;
+  const items = selectRecordQueueItems(state, recordId);
+  if (selectRecordActiveItem(state, recordId) || items.some(isItemInConflict)) return false;
+  if (selectCanSendAsAdHoc(state, recordId)) return false;
+  return items.some(isItemFailed) || selectItemInBackOff(state, recordId) !== undefined;
 }
 
 /** True when the record waits behind another record, or its write waits behind its own uploads. */
 export function selectCanSendFirst(state: RootState, recordId: string): boolean {
   const items = selectRecordQueueItems(state, recordId);
   if (items.filter(isWriteItem).some(isItemFailed)) return false;
+  if (selectBlockingRecordId(state, recordId) !== undefined) return false;
   const nextItem = items.find((item) => !isItemFailed(item));
   if (!nextItem) return false;
   if (selectFrontRecordId(state) !== recordId) return true;

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppStore, useDevice, useToast } from '../../hooks';
+import { useAppStore, useDevice, useQueueCommand, useToast } from '../../hooks';
 import {
   editReportAsDraft,
   logError,
   retryRecordItems,
   selectCanSync,
   selectDraft,
+  sendAsAdHoc,
   sendRecordFirst,
 } from '../../store';
 import { useSyncNow } from './useSyncNow';
@@ -15,6 +16,7 @@ interface QueueActions {
   retryRecord: () => void;
   sendFirst: () => void;
   editAsDraft: () => Promise<void>;
+  convertToAdHoc: () => void;
 }
 
 export function useQueueActions(recordId: string): QueueActions {
@@ -23,6 +25,7 @@ export function useQueueActions(recordId: string): QueueActions {
   const { dispatch, getState } = useAppStore();
   const { haptics } = useDevice();
   const { showToast } = useToast();
+  const { runCommand } = useQueueCommand();
   const syncNow = useSyncNow();
 
   return {
@@ -35,6 +38,12 @@ export function useQueueActions(recordId: string): QueueActions {
       dispatch(sendRecordFirst(recordId));
       haptics.playFeedback('selection');
       showToast({ variant: 'info', message: t('sync.actions.movedToFront') });
+    },
+    convertToAdHoc() {
+      void runCommand(
+        async () => ((await dispatch(sendAsAdHoc(recordId))) === null ? 'duplicate' : 'queued'),
+        t('inspections.queuedAsAdHoc'),
+      );
     },
     async editAsDraft() {
       // The draft exists already when this is the second tap of a double tap.

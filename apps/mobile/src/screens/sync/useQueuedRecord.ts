@@ -1,27 +1,30 @@
-import { formatReference, type Report } from '@toeboard/shared';
-import { useTranslation } from 'react-i18next';
+import type { TableRecord } from '@toeboard/shared';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector } from '../../hooks';
-import { selectRecordQueueItems, selectReport } from '../../store';
+import { useAppSelector, useRecordTitles } from '../../hooks';
+import { selectConfig, selectRecord, selectRecordQueueItems } from '../../store';
 import type { QueueItem } from '../../sync/queueItem';
-import { selectIsRecordReceived, selectRecordActiveItem } from './queueCardSelectors';
+import { getAnswerLabels, type AnswerLabels } from './fieldLabels';
+import { selectRecordActiveItem, selectServerCopy } from './queueCardSelectors';
 
 export interface QueuedRecord {
   id: string;
   title: string;
-  /** Undefined when only uploads remain and the server's copy is not cached. */
-  report: Report | undefined;
+  /** The record as screens show it. Undefined when it is neither cached nor created by `items`. */
+  tableRecord: TableRecord | undefined;
+  serverCopy: TableRecord | undefined;
   items: QueueItem[];
   activeItem: QueueItem | undefined;
-  isReceived: boolean;
+  answerLabels: AnswerLabels;
 }
 
 export function useQueuedRecord(id: string): QueuedRecord {
-  const { t } = useTranslation();
-  const report = useAppSelector((state) => selectReport(state, id));
+  const title = useRecordTitles().getRecordTitle(id);
+  const config = useAppSelector(selectConfig);
+  const tableRecord = useAppSelector((state) => selectRecord(state, id));
+  const serverCopy = useAppSelector((state) => selectServerCopy(state, id));
   const items = useAppSelector((state) => selectRecordQueueItems(state, id), shallowEqual);
   const activeItem = useAppSelector((state) => selectRecordActiveItem(state, id));
-  const isReceived = useAppSelector((state) => selectIsRecordReceived(state, id));
-  const title = report?.title ?? t('sync.card.fallbackTitle', { reference: formatReference(id) });
-  return { id, title, report, items, activeItem, isReceived };
+  const answerLabels: AnswerLabels =
+    tableRecord && config ? getAnswerLabels(tableRecord, items, config) : new Map();
+  return { id, title, tableRecord, serverCopy, items, activeItem, answerLabels };
 }

@@ -41,6 +41,10 @@ export function selectIsDraftSubmitted(state: RootState, draftId: string): boole
   return Object.values(state.queue.entities).some((item) => item.draft_id === draftId);
 }
 
+function areDraftsEqual(first: Draft[], second: Draft[]): boolean {
+  return first.length === second.length && first.every((draft, index) => draft === second[index]);
+}
+
 /** What users count as drafts, most recently changed first. An inspection run is one. */
 export const selectDrafts = createSelector(
   [(state: RootState) => state.drafts.entities],
@@ -49,6 +53,8 @@ export const selectDrafts = createSelector(
       .filter((draft) => draft.kind !== 'inspection_answer')
       .filter(hasDraftContent)
       .sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at)),
+  // Answering a checklist item changes no listed draft, so it must not re-render the lists.
+  { memoizeOptions: { resultEqualityCheck: areDraftsEqual } },
 );
 
 export const selectReportDrafts = createSelector([selectDrafts], (drafts) =>

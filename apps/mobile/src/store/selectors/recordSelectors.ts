@@ -1,11 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  getParticipantIds,
-  type CorrectiveAction,
-  type Inspection,
-  type Report,
-  type TableRecord,
-} from '@toeboard/shared';
+import type { CorrectiveAction, Inspection, Report, TableRecord } from '@toeboard/shared';
 import { applyQueueItem } from '../../sync/applyQueueItem';
 import { isWriteItem } from '../../sync/queueItem';
 import { isItemRefused } from '../../sync/retryPolicy';
@@ -51,10 +45,6 @@ export const selectRecords = createSelector([selectRecordsById], (recordsById) =
   [...recordsById.values()].sort(compareNewestFirst),
 );
 
-export const selectOwnRecords = createSelector([selectRecords, selectUser], (records, user) =>
-  records.filter((tableRecord) => getParticipantIds(tableRecord).includes(user.id)),
-);
-
 export function selectRecord(state: RootState, recordId: string): TableRecord | undefined {
   return selectRecordsById(state).get(recordId);
 }
@@ -74,7 +64,7 @@ export function selectInspection(state: RootState, inspectionId: string): Inspec
   return tableRecord?.table === 'inspections' ? tableRecord.record : undefined;
 }
 
-const selectActionsBySourceId = createSelector([selectRecords], (records) => {
+export const selectActionsBySourceId = createSelector([selectRecords], (records) => {
   const actionsBySourceId = new Map<string, CorrectiveAction[]>();
   for (const { table, record } of records) {
     if (table !== 'corrective_actions' || record.source_id === null) continue;

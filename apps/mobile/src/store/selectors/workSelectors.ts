@@ -1,18 +1,93 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isAwaitingApprovalBy } from '@toeboard/shared';
-import { selectRecords } from './recordSelectors';
-import { selectUser } from './sessionSelectors';
+import {
+  ACTION_TRANSITIONS,
+  canTransition,
+  canViewRecord,
+  countOpenActions,
+  REPORT_TRANSITIONS,
+  type RecordBase,
+  type TableRecord,
+} from '@toeboard/shared';
+import { selectQueueItemsByRecordId } from './queueSelectors';
+import { selectActionsBySourceId, selectRecords } from './recordSelectors';
+import { selectConfig, selectUser } from './sessionSelectors';
 
 // A Dashboard count and the list that it opens share one selector, so they always agree.
 
-export const selectMyOpenActions = createSelector([selectRecords, selectUser], (records, user) =>
-  records
-    .filter((tableRecord) => tableRecord.table === 'corrective_actions')
-    .filter(({ record }) => record.owner_id === user.id && record.status !== 'closed'),
+/** The cache can outlast the user's access to a record, as when their role loses a module. */
+const selectViewableRecords = createSelector(
+  [selectRecords, selectUser, selectConfig],
+  (records, user, config) =>
+    records.filter((tableRecord) => !config || canViewRecord(user, config.tenant, tableRecord)),
 );
 
-export const selectReportsToReview = createSelector([selectRecords, selectUser], (records, user) =>
-  records
-    .filter((tableRecord) => tableRecord.table === 'reports')
-    .filter(({ record }) => isAwaitingApprovalBy(user, record)),
+/** The viewable records and any with unsent work, newest first. */
+export const selectListedRecords = createSelector(
+  [selectRecords, selectViewableRecords, selectQueueItemsByRecordId],
+  (records, viewableRecords, itemsByRecordId) => {
+    const viewableIds = new Set(viewableRecords.map(({ record }) => record.id));
+    return records.filter(
+      ({ record }) => viewableIds.has(record.id) || itemsByRecordId.has(record.id),
+    );
+  },
+);
+
+const selectReports = createSelector([selectViewableRecords], (records) =>
+  records.filter((tableRecord) => tableRecord.table === 'reports'),
+);
+
+const selectActions = createSelector([selectViewableRecords], (records) =>
+  records.filter((tableRecord) => tableRecord.table === 'corrective_actions'),
+);
+
+/** The time at which the record reached its current status or approval step. */
+export function getWaitStartTime({ status_events, received_at }: RecordBase): string {
+  return status_events.at(-1)?.received_at ?? received_at;
+}
+
+function compareWaitStartTimes(first: TableRecord, second: TableRecord): number {
+  return Date.parse(getWaitStartTime(first.record)) - Date.parse(getWaitStartTime(second.record));
+}
+
+/** Earliest due date first. */
+export const selectMyOpenActions = createSelector([selectActions, selectUser], (actions, user) =>
+  actions
+    .filter(({ record }) => record.owner_id === user.id && record.status !== 'closed')
+    .sort(
+      (first, second) => Date.parse(first.record.due_date) - Date.parse(second.record.due_date),
+    ),
+);
+
+export const selectMyRejectedReports = createSelector(
+  [selectReports, selectUser],
+  (reports, user) =>
+    reports.filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.resubmit)),
+);
+
+export const selectReportsToReview = createSelector([selectReports, selectUser], (reports, user) =>
+  reports
+    .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.approve))
+    .sort(compareWaitStartTimes),
+);
+
+export const selectActionsToVerify = createSelector([selectActions, selectUser], (actions, user) =>
+  actions
+    .filter(({ record }) => record.status === 'done_pending_verification')
+    .filter(({ record }) => canTransition(user, record, ACTION_TRANSITIONS.close))
+    .sort(compareWaitStartTimes),
+);
+
+export const selectReportsToClose = createSelector(
+  [selectReports, selectActionsBySourceId, selectUser],
+  (reports, actionsBySourceId, user) =>
+    reports
+      .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.close))
+      .filter(({ record }) => countOpenActions(actionsBySourceId.get(record.id) ?? []) === 0)
+      .sort(compareWaitStartTimes),
+);
+
+/** Everything that awaits the user's decision, longest wait first. */
+export const selectApprovals = createSelector(
+  [selectReportsToReview, selectActionsToVerify, selectReportsToClose],
+  (...sections): TableRecord[] => sections.flat().sort(compareWaitStartTimes),
 );

@@ -1,0 +1,134 @@
+import { describe, expect, it } from 'vitest';
+import { DEMO_USERS } from '../../../../../dev/demo';
+import { generateId } from '../../../../../test/support/builders';
+import { seedReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  flushPromises,
+  startSignedInApp,
+  type HeadlessApp,
+} from '../../../../../test/support/runtime';
+import {
+  getDateFromToday,
+  getUserId,
+  seedAction,
+  seedInspection,
+  startAnsweredRun,
+} from '../../../../../test/support/workFixtures';
+import { answerChecklistItem, startInspectionRun } from '../../store';
+import { selectUpNextItems } from './upNextItems';
+
+async function listItems(app: HeadlessApp) {
+  await flushPromises();
+  return selectUpNextItems(app.state, getDateFromToday(0));
+}
+
+async function listReasons(app: HeadlessApp) {
+  return (await listItems(app)).map(({ reason }) => reason);
+}
+
+/** Returns the id of the failed answer. */
+function seedFailedInspection({ backend }: HeadlessApp) {
+  const id = generateId();
+  const answer = {
+    id: generateId(),
+    inspection_id: id,
+    item_id: 'ladder',
+    result: 'fail',
+    note: 'Not tied',
+  } as const;
+  seedInspection(backend, {
+    id,
+    status: 'completed',
+    completed_at: new Date().toISOString(),
+    answers: [answer],
+  });
+  return answer.id;
+}
+
+describe('selectUpNextItems', () => {
+  it('puts returned work first, then unfinished work, then work that is due', async () => {
+    const app = await startSignedInApp();
+    seedAction(app.backend, { due_date: getDateFromToday(-3) });
+    await app.store.dispatch(startAnsweredRun(seedInspection(app.backend)));
+    await app.createDraft();
+    seedAction(app.backend, { status: 'reopened' });
+    seedReport(app.backend, { status: 'rejected' });
+    app.backend.injectFault('upsertRecord', { type: 'status', status: 403 });
+    await app.submitReport();
+
+    expect(await listItems(app)).toMatchObject([
+      { reason: 'failed_sync' },
+      { reason: 'rejected' },
+      { reason: 'reopened' },
+      { draft: { kind: 'inspection_run' } },
+      { draft: { kind: 'new_report' } },
+      { reason: 'due' },
+    ]);
+  });
+
+  it('orders actions and inspections together by due date', async () => {
+    const app = await startSignedInApp();
+    const expectedRecords = [
+      seedAction(app.backend, { due_date: getDateFromToday(-2) }),
+      seedInspection(app.backend, { scheduled_for: getDateFromToday(-1) }),
+      seedAction(app.backend, { due_date: getDateFromToday(1) }),
+    ];
+
+    expect(await listItems(app)).toMatchObject(expectedRecords.map(({ id }) => ({ recordId: id })));
+  });
+
+  it("puts a reviewer's decisions between today's work and later work", async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    const owner_id = getUserId(app.backend, 'supervisor');
+    seedAction(app.backend, { owner_id, due_date: getDateFromToday(1) });
+    seedAction(app.backend, { owner_id });
+    seedReport(app.backend);
+    seedFailedInspection(app);
+
+    expect(await listReasons(app)).toEqual(['due', 'unactioned_failure', 'to_review', 'due']);
+  });
+
+  it('omits an action that its owner has marked done', async () => {
+    const app = await startSignedInApp();
+    seedAction(app.backend, { status: 'done_pending_verification' });
+
+    expect(await listReasons(app)).toEqual([]);
+  });
+
+  it("omits other users' rejected reports and inspections", async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    seedReport(app.backend, { status: 'rejected' });
+    seedInspection(app.backend);
+
+    expect(await listReasons(app)).toEqual([]);
+  });
+
+  it('omits a failed item that has an action', async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    seedAction(app.backend, {
+      source_type: 'inspection_answer',
+      source_id: seedFailedInspection(app),
+    });
+
+    expect(await listReasons(app)).toEqual([]);
+  });
+
+  it('omits failed items for a worker', async () => {
+    const app = await startSignedInApp();
+    seedFailedInspection(app);
+
+    expect(await listReasons(app)).toEqual([]);
+  });
+
+  it('returns the same array after a further answer in a run', async () => {
+    const app = await startSignedInApp();
+    const inspection = seedInspection(app.backend);
+    await app.store.dispatch(startAnsweredRun(inspection));
+    const previousItems = await listItems(app);
+
+    const runId = app.store.dispatch(startInspectionRun(inspection));
+    await app.store.dispatch(answerChecklistItem(runId, 'toe-boards', 'pass'));
+
+    expect(await listItems(app)).toBe(previousItems);
+  });
+});

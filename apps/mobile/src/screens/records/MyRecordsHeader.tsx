@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, ScreenHeader } from '../../components';
+import { spacing } from '../../theme';
+import { SearchField } from './SearchField';
+
+interface MyRecordsHeaderProps {
+  searchText: string;
+  onChangeSearchText: (searchText: string) => void;
+}
+
+export function MyRecordsHeader({
+  searchText,
+  onChangeSearchText,
+}: MyRecordsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function toggleSearch(): void {
+    if (isSearchOpen) onChangeSearchText('');
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  return (
+    <ScreenHeader
+      title={t('records.title')}
+      trailing={
+        <IconButton
+          icon={isSearchOpen ? 'close' : 'search'}
+          label={t(isSearchOpen ? 'records.search.close' : 'common.search')}
+          onPress={toggleSearch}
+          style={styles.searchButton}
+        />
+      }
+    >
+      {isSearchOpen && <SearchField value={searchText} onChangeText={onChangeSearchText} />}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchButton: { marginEnd: -spacing.md },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components';
+import { DEFAULT_FILTER, filterRecordRows, type RecordFilter } from './recordFilter';
+import type { RecordRow } from './recordRows';
+
+interface NoMatchStateProps {
+  rows: RecordRow[];
+  filter: RecordFilter;
+  onChange: (changes: Partial<RecordFilter>) => void;
+}
+
+/** Offers other people's records when some of them match, and otherwise to clear the filters. */
+export function NoMatchState({ rows, filter, onChange }: NoMatchStateProps): ReactElement {
+  const { t } = useTranslation();
+  const count = filterRecordRows(rows, { ...filter, scope: 'everyone' }).length;
+
+  if (count > 0) {
+    return (
+      <EmptyState
+        icon="people"
+        title={t('records.noOwnMatch.title')}
+        message={t('records.noOwnMatch.message', { count })}
+        action={{
+          label: t('records.noOwnMatch.action'),
+          onPress: () => onChange({ scope: 'everyone' }),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="funnel"
+      title={t('records.noMatch.title')}
+      message={t('records.noMatch.message')}
+      action={{
+        label: t('records.noMatch.action'),
+        onPress: () => onChange({ ...DEFAULT_FILTER, scope: filter.scope }),
+      }}
+    />
+  );
+}

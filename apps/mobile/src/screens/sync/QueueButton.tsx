@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../components';
+
+/** Two buttons fit on a line at 320 pt. With large text, each wraps to a line of its own. */
+const MIN_BUTTON_WIDTH = 120;
+/** In a narrower window, an icon would make its label wrap. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+
+const APPEARANCE_BY_ACTION = {
+  discard: { variant: 'danger', icon: undefined },
+  retry: { variant: 'tinted', icon: 'refresh-outline' },
+  sendFirst: { variant: 'tinted', icon: 'arrow-up-outline' },
+  openRecord: { variant: 'tinted', icon: undefined },
+  sendAsAdHoc: { variant: 'primary', icon: 'send' },
+  editAsDraft: { variant: 'primary', icon: 'create-outline' },
+} as const;
+
+interface QueueButtonProps {
+  action: keyof typeof APPEARANCE_BY_ACTION;
+  title: string;
+  onPress: () => void;
+}
+
+export function QueueButton({ action, title, onPress }: QueueButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { variant, icon } = APPEARANCE_BY_ACTION[action];
+  const label = t(`sync.actions.${action}`);
+  return (
+    <Button
+      isCompact
+      variant={variant}
+      icon={width >= MIN_WINDOW_WIDTH_FOR_ICONS * fontScale ? icon : undefined}
+      label={label}
+      aria-label={t('sync.actions.label', { action: label, title })}
+      onPress={onPress}
+      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale, maxWidth: '100%' }}
+    />
+  );
+}
