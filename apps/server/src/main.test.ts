@@ -96,6 +96,12 @@ describe('SIGTERM', () => {
     expect(await closeCode).toBe(1005);
   });
 
+  it('reaches the server when it is sent to npm start', async () => {
+    const server = await spawnServerProcess({ ...environment, command: ['npm', 'start'] });
+
+    expect(await server.stop()).toBe(0);
+  });
+
   it('ends the process when the database has stopped answering', async () => {
     const proxy = await startDatabaseProxy(environment.databaseUrl);
     onTestFinished(proxy.close);

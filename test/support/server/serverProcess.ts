@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 
+const NODE_COMMAND = [process.execPath, '--import', 'tsx', 'apps/server/src/main.ts'] as const;
+
 export interface ServerProcessOptions {
   databaseUrl: string;
   mediaDirectory: string;
@@ -12,6 +14,8 @@ export interface ServerProcessOptions {
   port?: number;
   /** Overrides environment variables. LOG_LEVEL must stay `info`, which logs the address. */
   variables?: NodeJS.ProcessEnv;
+  /** The executable and its arguments. By default, the server's own Node process. */
+  command?: [string, ...string[]];
   onLogLine?: (line: string) => void;
 }
 
@@ -29,7 +33,8 @@ export interface ServerProcess {
  * first, rejects with its exit code and standard error.
  */
 export async function spawnServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+  const [executable, ...commandArguments] = options.command ?? NODE_COMMAND;
+  const child = spawn(executable, commandArguments, {
     cwd: REPOSITORY_DIRECTORY,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
