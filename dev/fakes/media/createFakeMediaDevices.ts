@@ -33,7 +33,9 @@ export function createFakeMediaDevices(fileStore = new FakeFileStore()): FakeMed
     gallery: new FakeGallery(),
     async processPhoto(sourceUri) {
       await devices.processingDelay;
-      return files.createPhoto(`jpeg(${files.readContent(sourceUri)})`).uri;
+      const content = files.readContent(sourceUri);
+      if (content === '') throw new Error(`cannot decode the empty file ${sourceUri}`);
+      return files.createPhoto(`jpeg(${content})`).uri;
     },
     PhotoCompositor({ photoUri, photoSize: { width, height }, onComplete }) {
       useEffect(() => {

@@ -11,15 +11,17 @@ import { Viewfinder } from './Viewfinder';
 
 export function createMediaDevices(): MediaDevices {
   // Each poster occupies a hardware video decoder, of which a phone has only a few.
-  const runSerially = pLimit(1);
+  const runPosterTask = pLimit(1);
+  // A decoded photo occupies 4 bytes per pixel, so several at once can exhaust the memory.
+  const runPhotoTask = pLimit(1);
   return {
     cameraPermission,
     microphonePermission,
     Viewfinder,
     gallery,
-    processPhoto,
+    processPhoto: (sourceUri) => runPhotoTask(processPhoto, sourceUri),
     PhotoCompositor,
-    createVideoPoster: (videoUri) => runSerially(createVideoPoster, videoUri),
+    createVideoPoster: (videoUri) => runPosterTask(createVideoPoster, videoUri),
     resolveVideoSource,
     VideoPlayer,
   };

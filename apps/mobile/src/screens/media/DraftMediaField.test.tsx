@@ -133,10 +133,10 @@ describe('limits', () => {
   });
 
   it.each([
-    ['an unsupported file', { kind: 'unsupported' }],
-    ['a photo that cannot be decoded', { kind: 'photo', uri: 'file:///cache/corrupt.jpg' }],
-  ] as const)('refuses %s and keeps the other items', async (_name, item) => {
-    await form.pickItems([item, form.devices.files.createPhoto('b')]);
+    ['an unsupported file', () => ({ kind: 'unsupported' }) as const],
+    ['a photo that cannot be decoded', () => form.devices.files.createPhoto('')],
+  ])('refuses %s and keeps the other items', async (_name, createItem) => {
+    await form.pickItems([createItem(), form.devices.files.createPhoto('b')]);
 
     expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
     expect(await form.readAttachedFiles()).toEqual(['jpeg(b)']);
@@ -160,8 +160,8 @@ describe('full storage', () => {
     const delay = createDelay();
     form.devices.processingDelay = delay.promise;
     form.devices.gallery.nextSelection = [form.devices.files.createPhoto('a')];
-    form.app.phone.files.availableBytes = 0;
     await pressButton('Gallery');
+    form.app.phone.files.availableBytes = 0;
 
     await delay.reject('image write failed');
 

@@ -1,4 +1,5 @@
 export { usePendingPickRecovery } from './attachment/usePendingPickRecovery';
+export { usePhotoProcessing } from './attachment/usePhotoProcessing';
 export { CameraScreen } from './camera/CameraScreen';
 export { DraftMediaField } from './DraftMediaField';
 export { PhotoMarkupEditor } from './markup/PhotoMarkupEditor';

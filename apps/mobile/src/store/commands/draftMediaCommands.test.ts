@@ -81,3 +81,12 @@ it('keeps the original when its replacement cannot be stored', async () => {
   await expect(replacement).rejects.toMatchObject({ code: 'storage_failed' });
   expect(selectDraft(app.state, draftId).media).toEqual(media);
 });
+
+it('refuses to submit a draft with an unprocessed photo', async () => {
+  const app = await startSignedInApp();
+  const draftId = await app.createDraft();
+  await app.store.dispatch(
+    attachDraftMedia(draftId, { ...createSource(app), isUnprocessed: true }),
+  );
+  await expect(app.submitDraft(draftId)).rejects.toMatchObject({ code: 'media_processing' });
+});

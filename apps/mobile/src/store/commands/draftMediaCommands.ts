@@ -12,16 +12,26 @@ import { requireDraft } from './draftCommands';
 /** A recorder that is told to stop at the limit overshoots it by a few frames. */
 const VIDEO_DURATION_TOLERANCE_MS = 999;
 
-/** A temporary file from the camera, the gallery or the mark-up editor. A photo is a JPEG. */
+/** The file can be HEIC, PNG or JPEG. Image decoders read the format from its bytes. */
+const UNPROCESSED_PHOTO_EXTENSION = 'unprocessed';
+
+/** A temporary file from the camera, the gallery or the mark-up editor. */
 export interface MediaSource {
   uri: string;
   kind: MediaKind;
   durationMs?: number | null;
+  /** Marks a photo that is not a downscaled JPEG yet. It is attached in the processing state. */
+  isUnprocessed?: boolean;
+}
+
+/** Such a photo must be replaced by its processed copy before its draft is submitted. */
+export function isUnprocessedPhoto({ relative_path }: DraftMedia): boolean {
+  return relative_path.endsWith(`.${UNPROCESSED_PHOTO_EXTENSION}`);
 }
 
 /** iOS chooses a video decoder by the file's extension, so the source's is kept. */
-function getFileExtension({ uri, kind }: MediaSource): string {
-  if (kind === 'photo') return 'jpg';
+function getFileExtension({ uri, kind, isUnprocessed }: MediaSource): string {
+  if (kind === 'photo') return isUnprocessed ? UNPROCESSED_PHOTO_EXTENSION : 'jpg';
   return /\.(mp4|m4v|mov|webm|3gp)$/i.exec(uri)?.[1]?.toLowerCase() ?? 'mp4';
 }
 
@@ -77,8 +87,9 @@ function importDraftMedia(
       size_bytes: file.sizeBytes,
     };
     try {
-      assertWithinLimits(item);
+      if (!source.isUnprocessed) assertWithinLimits(item);
       dispatch(changeDraftMedia(draftId, (media) => insertItem(media, item)));
+      if (source.isUnprocessed) dispatch(setPhotoProcessing(id, true));
     } finally {
       // An indexed file that nothing refers to is deleted, which disposes of a refused one.
       dispatch(localMediaActions.filesAdded([file]));
@@ -126,6 +137,11 @@ export function trackMediaProcessing<Result>(
       dispatch(localMediaActions.processingCountChanged({ draftId, difference: -1 }));
     }
   };
+}
+
+export function setPhotoProcessing(mediaId: string, isProcessing: boolean): AppThunk {
+  return (dispatch) =>
+    void dispatch(localMediaActions.photoProcessingChanged({ mediaId, isProcessing }));
 }
 
 /** Call it inside the `trackMediaProcessing` task, so that a waiting Submit sees the failure. */

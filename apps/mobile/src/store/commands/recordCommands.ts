@@ -14,6 +14,7 @@ import {
 import type { AppThunk } from '../types';
 import { CommandError } from './CommandError';
 import { deleteDraft, requireDraftOfKind } from './draftCommands';
+import { isUnprocessedPhoto } from './draftMediaCommands';
 import { enqueueItems } from './queueCommands';
 
 /** `duplicate`: an earlier call queued the same work or is still doing so, and reports the outcome. */
@@ -32,10 +33,14 @@ export function submitDraft<Kind extends Draft['kind']>(
     const state = getState();
     if (selectIsDraftSubmitted(state, draftId)) return 'duplicate';
     const drafts = selectDraftWithAnswers(state, draftId);
-    if (drafts.some(({ id }) => selectMediaProcessingCount(state, id) > 0)) {
+    const hasPendingMedia = drafts.some(
+      ({ id, media }) =>
+        selectMediaProcessingCount(state, id) > 0 || media.some(isUnprocessedPhoto),
+    );
+    if (hasPendingMedia) {
       throw new CommandError(
         'media_processing',
-        `draft ${draftId} has media that is not attached yet`,
+        `draft ${draftId} has media that is not attached or processed yet`,
       );
     }
     const writes = buildWrites(requireDraftOfKind(state, draftId, kind), getTimestamp());

@@ -1,4 +1,5 @@
 import type { Media } from '@toeboard/shared';
+import type { DraftMedia } from '../drafts';
 import type { RootState } from '../rootReducer';
 import { selectDraft } from './draftSelectors';
 import { selectRecord } from './recordSelectors';
@@ -15,4 +16,10 @@ export function selectDraftRecordMedia(state: RootState, draftId: string): Media
 
 export function selectMediaFailureCount(state: RootState, draftId: string): number {
   return state.localMedia.failureCountByDraftId[draftId] ?? 0;
+}
+
+/** Leaves out the photos that are about to be replaced. Returns a new array on each call. */
+export function selectVisibleDraftMedia(state: RootState, draftId: string): DraftMedia[] {
+  const media = selectDraft(state, draftId)?.media ?? [];
+  return media.filter(({ id }) => !state.localMedia.processingMediaIds.includes(id));
 }

@@ -7,6 +7,8 @@ interface LocalMediaState {
   filesByMediaId: Record<string, StoredFile>;
   /** Shots and picks that are on their way into each draft. */
   processingCountByDraftId: Record<string, number>;
+  /** The unprocessed photos whose processed copies are being made. */
+  processingMediaIds: string[];
   /** Shots and picks that did not reach each draft, since the app started. */
   failureCountByDraftId: Record<string, number>;
 }
@@ -14,6 +16,7 @@ interface LocalMediaState {
 const initialState: LocalMediaState = {
   filesByMediaId: {},
   processingCountByDraftId: {},
+  processingMediaIds: [],
   failureCountByDraftId: {},
 };
 
@@ -33,6 +36,14 @@ export const { reducer: localMediaReducer, actions: localMediaActions } = create
       const { draftId, difference } = action.payload;
       state.processingCountByDraftId[draftId] =
         (state.processingCountByDraftId[draftId] ?? 0) + difference;
+    },
+    photoProcessingChanged(
+      state,
+      action: PayloadAction<{ mediaId: string; isProcessing: boolean }>,
+    ) {
+      const { mediaId, isProcessing } = action.payload;
+      state.processingMediaIds = state.processingMediaIds.filter((id) => id !== mediaId);
+      if (isProcessing) state.processingMediaIds.push(mediaId);
     },
     attachmentFailed(state, action: PayloadAction<{ draftId: string }>) {
       const { draftId } = action.payload;

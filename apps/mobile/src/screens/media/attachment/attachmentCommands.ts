@@ -1,12 +1,14 @@
 import { LIMITS } from '@toeboard/shared';
-import type { CapturedMedia, MediaDevices } from '../../../device/media/MediaDevices';
+import type { CapturedMedia } from '../../../device/media/MediaDevices';
 import {
+  attachDraftMedia,
   CommandError,
   deleteTemporaryFile,
   getAvailableBytes,
   logError,
+  replaceDraftMedia,
   type AppThunk,
-  type MediaSource,
+  type DraftMedia,
 } from '../../../store';
 
 const REFUSAL_CODES = [
@@ -19,6 +21,7 @@ const REFUSAL_CODES = [
 export type MediaFailure =
   | (typeof REFUSAL_CODES)[number]
   | 'unreadable'
+  | 'processing_failed'
   | 'camera_failed'
   | 'gallery_failed'
   | 'markup_failed';
@@ -41,20 +44,25 @@ export function classifyMediaError(
   };
 }
 
-/** Processes `item` if it is a photo, runs `storeSource`, and leaves no temporary file behind. */
-export function storeCapturedMedia(
+/** Attaches a photo unprocessed, so that a kill or a failure during its processing cannot lose it. */
+export function attachCapturedMedia(
+  draftId: string,
   item: CapturedMedia,
-  processPhoto: MediaDevices['processPhoto'],
-  storeSource: (source: MediaSource) => AppThunk<Promise<unknown>>,
-): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const temporaryUris = new Set([item.uri]);
-    try {
-      const uri = item.kind === 'photo' ? await processPhoto(item.uri) : item.uri;
-      temporaryUris.add(uri);
-      await dispatch(storeSource({ ...item, uri }));
-    } finally {
-      for (const uri of temporaryUris) void dispatch(deleteTemporaryFile(uri));
-    }
-  };
+): AppThunk<Promise<DraftMedia>> {
+  return (dispatch) =>
+    dispatch(attachDraftMedia(draftId, { ...item, isUnprocessed: item.kind === 'photo' })).finally(
+      () => dispatch(deleteTemporaryFile(item.uri)),
+    );
+}
+
+/** Replaces `mediaId` with the temporary JPEG at `uri`. On failure the original stays. */
+export function replaceDraftPhoto(
+  draftId: string,
+  mediaId: string,
+  uri: string,
+): AppThunk<Promise<DraftMedia>> {
+  return (dispatch) =>
+    dispatch(replaceDraftMedia(draftId, mediaId, { kind: 'photo', uri })).finally(() =>
+      dispatch(deleteTemporaryFile(uri)),
+    );
 }

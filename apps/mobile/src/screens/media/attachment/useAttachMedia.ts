@@ -1,15 +1,11 @@
 import pLimit from 'p-limit';
 import { useState } from 'react';
 import type { PickedMedia } from '../../../device/media/MediaDevices';
-import { useAppDispatch, useAppStore, useDevice } from '../../../hooks';
-import {
-  attachDraftMedia,
-  recordMediaFailure,
-  selectDraft,
-  trackMediaProcessing,
-} from '../../../store';
-import { classifyMediaError, storeCapturedMedia, type MediaFailure } from './attachmentCommands';
+import { useAppDispatch, useAppStore } from '../../../hooks';
+import { recordMediaFailure, selectDraft, trackMediaProcessing } from '../../../store';
+import { attachCapturedMedia, classifyMediaError, type MediaFailure } from './attachmentCommands';
 import { useFailureToast } from './useFailureToast';
+import { usePhotoProcessing } from './usePhotoProcessing';
 
 interface AttachmentRequest {
   draftId: string;
@@ -24,40 +20,47 @@ interface AttachmentRequest {
 export function useAttachMedia(): (request: AttachmentRequest) => Promise<number> {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const { processPhoto } = useDevice().media;
+  const { processOrKeepPhoto, processOrRemovePhoto } = usePhotoProcessing();
   const { showFailure, showItemFailures } = useFailureToast();
-  // One item at a time preserves the order, and bounds the memory held by decoded photos.
+  // Moving one file at a time preserves the order.
   const [runSerially] = useState(() => pLimit(1));
 
-  async function attachItem(draftId: string, item: PickedMedia): Promise<MediaFailure | null> {
+  async function attachItem(
+    { draftId, source }: AttachmentRequest,
+    item: PickedMedia,
+  ): Promise<MediaFailure | null> {
     if (item.kind === 'unsupported') return 'unreadable';
+    const processPhoto = source === 'camera' ? processOrKeepPhoto : processOrRemovePhoto;
     try {
-      await dispatch(
-        storeCapturedMedia(item, processPhoto, (source) => attachDraftMedia(draftId, source)),
-      );
+      const attachedItem = await runSerially(() => dispatch(attachCapturedMedia(draftId, item)));
+      if (item.kind === 'photo') await processPhoto(draftId, attachedItem);
       return null;
     } catch (error) {
       return dispatch(classifyMediaError(error, 'unreadable'));
     }
   }
 
-  function startAttachment(draftId: string, item: PickedMedia): Promise<MediaFailure | null> {
+  function startAttachment(
+    request: AttachmentRequest,
+    item: PickedMedia,
+  ): Promise<MediaFailure | null> {
     return dispatch(
-      trackMediaProcessing(draftId, async () => {
-        const failure = await runSerially(attachItem, draftId, item);
-        if (failure) dispatch(recordMediaFailure(draftId));
+      trackMediaProcessing(request.draftId, async () => {
+        const failure = await attachItem(request, item);
+        if (failure) dispatch(recordMediaFailure(request.draftId));
         return failure;
       }),
     );
   }
 
-  return async function attachMedia({ draftId, source, acquireItems }) {
+  return async function attachMedia(request) {
+    const { draftId, source, acquireItems } = request;
     let attachments: Promise<MediaFailure | null>[];
     try {
       // The attachments start inside this task, so the processing count never drops to 0 in between.
       attachments = await dispatch(
         trackMediaProcessing(draftId, async () =>
-          (await acquireItems()).map((item) => startAttachment(draftId, item)),
+          (await acquireItems()).map((item) => startAttachment(request, item)),
         ),
       );
     } catch (error) {

@@ -1,9 +1,10 @@
 import { LIMITS } from '@toeboard/shared';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../hooks';
 import {
-  selectDraft,
   selectDraftRecordMedia,
   selectMediaProcessingCount,
+  selectVisibleDraftMedia,
   type DraftMedia,
 } from '../../../store';
 
@@ -17,7 +18,7 @@ interface DraftMediaState {
 }
 
 export function useDraftMedia(draftId: string): DraftMediaState {
-  const media = useAppSelector((state) => selectDraft(state, draftId)?.media) ?? [];
+  const media = useAppSelector((state) => selectVisibleDraftMedia(state, draftId), shallowEqual);
   const recordMediaCount = useAppSelector((state) => selectDraftRecordMedia(state, draftId).length);
   const processingCount = useAppSelector((state) => selectMediaProcessingCount(state, draftId));
   const freeSlotCount = Math.max(

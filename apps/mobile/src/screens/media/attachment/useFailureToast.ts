@@ -7,6 +7,8 @@ import type { MediaFailure } from './attachmentCommands';
 interface FailureToast {
   /** Explains briefly why an operation had no effect. */
   showFailure: (failure: MediaFailure) => void;
+  /** Explains why a photo that stays in its draft cannot be submitted yet. */
+  showProcessingFailure: (failure: MediaFailure) => void;
   /** Takes one failure per item, and stays until dismissed, so that no missing item is overlooked. */
   showItemFailures: (failures: MediaFailure[]) => void;
 }
@@ -27,6 +29,10 @@ export function useFailureToast(): FailureToast {
     showFailure(failure) {
       haptics.playFeedback('error');
       showToast({ variant: 'error', message: getMessage(failure) });
+    },
+    showProcessingFailure(failure) {
+      haptics.playFeedback('error');
+      showToast({ variant: 'error', title: t('media.notProcessed'), message: getMessage(failure) });
     },
     showItemFailures(failures) {
       haptics.playFeedback('warning');

@@ -2,19 +2,33 @@ import type { MediaVariant } from '@toeboard/shared';
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isUnprocessedPhoto } from '../../../store';
 import { useMediaLocation, type MediaItem } from './mediaItem';
 import { UnavailableMedia, type MediaDisplaySize } from './UnavailableMedia';
 import { useRemoteMedia } from './useRemoteMedia';
 
-interface PhotoProps extends Pick<ImageProps, 'onLoad' | 'accessibilityLabel'> {
+interface PhotoProps extends Pick<
+  ImageProps,
+  'onLoad' | 'accessibilityLabel' | 'allowDownscaling'
+> {
   displaySize: MediaDisplaySize;
   /** Shown over the photo unless it has failed to load. */
   children?: ReactNode;
 }
 
 /** Fills its parent with a photo, or with the reason why it cannot be shown. */
-export function MediaPhoto({ item, ...props }: PhotoProps & { item: MediaItem }): ReactElement {
+export function MediaPhoto({
+  item,
+  ...photoProps
+}: PhotoProps & { item: MediaItem }): ReactElement {
   const location = useMediaLocation(item);
+  // A page is zoomable, so it needs more pixels than its layout size. An unprocessed photo at full
+  // size can exceed the largest bitmap that Android draws.
+  const isUnprocessed = 'relative_path' in item && isUnprocessedPhoto(item);
+  const props = {
+    allowDownscaling: photoProps.displaySize !== 'page' || isUnprocessed,
+    ...photoProps,
+  };
   switch (location.type) {
     case 'local':
       return <LocalPhoto key={item.id} uri={location.uri} {...props} />;
@@ -57,8 +71,6 @@ function PhotoImage({ displaySize, children, ...props }: PhotoProps & ImageProps
       <Image
         accessible={props.accessibilityLabel !== undefined}
         contentFit={displaySize === 'page' ? 'contain' : 'cover'}
-        // A page is zoomable, so it needs more pixels than its layout size.
-        allowDownscaling={displaySize !== 'page'}
         style={styles.image}
         {...props}
       />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppDispatch, useDevice } from '../../../hooks';
-import { replaceDraftMedia } from '../../../store';
-import { classifyMediaError, storeCapturedMedia } from '../attachment/attachmentCommands';
+import { deleteTemporaryFile } from '../../../store';
+import { classifyMediaError, replaceDraftPhoto } from '../attachment/attachmentCommands';
 import { useFailureToast } from '../attachment/useFailureToast';
 
 interface MarkupSave {
@@ -26,14 +26,12 @@ export function useMarkupSave(draftId: string, mediaId: string): MarkupSave {
 
   async function storeCopy(uri: string): Promise<void> {
     try {
-      await dispatch(
-        storeCapturedMedia({ kind: 'photo', uri }, processPhoto, (source) =>
-          replaceDraftMedia(draftId, mediaId, source),
-        ),
-      );
+      await dispatch(replaceDraftPhoto(draftId, mediaId, await processPhoto(uri)));
       setStatus('saved');
     } catch (error) {
       await handleSaveError(error);
+    } finally {
+      await dispatch(deleteTemporaryFile(uri));
     }
   }
 

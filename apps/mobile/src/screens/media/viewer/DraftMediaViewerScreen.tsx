@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '../../../components';
 import { useAppDispatch } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
-import { removeDraftMedia, type DraftMedia } from '../../../store';
+import { isUnprocessedPhoto, removeDraftMedia, type DraftMedia } from '../../../store';
 import { spacing } from '../../../theme';
 import { useDraftMedia } from '../attachment/useDraftMedia';
 import { ControlButton } from '../fullScreen/ControlButton';
@@ -34,7 +34,7 @@ export function DraftMediaViewerScreen({
           label={t('media.viewer.delete')}
           onPress={() => setItemToDelete(item)}
         />
-        {item.kind === 'photo' && (
+        {item.kind === 'photo' && !isUnprocessedPhoto(item) && (
           <ControlButton
             icon="brush-outline"
             label={t('media.viewer.markUp')}
