@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import net, { type AddressInfo } from 'node:net';
 import { expect, it, onTestFinished } from 'vitest';
 import { getDevDatabaseUrl } from '../../../../dev/databaseUrl';
 import {
@@ -72,4 +74,16 @@ it('serves from two processes that start together as a role that is not a superu
 
   const response = await getReport({ ...worker, url: second.url }, report.id);
   expect(response.body.record).toEqual(report);
+});
+
+it('names the address and the cause when the connection handshake fails', async () => {
+  // PostgreSQL answers N to a request for TLS that it cannot meet.
+  const listener = net.createServer((socket) => socket.once('data', () => socket.end('N')));
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void listener.close());
+  const address = `owner@127.0.0.1:${(listener.address() as AddressInfo).port}/toeboard`;
+
+  await expect(runMigrations(`postgres://${address}?sslmode=verify-full`)).rejects.toThrow(
+    `Cannot connect to PostgreSQL at ${address}: The server does not support SSL connections.`,
+  );
 });

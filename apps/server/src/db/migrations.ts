@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { CommandError } from '../commandErrors';
+import { describeConnectionError } from './connectionErrors';
 import { getConnectionConfig, ignoreErrorEvents } from './database';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -13,7 +15,9 @@ export async function runMigrations(databaseUrl: string): Promise<string[]> {
   const client = new pg.Client(getConnectionConfig(databaseUrl));
   ignoreErrorEvents(client);
   try {
-    await client.connect();
+    await client.connect().catch((error: Error) => {
+      throw new CommandError(describeConnectionError(databaseUrl, error), { cause: error });
+    });
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
