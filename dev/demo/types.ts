@@ -3,8 +3,8 @@ import type { ParsedTenantFile } from '../../apps/server/src/admin/tenantFile';
 
 type OptionalKey = 'role_modules' | 'terminology';
 
-/** The content of a file for `npm run admin -- tenant apply`. */
-export type TenantFile = Omit<ParsedTenantFile, OptionalKey> &
+/** The content of a file for `npm run admin -- tenant apply`, before the tenant has users. */
+export type TenantFile = Omit<ParsedTenantFile, OptionalKey | 'inspection_schedules'> &
   Partial<Pick<ParsedTenantFile, OptionalKey>>;
 
 export interface UserInput {

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { parseCommandInput } from '../commandErrors';
+import { CommandError, parseCommandInput } from '../commandErrors';
 import { selectTenantConfig } from '../config/configRepository';
 import type { Database } from '../db/database';
 import { lockTenant } from '../db/locks';
+import { selectTenantSchedules } from '../db/owner/scheduleRepository';
 import { findTenantId } from '../db/owner/tenantRepository';
+import { expandSchedule } from '../schedules/scheduleService';
+import { applySchedules } from './scheduleChanges';
 import {
   applyApprovalChains,
   applyChecklists,
@@ -13,14 +16,12 @@ import {
   applySites,
   type TenantUpdate,
 } from './tenantChanges';
-import { tenantFileSchema } from './tenantFile';
+import { tenantFileSchema, type ParsedTenantFile } from './tenantFile';
 
-/**
- * Validates the content of a tenant file, and creates or updates its tenant in one transaction.
- * Returns a description of each change, and none when the tenant already matches.
- */
-export async function applyTenant(database: Database, content: unknown): Promise<string[]> {
-  const file = parseCommandInput(tenantFileSchema, content, 'tenant file');
+function saveTenantFile(
+  database: Database,
+  file: ParsedTenantFile,
+): Promise<{ tenantId: string; changes: string[] }> {
   return database.transaction().execute(async (transaction) => {
     await lockTenant(transaction, file.slug);
     const existingId = await findTenantId(transaction, file.slug);
@@ -38,6 +39,36 @@ export async function applyTenant(database: Database, content: unknown): Promise
     await applySeverityMatrix(update);
     await applyApprovalChains(update);
     await applyChecklists(update);
-    return changes;
+    await applySchedules(update);
+    return { tenantId: update.tenantId, changes };
   });
+}
+
+/** Each schedule has its own transaction, so that a large tenant never holds many locks at once. */
+async function expandTenantSchedules(
+  database: Database,
+  tenantId: string,
+  now: string,
+): Promise<void> {
+  for (const schedule of await selectTenantSchedules(database, tenantId)) {
+    await expandSchedule(database, schedule, now);
+  }
+}
+
+/**
+ * Validates the content of a tenant file, creates or updates its tenant in one transaction, and
+ * then expands its schedules. Returns a description of each change to the configuration.
+ */
+export async function applyTenant(
+  database: Database,
+  content: unknown,
+  now = new Date().toISOString(),
+): Promise<string[]> {
+  const file = parseCommandInput(tenantFileSchema, content, 'tenant file');
+  const { tenantId, changes } = await saveTenantFile(database, file);
+  await expandTenantSchedules(database, tenantId, now).catch((cause: unknown) => {
+    const message = `The tenant file was applied, but its schedules were not all expanded (${cause}). Run the command again.`;
+    throw new CommandError(message, { cause });
+  });
+  return changes;
 }

@@ -11,8 +11,8 @@ export function addTenantCommands(program: Command): void {
     .summary('create or update a tenant from a file')
     .description(
       'Create or update a tenant in one transaction, and print what changed. A changed form ' +
-        'template or checklist gets its next version. Sites and checklists that the file no ' +
-        'longer lists are deactivated.',
+        'template or checklist gets its next version. Sites, checklists and schedules that the ' +
+        'file no longer lists are deactivated. Scheduled inspections are then brought up to date.',
     )
     .argument('<file>', 'a tenant file in YAML or JSON, encoded as UTF-8')
     .action(async (filePath: string) => {

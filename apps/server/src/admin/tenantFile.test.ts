@@ -22,6 +22,17 @@ function buildBands(...bands: object[]) {
   return { severity_matrix: { ...FILE.severity_matrix, bands: fullBands } };
 }
 
+function buildSchedules(...schedules: object[]) {
+  const schedule = {
+    key: 'a',
+    checklist: 'ladder',
+    site: 'depot',
+    assignee: 'a@example.test',
+    frequency: 'daily',
+  };
+  return { inspection_schedules: schedules.map((overrides) => ({ ...schedule, ...overrides })) };
+}
+
 function parseFile(overrides: object) {
   return parseCommandInput(tenantFileSchema, { ...FILE, ...overrides }, 'tenant file');
 }
@@ -57,6 +68,15 @@ it.each([
     'checklists[0].items[1].id: duplicate',
     { checklists: [{ key: 'a', name: 'A', items: [ITEM, ITEM] }] },
   ],
+  ['inspection_schedules[1].key: duplicate', buildSchedules({}, {})],
+  ['inspection_schedules[0].site: sites has no entry', buildSchedules({ site: 'quay' })],
+  ['[0].checklist: checklists has no entry', buildSchedules({ checklist: 'crane' })],
+  ['[0].assignee: is required', buildSchedules({ assignee: undefined })],
+  [/\[0\].frequency: .*daily.*weekly.*monthly/, buildSchedules({ frequency: 'yearly' })],
+  ['[0].weekdays: is required', buildSchedules({ frequency: 'weekly' })],
+  ['[0].weekdays[0]:', buildSchedules({ frequency: 'weekly', weekdays: ['monday'] })],
+  ['[0]: Unrecognized key: "weekdays"', buildSchedules({ weekdays: ['mon'] })],
+  ['[0].day_of_month:', buildSchedules({ frequency: 'monthly', day_of_month: 32 })],
 ])('reports %s', (expectedMessage, overrides) => {
   expect(() => parseFile(overrides)).toThrow(expectedMessage);
 });

@@ -1,5 +1,6 @@
 import {
   createRequiredTextSchema,
+  credentialsSchema,
   fieldKindSchema,
   latitudeSchema,
   LIMITS,
@@ -11,9 +12,11 @@ import {
   terminologyKeySchema,
 } from '@toeboard/shared';
 import { z } from 'zod';
+import { WEEKDAYS } from '../schedules/recurrence';
 import {
   checkBandCoverage,
   checkFieldOptions,
+  checkScheduleKeys,
   createUniquenessCheck,
   isTimeZone,
 } from './tenantFileChecks';
@@ -72,8 +75,27 @@ const checklistSchema = z.strictObject({
     .superRefine(createUniquenessCheck('id')),
 });
 
+const scheduleBaseSchema = z.strictObject({
+  key: keySchema,
+  checklist: keySchema,
+  site: keySchema,
+  assignee: credentialsSchema.shape.email,
+});
+
+const scheduleSchema = z.discriminatedUnion('frequency', [
+  scheduleBaseSchema.extend({ frequency: z.literal('daily') }),
+  scheduleBaseSchema.extend({
+    frequency: z.literal('weekly'),
+    weekdays: z.array(z.enum(WEEKDAYS)).min(1).superRefine(createUniquenessCheck()),
+  }),
+  scheduleBaseSchema.extend({
+    frequency: z.literal('monthly'),
+    day_of_month: z.int().min(1).max(31),
+  }),
+]);
+
 /** Unknown keys are errors, so that a misspelt one cannot silently drop a setting. */
-export const tenantFileSchema = z.strictObject({
+const sectionsSchema = z.strictObject({
   slug: slugSchema,
   name: textSchema,
   time_zone: z.string().refine(isTimeZone, { error: 'must be a time zone such as Europe/London' }),
@@ -88,7 +110,13 @@ export const tenantFileSchema = z.strictObject({
   severity_matrix: matrixSchema,
   approval_chains: z.record(reportTypeSchema, z.array(roleSchema.exclude(['worker']))),
   checklists: z.array(checklistSchema).superRefine(createUniquenessCheck('key')).default([]),
+  inspection_schedules: z
+    .array(scheduleSchema)
+    .superRefine(createUniquenessCheck('key'))
+    .default([]),
 });
+
+export const tenantFileSchema = sectionsSchema.superRefine(checkScheduleKeys);
 
 /** A tenant file as it is written. */
 export type TenantFile = z.input<typeof tenantFileSchema>;

@@ -46,6 +46,25 @@ export function checkBandCoverage(matrix: SeverityMatrix, context: z.RefinementC
   }
 }
 
+interface ScheduleSections {
+  sites: { key: string }[];
+  checklists: { key: string }[];
+  inspection_schedules: { site: string; checklist: string }[];
+}
+
+/** A site or checklist cannot be retired while a schedule still names it. */
+export function checkScheduleKeys(file: ScheduleSections, context: z.RefinementCtx): void {
+  file.inspection_schedules.forEach(({ site, checklist }, index) => {
+    const path = ['inspection_schedules', index];
+    if (!file.sites.some(({ key }) => key === site)) {
+      addIssue(context, [...path, 'site'], `sites has no entry with key "${site}"`);
+    }
+    if (!file.checklists.some(({ key }) => key === checklist)) {
+      addIssue(context, [...path, 'checklist'], `checklists has no entry with key "${checklist}"`);
+    }
+  });
+}
+
 export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });

@@ -1,3 +1,4 @@
+import type { Media } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Transaction } from './database';
 
@@ -8,7 +9,7 @@ import type { Transaction } from './database';
 async function acquireLocks(transaction: Transaction, keys: string[]): Promise<void> {
   await sql`
     select pg_advisory_xact_lock(hashtextextended(key, 0))
-    from unnest(${keys.toSorted()}::text[]) as key
+    from unnest(${[...new Set(keys)].sort()}::text[]) as key
   `.execute(transaction);
 }
 
@@ -16,13 +17,34 @@ export function lockRecord(transaction: Transaction, recordId: string): Promise<
   return acquireLocks(transaction, [`record:${recordId}`]);
 }
 
-/** Taken both to store a file and to list it, so whichever comes second sees the first. */
-export function lockMedia(
-  transaction: Transaction,
-  items: { id: string; uploader_id: string }[],
-): Promise<void> {
-  const keys = items.map(({ id, uploader_id }) => `media:${uploader_id}:${id}`);
-  return acquireLocks(transaction, keys);
+type MediaKey = Pick<Media, 'id' | 'uploader_id' | 'parent_type'>;
+
+function getFileKey({ id, uploader_id }: MediaKey): string {
+  return `media:${uploader_id}:${id}`;
+}
+
+/**
+ * One inspection can list 5,000 files, and a lock for each could fill PostgreSQL's shared lock
+ * table. A user's inspection files therefore share one.
+ */
+function getAttachmentKey(item: MediaKey): string {
+  return item.parent_type === 'inspection_answer'
+    ? `inspection-media:${item.uploader_id}`
+    : getFileKey(item);
+}
+
+/** Taken to list files. It excludes `lockMediaFile`, so whichever comes second sees the first. */
+export function lockMedia(transaction: Transaction, items: MediaKey[]): Promise<void> {
+  return acquireLocks(transaction, items.map(getAttachmentKey));
+}
+
+/** Taken to store a file. It also excludes another upload of the same id, for any parent. */
+export function lockMediaFile(transaction: Transaction, file: MediaKey): Promise<void> {
+  return acquireLocks(transaction, [getFileKey(file), getAttachmentKey(file)]);
+}
+
+export function lockSchedule(transaction: Transaction, scheduleId: string): Promise<void> {
+  return acquireLocks(transaction, [`schedule:${scheduleId}`]);
 }
 
 export function lockTenant(transaction: Transaction, slug: string): Promise<void> {

@@ -14,6 +14,7 @@ import type {
   User,
 } from '@toeboard/shared';
 import type { ColumnType, Generated } from 'kysely';
+import type { Recurrence } from '../schedules/recurrence';
 
 /** Written as JSON text, because pg would send a JavaScript array as a PostgreSQL array. */
 type JsonColumn = ColumnType<unknown, string, string>;
@@ -51,6 +52,20 @@ export interface Tables {
     version: number;
     name: string;
     items: JsonColumn;
+  };
+  inspection_schedules: ConfigRow<{
+    key: string;
+    checklist_id: string;
+    site_id: string;
+    assignee_id: string;
+    recurrence: Recurrence;
+    active: boolean;
+  }>;
+  schedule_occurrences: {
+    tenant_id: string;
+    schedule_id: string;
+    date: string;
+    inspection_id: string;
   };
   reports: RecordRow<Report>;
   inspections: RecordRow<Omit<Inspection, 'answers'>>;

@@ -8,6 +8,7 @@ import {
   generatePhotoBytes,
   uploadFile,
 } from '../../../../test/support/server/testMedia';
+import { buildSchedule } from '../../../../test/support/server/testSchedules';
 import {
   createTestTenant,
   putReport,
@@ -21,7 +22,9 @@ let otherTenantUser: TestUser;
 
 /** Creates a tenant that has a row in every table. */
 async function createPopulatedTenant() {
-  const supervisor = await (await createTestTenant(server)).addUser('supervisor');
+  const { file, addUser } = await createTestTenant(server);
+  const supervisor = await addUser('supervisor');
+  await server.applyTenant({ ...file, inspection_schedules: [buildSchedule(supervisor)] });
   const upload = buildUpload();
   await uploadFile(supervisor, upload, generatePhotoBytes());
   await createParentReport(supervisor, upload);

@@ -28,7 +28,7 @@ export async function attachStoredFiles(
   });
 }
 
-/** The file arrived second: updates the record that lists it. The caller holds `lockMedia`. */
+/** The file arrived second: updates the record that lists it. The caller holds `lockMediaFile`. */
 export async function attachNewFile(transaction: Transaction, file: StoredFile): Promise<void> {
   const listings = await selectListings(transaction, file.id);
   const listing = listings.find((candidate) => isFileForMedia(file, candidate));

@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { RecordLink, Tables } from '../db/tables';
 
+/** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
+
 export type StoredFile = Omit<Tables['media_files'], 'received_at'>;
 
 /** An item of a record's media list. `content_type` is null until its uploader sends a file. */
@@ -39,9 +42,11 @@ export async function insertMediaItems(
   link: RecordLink,
   items: Media[],
 ): Promise<void> {
-  if (items.length === 0) return;
   const rows = items.map((item) => ({ ...item, ...link }));
-  await transaction.insertInto('media').values(rows).execute();
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
+    await transaction.insertInto('media').values(batch).execute();
+  }
 }
 
 export async function updateUploadState(

@@ -8,13 +8,16 @@ import {
 } from '@toeboard/shared';
 import { fileTypeFromFile } from 'file-type';
 import type { Session } from '../auth/session';
-import { lockMedia } from '../db/locks';
+import { lockMediaFile } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
 import { attachNewFile } from './attachment';
 import { assertFileType, enforceSizeLimit } from './fileValidation';
 import { insertFile, selectFiles, type StoredFile } from './mediaRepository';
 import { publishFile, withTemporaryFile } from './mediaStorage';
+
+type FileStorage = Pick<Dependencies, 'database' | 'mediaDirectories'>;
+type Uploader = Pick<Session, 'user' | 'config'>;
 
 export interface IncomingFile {
   upload: MediaUpload;
@@ -25,7 +28,7 @@ export interface IncomingFile {
 
 /** The checks that need none of the file's bytes. */
 export function assertUploadAllowed(
-  { user, config }: Session,
+  { user, config }: Uploader,
   upload: MediaUpload,
   minSizeBytes: number,
 ): void {
@@ -38,15 +41,15 @@ export function assertUploadAllowed(
  * serves, and that the client's retry overwrites.
  */
 async function storeFile(
-  { database, mediaDirectories }: Dependencies,
-  { user }: Session,
+  { database, mediaDirectories }: FileStorage,
+  { user }: Uploader,
   upload: MediaUpload,
   temporaryPath: string,
 ): Promise<StoredFile> {
   const fileType = await fileTypeFromFile(temporaryPath);
   const { size } = await stat(temporaryPath);
   return withTenantTransaction(database, user.tenant_id, async (transaction) => {
-    await lockMedia(transaction, [{ id: upload.id, uploader_id: user.id }]);
+    await lockMediaFile(transaction, { ...upload, uploader_id: user.id });
     const files = await selectFiles(transaction, [upload.id]);
     const existingFile = files.find(({ uploader_id }) => uploader_id === user.id);
     if (existingFile) return existingFile;
@@ -69,8 +72,8 @@ async function storeFile(
 
 /** Stores a file from either upload route. No database connection is held while it streams. */
 export async function receiveFile(
-  dependencies: Dependencies,
-  session: Session,
+  dependencies: FileStorage,
+  session: Uploader,
   { upload, minSizeBytes, content }: IncomingFile,
 ): Promise<MediaUploadResult> {
   assertUploadAllowed(session, upload, minSizeBytes);
