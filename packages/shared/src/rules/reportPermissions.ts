@@ -31,7 +31,7 @@ export function isAwaitingApprovalBy(actor: Actor, report: Report): boolean {
   );
 }
 
-function classifyEdit({ field, new_value }: FieldDifference): ReportEdit {
+export function classifyReportEdit({ field, new_value }: FieldDifference): ReportEdit {
   if (field === 'media') return new_value === null ? 'remove_media' : 'add_media';
   if (field === 'likelihood' || field === 'consequence') return 'severity';
   return field.startsWith('answers.') ? 'answers' : 'content';
@@ -43,11 +43,13 @@ export function assertCanEditReport(
   differences: FieldDifference[],
 ): void {
   const forbiddenDifference = differences.find(
-    (difference) => !canEditReport(actor, report, classifyEdit(difference)),
+    (difference) => !canEditReport(actor, report, classifyReportEdit(difference)),
   );
   if (!forbiddenDifference) return;
+  const target =
+    report.status === 'submitted' ? 'a new report' : `a report with status ${report.status}`;
   throw createApiError(
     'forbidden',
-    `role ${actor.role} cannot set ${forbiddenDifference.field} on a report with status ${report.status}`,
+    `role ${actor.role} cannot set ${forbiddenDifference.field} on ${target}`,
   );
 }

@@ -36,6 +36,10 @@ export const dateSchema = z.iso.date({ abort: true }).refine(isStorableTimestamp
 
 /** An ISO 8601 timestamp, normalised to UTC with milliseconds so that strings sort by time. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true })
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'must be a timestamp such as 2026-03-15T09:30:00Z or 2026-03-15T10:30:00+01:00',
+  })
   .refine(isStorableTimestamp, { error: 'year must be between 1000 and 9999', abort: true })
   .overwrite((timestamp) => new Date(timestamp).toISOString());

@@ -8,6 +8,11 @@ function buildPhotos(photoCount: number) {
   return Array.from({ length: photoCount }, () => ({ id: generateId(), kind: 'photo' }));
 }
 
+function buildAnswers(answerCount: number, value: unknown) {
+  const entries = Array.from({ length: answerCount }, (_, index) => [`field${index}`, value]);
+  return { answers: Object.fromEntries(entries) };
+}
+
 function listInvalidPaths(overrides: object) {
   const { error } = reportInputSchema.safeParse({ ...input, ...overrides });
   return error?.issues.map(({ path }) => path.join('.')) ?? [];
@@ -26,6 +31,7 @@ describe('reportInputSchema', () => {
     ],
     ['answers.count', { answers: { count: 0 } }, { answers: { count: Infinity } }],
     ['answers.note', { answers: { note: null } }, { answers: { note: ['a'] } }],
+    ['answers', buildAnswers(200, 0), buildAnswers(201, [])],
     ['lat', { lat: -90 }, { lat: -90.1 }],
     ['lng', { lng: 180 }, { lng: 180.1 }],
     ['likelihood', { likelihood: 5 }, { likelihood: 6 }],

@@ -31,6 +31,17 @@ const answerInputSchema = z.union(
   { error: 'must be a string, a number, a boolean or null' },
 );
 
+function countKeys(value: unknown): number {
+  return typeof value === 'object' && value !== null ? Object.keys(value).length : 0;
+}
+
+/** The keys are counted first, because validating 300,000 entries would take seconds. */
+const answersInputSchema = z
+  .custom<Answers>((value) => countKeys(value) <= LIMITS.templateFieldCount, {
+    error: `must have at most ${LIMITS.templateFieldCount} keys`,
+  })
+  .pipe(z.record(z.string().max(LIMITS.textLength), answerInputSchema));
+
 /** The body of the PUT that creates a report. */
 export const reportInputSchema = z.object({
   type: reportTypeSchema,
@@ -39,7 +50,7 @@ export const reportInputSchema = z.object({
   description: descriptionSchema,
   occurred_at: timestampSchema,
   site_id: idSchema,
-  answers: z.record(z.string().max(LIMITS.textLength), answerInputSchema),
+  answers: answersInputSchema,
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
   likelihood: severityLevelSchema.nullish(),
