@@ -22,21 +22,23 @@ interface ChangeLineProps {
   newText: string;
 }
 
+/** After a longer old value, the new one starts its own line. */
+const MAX_INLINE_LENGTH = 24;
+
 function ChangeLine({ label, oldText, newText }: ChangeLineProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <AppText
       variant="caption"
       aria-label={oldText && t('history.replacement', { label, oldText, newText })}
     >
-      <AppText variant="captionStrong">{label}: </AppText>
+      <AppText variant="captionStrong">{/[?:]$/.test(label) ? `${label} ` : `${label}: `}</AppText>
       {oldText !== undefined && (
         <>
-          <AppText variant="caption" tone="neutral" style={styles.oldValue}>
+          <AppText variant="caption" tone="neutral">
             {oldText}
           </AppText>
-          {' → '}
+          {oldText.length > MAX_INLINE_LENGTH ? '\n→ ' : ' → '}
         </>
       )}
       {newText}
@@ -104,5 +106,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStartWidth: 3,
     borderStartColor: colors.divider,
   },
-  oldValue: { textDecorationLine: 'line-through' },
 }));

@@ -1,10 +1,11 @@
 import { findTemplate } from '@toeboard/shared';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, ScreenHeader } from '../../components';
-import { useAppSelector, useAppStore } from '../../hooks';
+import { Screen, ScreenHeader } from '../../components';
+import { useAppSelector } from '../../hooks';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { selectConfig, selectDraftOfKind, selectReport } from '../../store';
+import { selectConfig } from '../../store';
+import { MissingDraftScreen, useInitialDraft } from '../forms';
 import { ResubmitForm } from './edit/ResubmitForm';
 import { DraftForm } from './form/DraftForm';
 import { MissingConfigState } from './MissingConfigState';
@@ -15,42 +16,29 @@ export function ReportFormScreen({
 }: RootStackScreenProps<'ReportForm'>): ReactElement {
   const { draftId } = route.params;
   const { t } = useTranslation();
-  const store = useAppStore();
   const config = useAppSelector(selectConfig);
-  // Read without subscribing: the form owns the values while it is open, and it stays on screen
-  // during the transition that follows the draft's deletion.
-  const { initialDraft, initialReport } = useMemo(() => {
-    const state = store.getState();
-    const draft =
-      selectDraftOfKind(state, draftId, 'new_report') ??
-      selectDraftOfKind(state, draftId, 'report_edit');
-    return { initialDraft: draft, initialReport: draft && selectReport(state, draft.record_id) };
-  }, [store, draftId]);
-  const header = <ScreenHeader title={t('common.newReport')} onBack={navigation.goBack} />;
-
-  if (!initialDraft) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          icon="document-text"
-          tone="neutral"
-          title={t('reports.drafts.missingTitle')}
-          message={t('reports.drafts.missingMessage')}
-        />
-      </Screen>
-    );
-  }
+  const newDraft = useInitialDraft(draftId, 'new_report');
+  const editDraft = useInitialDraft(draftId, 'report_edit');
+  const initialDraft = newDraft ?? editDraft;
+  const title = t(editDraft ? 'reportDetail.footer.resubmit' : 'common.newReport');
+  if (!initialDraft) return <MissingDraftScreen title={title} />;
 
   const template = config && findTemplate(config, initialDraft.type, initialDraft.template_version);
   if (!config || !template) {
     return (
-      <Screen header={header}>
+      <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
         <MissingConfigState message={t('reports.noConfiguration.draftKept')} />
       </Screen>
     );
   }
 
-  const formProps = { initialDraft, templateFields: template.fields, sites: config.sites };
-  if (initialDraft.kind === 'new_report') return <DraftForm key={draftId} {...formProps} />;
-  return <ResubmitForm key={draftId} {...formProps} initialReport={initialReport} />;
+  const Form = editDraft ? ResubmitForm : DraftForm;
+  return (
+    <Form
+      key={draftId}
+      initialDraft={initialDraft}
+      templateFields={template.fields}
+      sites={config.sites}
+    />
+  );
 }

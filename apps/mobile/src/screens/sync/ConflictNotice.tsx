@@ -1,27 +1,27 @@
-import { getTransitionNote } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components';
-import { useAppSelector } from '../../hooks';
-import { selectRecordQueueItems } from '../../store';
 import { DiscardDialog } from './DiscardDialog';
+import { summarizeChanges } from './queuedChanges';
+import { UnsentContent } from './UnsentContent';
+import { useQueuedRecord } from './useQueuedRecord';
 
 /** Says that another user's change came first, and keeps this user's text readable until discarded. */
 export function ConflictNotice({ recordId }: { recordId: string }): ReactElement {
   const { t } = useTranslation();
+  const record = useQueuedRecord(recordId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const notes = useAppSelector((state) => selectRecordQueueItems(state, recordId))
-    .flatMap((item) => (item.op === 'transition' && getTransitionNote(item.payload)) || [])
-    .map((note) => t('forms.conflict.note', { note }));
   return (
     <View>
       <Notice
         tone="danger"
         title={t('sync.error.conflict')}
-        message={[t('forms.conflict.message'), ...notes].join('\n\n')}
+        message={t('forms.conflict.message', { changes: summarizeChanges(t, record.items) })}
         action={{ label: t('forms.conflict.discard'), onPress: () => setIsDialogOpen(true) }}
-      />
+      >
+        <UnsentContent record={record} />
+      </Notice>
       {isDialogOpen && <DiscardDialog recordId={recordId} onClose={() => setIsDialogOpen(false)} />}
     </View>
   );

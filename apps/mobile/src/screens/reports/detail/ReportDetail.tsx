@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Report } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { DoubleTapGuard, Screen } from '../../../components';
-import { useAppDispatch, usePullToRefresh } from '../../../hooks';
-import { getSeverityLevels, startReportMediaDraft } from '../../../store';
+import { useAppDispatch, useAppSelector, usePullToRefresh } from '../../../hooks';
+import { getSeverityLevels, selectHasRefusedWrite, startReportMediaDraft } from '../../../store';
 import { LinkedActionsCard, useRaiseAction } from '../../actions';
 import { useSeverity } from '../../records/useSeverity';
 import { SeverityCard } from '../severity/SeverityCard';
@@ -26,6 +26,7 @@ export function ReportDetail({ report, header }: ReportDetailProps): ReactElemen
   const refreshControl = usePullToRefresh();
   const raiseAction = useRaiseAction();
   const permissions = useReportPermissions(report);
+  const hasRefusedWrite = useAppSelector((state) => selectHasRefusedWrite(state, report.id));
   const severity = useSeverity(report);
   const levels = getSeverityLevels(report);
   const [openSheet, setOpenSheet] = useState<'severity' | 'reject' | null>(null);
@@ -56,6 +57,8 @@ export function ReportDetail({ report, header }: ReportDetailProps): ReactElemen
   return (
     <>
       <Screen
+        // A refusal scrolls back to the top, where its notice is.
+        key={String(hasRefusedWrite)}
         header={header}
         footer={hasFooterButtons(permissions) ? footer : undefined}
         refreshControl={refreshControl}

@@ -76,24 +76,26 @@ describe('Report detail', () => {
     expect(getGroup(label)).toHaveTextContent(label + expectedText);
   });
 
-  it('uses its own template version and site after the configuration has changed', async () => {
-    const backend = createDemoBackend();
-    seedReport(backend, { title: TITLE, answers: { work_stopped: true } });
+  it('shows a report that synced after its template and site changed with its own version', async () => {
+    const app = await renderApp();
+    await app.setAirplaneMode(true);
+    await submitReport(app, { title: TITLE, answers: { work_stopped: true } });
     const newField = {
       key: 'height',
       label: 'Fall height',
       kind: 'number',
       required: true,
     } as const;
-    backend.applyTenant({
+    app.backend.applyTenant({
       ...CONSTRUCTION_TENANT,
-      sites: CONSTRUCTION_TENANT.sites.slice(1),
+      sites: CONSTRUCTION_TENANT.sites.filter(({ name }) => name === 'Riverside'),
       form_templates: { ...CONSTRUCTION_TENANT.form_templates, near_miss: [newField] },
     });
-    await renderApp({ backend });
+    await app.setAirplaneMode(false);
 
     await openReport();
 
+    expect(screen.getByText('Synced')).toBeOnTheScreen();
     expect(getGroup('Was work stopped?')).toHaveTextContent(/Yes$/);
     expect(screen.queryByText('Fall height')).not.toBeOnTheScreen();
     expect(screen.getByText(/North Yard/)).toBeOnTheScreen();

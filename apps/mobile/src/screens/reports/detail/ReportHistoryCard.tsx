@@ -1,4 +1,5 @@
 import {
+  classifyReportEdit,
   isAwaitingApprovalBy,
   type FieldChange,
   type Report,
@@ -76,10 +77,9 @@ export function ReportHistoryCard({ report }: { report: Report }): ReactElement 
   }
 
   function getEditTitle(changes: FieldChange[]): string | undefined {
-    const isSeverityEdit = changes.every(({ field }) =>
-      ['likelihood', 'consequence'].includes(field),
-    );
-    return isSeverityEdit ? t('reportDetail.history.severitySet') : undefined;
+    const [edit, ...otherEdits] = new Set(changes.map(classifyReportEdit));
+    if (!edit || edit === 'content' || otherEdits.length > 0) return undefined;
+    return t(`reportDetail.history.edits.${edit}`);
   }
 
   return (

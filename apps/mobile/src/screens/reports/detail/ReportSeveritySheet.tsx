@@ -28,7 +28,7 @@ export function ReportSeveritySheet({
       levels.likelihood === report.likelihood && levels.consequence === report.consequence;
     if (isUnchanged) return onClose();
     const command = enqueueUpdate({ table: 'reports', id: report.id, fields: levels });
-    if (await runCommand(command, t('reportDetail.history.severitySet'))) onClose();
+    if (await runCommand(command, t('reportDetail.history.edits.severity'))) onClose();
   }
 
   if (!config) return null;

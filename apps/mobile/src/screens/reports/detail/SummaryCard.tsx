@@ -1,16 +1,15 @@
 import type { Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, Button } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import { selectSitesById, selectUsersById } from '../../../store';
 import { spacing } from '../../../theme';
 import { MediaGallery } from '../../media';
+import { RecordSummaryCard } from '../../records/RecordSummaryCard';
 import { ReportStatusChip } from '../../records/ReportStatusChip';
-import { SyncFailureNotice } from '../../sync/SyncFailureNotice';
-import { SyncStateLabel } from '../../sync/SyncStateLabel';
 import { RejectionNotice } from '../RejectionNotice';
 import { ApprovalProgress } from './ApprovalProgress';
 
@@ -25,20 +24,12 @@ export function SummaryCard({ report, onAddMedia }: SummaryCardProps): ReactElem
   const author = useAppSelector(selectUsersById).get(report.author_id);
   const site = useAppSelector(selectSitesById).get(report.site_id);
   return (
-    <Card style={styles.card}>
-      <View style={styles.states}>
-        <ReportStatusChip status={report.status} />
-        <SyncStateLabel recordId={report.id} />
-      </View>
-      <View>
-        <AppText selectable role="heading" variant="heading" style={styles.title}>
-          {report.title}
-        </AppText>
-        <AppText variant="caption" tone="neutral">
-          {joinDetails([author?.name, site?.name, formatDateTime(report.occurred_at)])}
-        </AppText>
-      </View>
-      <SyncFailureNotice recordId={report.id} />
+    <RecordSummaryCard
+      recordId={report.id}
+      statusChip={<ReportStatusChip status={report.status} />}
+      title={report.title}
+      details={joinDetails([author?.name, site?.name, formatDateTime(report.occurred_at)])}
+    >
       <RejectionNotice report={report} />
       {report.description !== '' && <AppText selectable>{report.description}</AppText>}
       {report.media.length > 0 && <MediaGallery media={report.media} />}
@@ -52,23 +43,14 @@ export function SummaryCard({ report, onAddMedia }: SummaryCardProps): ReactElem
         />
       )}
       <ApprovalProgress report={report} />
-    </Card>
+    </RecordSummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  states: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   addMediaButton: {
     alignSelf: 'flex-start',
     marginVertical: -spacing.sm,
     marginStart: -spacing.xs,
   },
-  title: { fontSize: 20, lineHeight: 26 },
 });

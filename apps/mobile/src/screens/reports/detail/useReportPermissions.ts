@@ -3,6 +3,7 @@ import {
   canRaiseAction,
   canTransition,
   isReviewer,
+  LIMITS,
   REPORT_TRANSITIONS,
   type Report,
   type ReportEdit,
@@ -33,16 +34,18 @@ export function useReportPermissions(report: Report): ReportPermissions {
     isWritable && canEditReport(user, report, edit);
   const isTransitionAllowed = (transition: ReportTransition['transition']): boolean =>
     isWritable && canTransition(user, report, REPORT_TRANSITIONS[transition]);
+  const canResubmit = isTransitionAllowed('resubmit');
+  const hasFreeMediaSlot = report.media.length < LIMITS.mediaPerParent;
 
   return {
     canApprove: isTransitionAllowed('approve'),
     canReject: isTransitionAllowed('reject'),
-    canResubmit: isTransitionAllowed('resubmit'),
+    canResubmit,
     canClose: isTransitionAllowed('close'),
     canSetSeverity: isEditAllowed('severity'),
-    // The author changes answers in Edit and resubmit.
+    // The author of a rejected report changes answers and media in Edit and resubmit.
     canCorrectAnswers: isEditAllowed('answers') && isReviewer(user.role),
-    canAddMedia: isEditAllowed('add_media'),
+    canAddMedia: isEditAllowed('add_media') && !canResubmit && hasFreeMediaSlot,
     canRaise: isWritable && report.status !== 'closed' && canRaiseAction(user, 'report'),
   };
 }

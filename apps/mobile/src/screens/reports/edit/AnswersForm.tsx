@@ -47,7 +47,7 @@ export function AnswersForm({
     const answers = diffAnswers(initialAnswers, parsedAnswers);
     if (Object.keys(answers).length === 0) return setIsSaved(true);
     const command = enqueueUpdate({ table: 'reports', id, fields: { answers } });
-    if (await runCommand(command, t('reports.answers.saved'))) setIsSaved(true);
+    if (await runCommand(command, t('reportDetail.history.edits.answers'))) setIsSaved(true);
   }
 
   const saveAnswers = form.handleSubmit(enqueueCorrection, () => haptics.playFeedback('error'));

@@ -1,12 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../../components';
-import { useAppStore } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
-import { selectReport } from '../../../store';
 import { MissingReportState } from '../MissingReportState';
 import { useTemplateFields } from '../useTemplateFields';
 import { AnswersForm } from './AnswersForm';
+import { useInitialReport } from './useInitialReport';
 
 /** A reviewer's correction of a report's template answers. */
 export function ReportAnswersScreen({
@@ -15,9 +14,7 @@ export function ReportAnswersScreen({
 }: RootStackScreenProps<'ReportAnswers'>): ReactElement {
   const { reportId } = route.params;
   const { t } = useTranslation();
-  const store = useAppStore();
-  // Read without subscribing, so that another user's correction is not sent back as a change.
-  const initialReport = useMemo(() => selectReport(store.getState(), reportId), [store, reportId]);
+  const initialReport = useInitialReport(reportId);
   const templateFields = useTemplateFields(initialReport);
   const header = <ScreenHeader title={t('reports.answers.title')} onBack={navigation.goBack} />;
 

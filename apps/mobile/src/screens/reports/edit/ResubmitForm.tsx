@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,15 +20,11 @@ import type { ReportFormValues } from '../fields/reportFormValues';
 import { useDraftForm, type DraftFormOptions } from '../form/useDraftForm';
 import { RejectionNotice } from '../RejectionNotice';
 import { ReportMediaField } from './ReportMediaField';
-import { useEditDisabledReason } from './useEditDisabledReason';
-
-interface ResubmitFormProps extends DraftFormOptions {
-  /** The report as it was when the form opened. Undefined when it is not cached. */
-  initialReport: Report | undefined;
-}
+import { useDraftDisabledReason } from './useDraftDisabledReason';
+import { useInitialReport } from './useInitialReport';
 
 /** The author's edit of a rejected report. */
-export function ResubmitForm({ initialReport, ...options }: ResubmitFormProps): ReactElement {
+export function ResubmitForm(options: DraftFormOptions): ReactElement {
   const { initialDraft, templateFields, sites } = options;
   const draftId = initialDraft.id;
   const { t } = useTranslation();
@@ -38,7 +33,8 @@ export function ResubmitForm({ initialReport, ...options }: ResubmitFormProps): 
   const dispatch = useAppDispatch();
   const { haptics, getDecimalSeparator } = useDevice();
   const showQueuedFeedback = useQueuedFeedback();
-  const disabledReason = useEditDisabledReason(initialDraft.record_id, 'content');
+  const initialReport = useInitialReport(initialDraft.record_id);
+  const disabledReason = useDraftDisabledReason(initialDraft, 'content');
   const form = useDraftForm(options);
   useEmptyDraftCleanup(draftId);
 
@@ -72,7 +68,7 @@ export function ResubmitForm({ initialReport, ...options }: ResubmitFormProps): 
           draftId={draftId}
           submission={submission}
           submitLabel={t('reports.resubmit.label')}
-          disabledReason={disabledReason}
+          disabledReason={initialReport ? disabledReason : t('reportDetail.missing.title')}
         />
       }
     >

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader } from '../../../components';
+import { useAppDispatch, useAppSelector, useQueuedFeedback } from '../../../hooks';
+import { selectReport, submitReportMediaDraft, type Draft } from '../../../store';
+import {
+  DeleteDraftButton,
+  DraftFormFooter,
+  DraftSaveStatus,
+  SaveFailureNotice,
+  useDraftSubmission,
+  useEmptyDraftCleanup,
+} from '../../forms';
+import { selectHasDraftContent } from '../../forms/selectHasDraftContent';
+import { EditHeading } from './EditHeading';
+import { ReportMediaField } from './ReportMediaField';
+import { useDraftDisabledReason } from './useDraftDisabledReason';
+
+/** The author adds photos and video to a submitted report. */
+export function MediaForm({ initialDraft }: { initialDraft: Draft }): ReactElement {
+  const { id: draftId, record_id: reportId } = initialDraft;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showQueuedFeedback = useQueuedFeedback();
+  const report = useAppSelector((state) => selectReport(state, reportId));
+  const hasNewMedia = useAppSelector((state) => selectHasDraftContent(state, draftId));
+  const disabledReason = useDraftDisabledReason(initialDraft, 'add_media');
+  useEmptyDraftCleanup(draftId);
+
+  const submission = useDraftSubmission(draftId, async () => {
+    if ((await dispatch(submitReportMediaDraft(draftId))) === 'duplicate') return;
+    showQueuedFeedback(t('reportDetail.history.edits.add_media'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('reports.media.title')}
+          onBack={navigation.goBack}
+          trailing={<DraftSaveStatus draftId={draftId} />}
+        />
+      }
+      footer={
+        <DraftFormFooter
+          draftId={draftId}
+          submission={submission}
+          disabledReason={disabledReason ?? (hasNewMedia ? undefined : t('reports.media.empty'))}
+        />
+      }
+    >
+      <SaveFailureNotice />
+      {report && <EditHeading title={report.title} message={t('reports.media.message')} />}
+      <ReportMediaField draftId={draftId} />
+      <DeleteDraftButton draftId={draftId} />
+    </Screen>
+  );
+}
