@@ -34,8 +34,8 @@ export async function sendWriteItem(context: SyncContext, item: WriteItem): Prom
   const { backend, tokens, store, persistence, runRecordCall, sessionSignal } = context;
 
   async function sendRequest(accessToken: string): Promise<boolean> {
-    // The user can discard the item while it waits for another call or for a token.
-    if (!(item.id in store.getState().queue.entities)) return false;
+    // A command can discard or replace the item while it waits for storage, a call or a token.
+    if (store.getState().queue.entities[item.id] !== item) return false;
     try {
       const serverCopy = await requestWrite(backend, item, { accessToken, signal: sessionSignal });
       store.dispatch(recordActions.recordsReceived([serverCopy]));
@@ -47,6 +47,9 @@ export async function sendWriteItem(context: SyncContext, item: WriteItem): Prom
     }
   }
 
+  // A Retry or an unlinking is stored first, so that a kill or a rollback cannot restore an
+  // earlier version of an item that the server has accepted.
+  await persistence.flushSlice('queue');
   const isSent = await runRecordCall(() => tokens.callWithToken(sendRequest));
   // The copy is stored before the item is removed, so a restart always finds one of them. If this
   // write fails, the server still has the record, and the next refresh loads it.
