@@ -35,10 +35,16 @@ export function selectDraftWithAnswers(state: RootState, draftId: string): Draft
   );
 }
 
-/** True once the draft has a queue item, even one still being written, or the record it creates is cached. */
+/**
+ * True once the draft has a queue item, even one still being written, or the record it creates is
+ * cached. A draft that was changed after that record's creation holds work that was never sent.
+ */
 export function selectIsDraftSubmitted(state: RootState, draftId: string): boolean {
-  if (draftId in state.records.entities) return true;
-  return Object.values(state.queue.entities).some((item) => item.draft_id === draftId);
+  if (Object.values(state.queue.entities).some((item) => item.draft_id === draftId)) return true;
+  const record = state.records.entities[draftId]?.record;
+  if (!record) return false;
+  const draft = selectDraft(state, draftId);
+  return !draft || Date.parse(draft.updated_at) <= Date.parse(record.created_at);
 }
 
 function areDraftsEqual(first: Draft[], second: Draft[]): boolean {
