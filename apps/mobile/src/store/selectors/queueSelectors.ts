@@ -76,9 +76,9 @@ export function selectSyncState(state: RootState, recordId: string): SyncState {
 /** True for a report that the server refused to create. */
 export function selectCanEditAsDraft(state: RootState, recordId: string): boolean {
   if (recordId in state.records.entities) return false;
-  return selectRecordQueueItems(state, recordId).some(
-    (item) => item.op === 'upsert' && item.table === 'reports' && isItemRefused(item),
-  );
+  return selectRecordQueueItems(state, recordId)
+    .filter((item) => item.draft_id === recordId)
+    .some((item) => item.op === 'upsert' && item.table === 'reports' && isItemRefused(item));
 }
 
 /** Further changes to such a record would wait behind the refused one, so screens offer none. */
