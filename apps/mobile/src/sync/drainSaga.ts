@@ -4,7 +4,7 @@ import {
   selectQueueItems,
   selectRetryTimeMs,
 } from '../store/selectors/queueSelectors';
-import { selectNextQueueItem } from '../store/selectors/syncSelectors';
+import { selectDueQueueItem, selectNextQueueItem } from '../store/selectors/syncSelectors';
 import { drainActions } from '../store/slices/drainSlice';
 import { metadataActions } from '../store/slices/metadataSlice';
 import { queueActions } from '../store/slices/queueSlice';
@@ -26,8 +26,8 @@ import { SessionEndedError } from './tokenManager';
 function* waitForPreemption(item: QueueItem): SagaGenerator<true> {
   while (true) {
     yield* take([queueActions.itemsRemoved.type, queueActions.itemsReplaced.type]);
-    const nextItem = yield* select(selectNextQueueItem);
-    if (nextItem?.id !== item.id) return true;
+    const dueItem = yield* select(selectDueQueueItem);
+    if (dueItem?.id !== item.id) return true;
   }
 }
 

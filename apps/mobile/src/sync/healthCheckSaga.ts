@@ -2,6 +2,7 @@ import type { Action } from '@reduxjs/toolkit';
 import { call, put, race, select, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 import type { RootState } from '../store/rootReducer';
 import { connectionActions } from '../store/slices/connectionSlice';
+import { drainActions } from '../store/slices/drainSlice';
 import type { SyncContext } from '../store/types';
 import { waitForDelay } from './sagaEffects';
 
@@ -15,17 +16,26 @@ function isReconnect(action: Action): boolean {
   return connectionActions.networkChanged.match(action) && action.payload;
 }
 
+/** An upload can fill a slow link until the check times out, so its progress counts as an answer. */
+function* checkReachability({ backend }: SyncContext): SagaGenerator<boolean> {
+  const { isHealthy } = yield* race({
+    isHealthy: call(() => backend.checkHealth()),
+    progress: take(drainActions.uploadProgressed.type),
+  });
+  return isHealthy ?? true;
+}
+
 /**
  * The server's answer overrides NetInfo's. NetInfo then has no change to report when the override
  * stops being true, so the check repeats for as long as the two disagree.
  */
-function* checkHealthUntilConsistent({ backend, clock }: SyncContext): SagaGenerator<void> {
-  yield* put(connectionActions.healthChecked(yield* call(() => backend.checkHealth())));
+function* checkHealthUntilConsistent(context: SyncContext): SagaGenerator<void> {
+  yield* put(connectionActions.healthChecked(yield* checkReachability(context)));
   while (true) {
-    yield* waitForDelay(clock, RECHECK_DELAY_MS);
+    yield* waitForDelay(context.clock, RECHECK_DELAY_MS);
     const { isOnline, isNetworkOnline } = yield* select(selectConnection);
     if (isOnline === isNetworkOnline) return;
-    const isReachable = yield* call(() => backend.checkHealth());
+    const isReachable = yield* checkReachability(context);
     if (isReachable !== isOnline) yield* put(connectionActions.healthChecked(isReachable));
   }
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { QueueItem } from '../../sync/queueItem';
 import { findNextQueueItem } from '../../sync/queueOrder';
 import type { RootState } from '../rootReducer';
 import { selectQueueItems } from './queueSelectors';
@@ -15,11 +16,16 @@ export function selectCanSync(state: RootState): boolean {
   return state.connection.isOnline === true && state.session.endReason === null;
 }
 
-export const selectNextQueueItem = createSelector(
-  [selectCanSync, selectQueueItems, (state: RootState) => state.drain.retryTimeMsByItemId],
-  (canSync, items, retryTimeMsByItemId) =>
-    canSync ? findNextQueueItem(items, (item) => item.id in retryTimeMsByItemId) : undefined,
+/** The item whose turn it is, whether or not the phone can sync. */
+export const selectDueQueueItem = createSelector(
+  [selectQueueItems, (state: RootState) => state.drain.retryTimeMsByItemId],
+  (items, retryTimeMsByItemId) =>
+    findNextQueueItem(items, (item) => item.id in retryTimeMsByItemId),
 );
+
+export function selectNextQueueItem(state: RootState): QueueItem | undefined {
+  return selectCanSync(state) ? selectDueQueueItem(state) : undefined;
+}
 
 /** True from a sync request until its health check and the refresh that follows have finished. */
 export function selectIsRefreshing(state: RootState): boolean {
