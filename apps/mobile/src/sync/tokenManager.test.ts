@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
-import { flushPromises, HOUR_MS, startSignedInApp } from '../../../../test/support/runtime';
+import {
+  createDeferred,
+  flushPromises,
+  HOUR_MS,
+  startSignedInApp,
+} from '../../../../test/support/runtime';
 import { getRemoteMediaRequest, selectSessionEndReason } from '../store';
 
 const UNAUTHORIZED = { type: 'status', status: 401 } as const;
@@ -18,6 +23,21 @@ describe('token refresh', () => {
     app.backend.injectFault('upsertRecord', UNAUTHORIZED, Infinity);
     await app.submitReport();
     expect(app.queueItems).toMatchObject([{ attempts: 1, last_error: { is_retryable: true } }]);
+  });
+
+  it('counts no failure when an upload outlives two access tokens', async () => {
+    const app = await startSignedInApp();
+    const slowChunks = Array.from({ length: 2 }, createDeferred);
+    for (const { promise } of slowChunks) {
+      app.backend.injectFault('uploadMediaResumable', { type: 'delay', until: promise });
+    }
+    const reportId = await app.submitReport({ media: ['video'] });
+    for (const slowChunk of slowChunks) {
+      await app.advanceTime(HOUR_MS);
+      slowChunk.resolve();
+      await flushPromises();
+    }
+    expect(app.getSyncState(reportId)).toBe('synced');
   });
 
   it('shares one refresh between concurrent callers', async () => {

@@ -71,15 +71,19 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
   async function callWithToken<Result>(
     request: (token: string) => Promise<Result>,
   ): Promise<Result> {
-    const firstToken = await getAccessToken();
-    try {
-      return await request(firstToken).catch(async (error: unknown) => {
-        if (getSessionEndReason(error) !== 'session_expired') throw error;
-        return request(await getAccessToken(firstToken));
-      });
-    } catch (error) {
-      if (getSessionEndReason(error) === 'account_disabled') endSession('account_disabled');
-      throw error;
+    let rejectedToken: string | undefined;
+    while (true) {
+      const token = await getAccessToken(rejectedToken);
+      try {
+        return await request(token);
+      } catch (error) {
+        const reason = getSessionEndReason(error);
+        if (reason === null) throw error;
+        if (reason === 'account_disabled') endSession(reason);
+        // A slow upload outlives several tokens, so the expiry of a refreshed one is no failure.
+        if (rejectedToken && !isTokenExpired(token, session, clock.getTimeMs())) throw error;
+        rejectedToken = token;
+      }
     }
   }
 
