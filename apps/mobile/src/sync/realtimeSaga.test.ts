@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
 import { startSignedInApp } from '../../../../test/support/runtime';
 import { selectRecords } from '../store';
@@ -40,6 +40,21 @@ it('replaces a socket that stays silent', async () => {
   await workerApp.advanceTime(15_000);
   await workerApp.advanceTime(1_000);
   expect([countWhileSilent, countSupervisorRecords()]).toEqual([0, 1]);
+});
+
+it('replaces a ready socket that stops answering pings', async () => {
+  const workerApp = await startSignedInApp();
+  const { backend } = workerApp;
+  const connectEvents = backend.connectEvents.bind(backend);
+  vi.spyOn(backend, 'connectEvents').mockImplementationOnce((accessToken, listener) =>
+    connectEvents(accessToken, (event) => event.type === 'ready' && listener(event)),
+  );
+  const supervisorApp = await workerApp.startOtherApp(DEMO_USERS.supervisor);
+  await workerApp.submitReport();
+  const countWhileSilent = selectRecords(supervisorApp.state).length;
+  for (const durationMs of [25_000, 15_000, 1_000]) await workerApp.advanceTime(durationMs);
+  await workerApp.submitReport();
+  expect([countWhileSilent, selectRecords(supervisorApp.state).length]).toEqual([0, 2]);
 });
 
 it.each([
