@@ -200,6 +200,20 @@ describe('retryable failures', () => {
     await flushPromises();
     expect(app.getSyncState(reportId)).toBe('synced');
   });
+
+  it('skips one back-off when a request that began before a reconnect fails', async () => {
+    const app = await startSignedInApp();
+    const tokenRefresh = createDeferred();
+    app.backend.injectFault('upsertRecord', { type: 'status', status: 401 });
+    app.backend.injectFault('refreshSession', { type: 'delay', until: tokenRefresh.promise });
+    app.backend.injectFault('upsertRecord', { type: 'timeout' }, Infinity);
+    await app.submitReport();
+    await app.setOnline(false);
+    await app.setOnline(true);
+    tokenRefresh.resolve();
+    await flushPromises();
+    expect(app.queueItems).toMatchObject([{ attempts: 2 }]);
+  });
 });
 
 describe('refusals', () => {

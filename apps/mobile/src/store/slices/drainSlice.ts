@@ -6,6 +6,8 @@ import { queueActions } from './queueSlice';
 interface DrainState {
   activeItemId: string | null;
   activeSentBytes: number;
+  /** A reconnect, foreground or Sync now during an attempt skips the back-off that follows it. */
+  hasReconnectedDuringAttempt: boolean;
   /** The device time of the next attempt, for each item that is in back-off. */
   retryTimeMsByItemId: Record<string, number>;
   /** Items whose first write has not finished. They are neither shown nor sent. */
@@ -15,6 +17,7 @@ interface DrainState {
 const initialState: DrainState = {
   activeItemId: null,
   activeSentBytes: 0,
+  hasReconnectedDuringAttempt: false,
   retryTimeMsByItemId: {},
   uncommittedItemIds: [],
 };
@@ -28,6 +31,7 @@ export const { reducer: drainReducer, actions: drainActions } = createSlice({
     },
     attemptStarted(state, action: PayloadAction<string>) {
       state.activeItemId = action.payload;
+      state.hasReconnectedDuringAttempt = false;
     },
     uploadProgressed(state, action: PayloadAction<{ itemId: string; sentBytes: number }>) {
       if (action.payload.itemId === state.activeItemId)
@@ -38,6 +42,7 @@ export const { reducer: drainReducer, actions: drainActions } = createSlice({
       state.activeSentBytes = 0;
     },
     backOffStarted(state, action: PayloadAction<{ itemId: string; retryTimeMs: number }>) {
+      if (state.hasReconnectedDuringAttempt) return;
       state.retryTimeMsByItemId[action.payload.itemId] = action.payload.retryTimeMs;
     },
     backOffEnded(state, { payload: itemIds }: PayloadAction<string[]>) {
@@ -56,6 +61,7 @@ export const { reducer: drainReducer, actions: drainActions } = createSlice({
     );
     builder.addMatcher(isOnlineConfirmation, (state) => {
       state.retryTimeMsByItemId = {};
+      state.hasReconnectedDuringAttempt = state.activeItemId !== null;
     });
   },
 });
