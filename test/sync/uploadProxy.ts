@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { request as sendHttpRequest, type RequestListener } from 'node:http';
+import { Transform, type Readable } from 'node:stream';
 import { startLoopbackServer } from '../support/loopbackServer';
 
 export interface UploadProxy {
@@ -10,10 +11,20 @@ export interface UploadProxy {
   close: () => Promise<void>;
 }
 
+function throttleStream(source: Readable, bytesPerSecond: number | undefined): Readable {
+  if (bytesPerSecond === undefined) return source;
+  const throttle = new Transform({
+    transform: (bytes: Buffer, _encoding, callback) =>
+      setTimeout(callback, (bytes.length / bytesPerSecond) * 1000, null, bytes),
+  });
+  return source.pipe(throttle);
+}
+
 /** Forwards HTTP to `serverUrl`, and cuts a tus upload at each of the ascending `cutOffsets`. */
 export async function startUploadProxy(
   serverUrl: string,
   cutOffsets: number[],
+  bytesPerSecond?: number,
 ): Promise<UploadProxy> {
   const events = new EventEmitter();
   const remainingOffsets = [...cutOffsets];
@@ -28,20 +39,21 @@ export async function startUploadProxy(
     upstream.on('error', () => response.destroy());
     if (method !== 'PATCH') return request.pipe(upstream);
 
+    const body = throttleStream(request, bytesPerSecond);
     let offset = Number(headers['upload-offset']);
     const endOffset = offset + Number(headers['content-length']);
     if (cutRequestEndOffset !== null) resentByteCounts.push(cutRequestEndOffset - offset);
     cutRequestEndOffset = null;
     const cutOffset = remainingOffsets[0] ?? Infinity;
-    if (cutOffset >= endOffset) return request.pipe(upstream);
+    if (cutOffset >= endOffset) return body.pipe(upstream);
 
     remainingOffsets.shift();
     cutRequestEndOffset = endOffset;
-    request.on('data', (bytes: Buffer) => {
+    body.on('data', (bytes: Buffer) => {
       const forwardedBytes = bytes.subarray(0, cutOffset - offset);
       offset += forwardedBytes.length;
       if (offset < cutOffset) return upstream.write(forwardedBytes);
-      request.pause();
+      body.pause();
       upstream.write(forwardedBytes, () => {
         upstream.destroy();
         response.destroy();

@@ -2,7 +2,6 @@ import { createHash, randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { selectQueueItems, selectRetryTimeMs, type RootState } from '../../apps/mobile/src/store';
 import { FakeClock } from '../../dev/fakes/runtime';
 import { buildMediaBytes, calculateSha256 } from '../support/builders';
 import { downloadFile } from '../support/server/testMedia';
@@ -21,7 +20,7 @@ export interface VideoFile {
 
 export interface Interruption {
   offset: number;
-  /** A restart cuts the connection too. */
+  /** After a cut, the phone reconnects. A restart cuts the connection too. */
   type: 'cut' | 'restart';
 }
 
@@ -41,20 +40,16 @@ export async function writeVideoFile(): Promise<VideoFile> {
   return { path, sha256: hash.digest('hex'), remove: () => rm(directory, { recursive: true }) };
 }
 
-function selectUploadRetryTimeMs(state: RootState): number | undefined {
-  return selectRetryTimeMs(state, selectQueueItems(state)[0]!.id);
-}
-
 /** Submits a report with `video` through the app's queue, and interrupts its upload. */
 export async function uploadWithInterruptions(
   user: TestUser,
   video: VideoFile,
   interruptions: Interruption[],
+  bytesPerSecond?: number,
 ): Promise<{ resentByteCounts: number[]; serverSha256: string }> {
   const cutOffsets = interruptions.map(({ offset }) => offset);
-  const proxy = await startUploadProxy(user.url, cutOffsets);
-  const clock = new FakeClock();
-  const app = await ConnectedApp.signIn({ ...user, url: proxy.url }, clock);
+  const proxy = await startUploadProxy(user.url, cutOffsets, bytesPerSecond);
+  const app = await ConnectedApp.signIn({ ...user, url: proxy.url }, new FakeClock());
   try {
     const reportId = await app.submitReport([await app.useVideoOnDisk(video.path)]);
     for (const { type } of interruptions) {
@@ -62,8 +57,8 @@ export async function uploadWithInterruptions(
       if (type === 'restart') {
         await app.restartApp();
       } else {
-        await app.waitForState((state) => selectUploadRetryTimeMs(state) !== undefined);
-        clock.advanceTime(selectUploadRetryTimeMs(app.store.getState())! - clock.getTimeMs());
+        app.phone.setNetworkOnline(false);
+        app.phone.setNetworkOnline(true);
       }
     }
     await app.waitUntilSynced(reportId);
