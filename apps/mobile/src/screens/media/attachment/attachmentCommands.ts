@@ -26,6 +26,25 @@ export type MediaFailure =
   | 'gallery_failed'
   | 'markup_failed';
 
+/** Resolves to true when the largest allowed file would not fit. Never rejects. */
+function checkIsStorageFull(): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const availableBytes = await dispatch(getAvailableBytes()).catch(() => Infinity);
+    return availableBytes < LIMITS.videoBytes;
+  };
+}
+
+/** On Android, expo-camera returns no file for a recording that fills the storage. */
+export function requireRecordingSpace(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    if (!(await dispatch(checkIsStorageFull()))) return;
+    throw new CommandError(
+      'storage_failed',
+      `a recording needs ${LIMITS.videoBytes} available bytes`,
+    );
+  };
+}
+
 /** Logs an error that is not one of the store's refusals. Never rejects. */
 export function classifyMediaError(
   error: unknown,
@@ -39,8 +58,7 @@ export function classifyMediaError(
 
     dispatch(logError(error));
     // The camera, the picker and the image encoder have no error code for a full disk.
-    const availableBytes = await dispatch(getAvailableBytes()).catch(() => Infinity);
-    return availableBytes < LIMITS.videoBytes ? 'storage_failed' : defaultFailure;
+    return (await dispatch(checkIsStorageFull())) ? 'storage_failed' : defaultFailure;
   };
 }
 

@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import type { MediaKind } from '@toeboard/shared';
 import { useEffect, useState, type RefObject } from 'react';
 import type { CapturedMedia, ViewfinderHandle } from '../../../device/media/MediaDevices';
-import { useAppSelector, useDevice } from '../../../hooks';
+import { useAppDispatch, useAppSelector, useDevice } from '../../../hooks';
 import { selectIsForeground } from '../../../store';
+import { requireRecordingSpace } from '../attachment/attachmentCommands';
 import { useAttachMedia } from '../attachment/useAttachMedia';
 import { useDraftMedia } from '../attachment/useDraftMedia';
 import { useFailureToast } from '../attachment/useFailureToast';
@@ -21,6 +22,7 @@ export function useCapture(
   viewfinderRef: RefObject<ViewfinderHandle | null>,
 ): Capture {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { haptics } = useDevice();
   const isForeground = useAppSelector(selectIsForeground);
   const { freeSlotCount } = useDraftMedia(draftId);
@@ -52,7 +54,9 @@ export function useCapture(
   ): Promise<CapturedMedia> {
     setActiveKind(kind);
     try {
-      return await (kind === 'photo' ? viewfinder.takePhoto() : viewfinder.recordVideo());
+      if (kind === 'photo') return await viewfinder.takePhoto();
+      await dispatch(requireRecordingSpace());
+      return await viewfinder.recordVideo();
     } finally {
       setActiveKind(null);
     }

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { MEBIBYTE } from '@toeboard/shared';
 import { BackHandler, Platform } from 'react-native';
 import { pressButton } from '../../../../../../test/support/jest';
 import {
@@ -54,6 +55,15 @@ describe('recording a video', () => {
 
     const expectedCount = Platform.OS === 'android' ? 1 : 0;
     expect(screen.queryAllByText(/^Hold your phone upright/)).toHaveLength(expectedCount);
+  });
+
+  it('does not start when the storage could fill during the clip', async () => {
+    form.app.phone.files.availableBytes = 10 * MEBIBYTE;
+
+    await startRecording();
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
   });
 
   it('counts up while it records', async () => {
