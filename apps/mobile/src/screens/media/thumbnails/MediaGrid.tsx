@@ -6,13 +6,13 @@ import { radii, spacing } from '../../../theme';
 const MIN_COLUMN_WIDTH = 90;
 const MIN_COLUMN_COUNT = 2;
 
-/** Lays out each child in a square cell. Larger text gets fewer, larger cells. */
+/** Lays out each non-null child in a square cell. Larger text gets fewer, larger cells. */
 export function MediaGrid({ children }: PropsWithChildren): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / fontScale / MIN_COLUMN_WIDTH));
   return (
     <View style={styles.grid}>
-      {Children.map(children, (child) => (
+      {Children.map(Children.toArray(children), (child) => (
         // Rounding down keeps floating-point error from wrapping a row's last cell.
         <View style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
           <View style={styles.tile}>{child}</View>
