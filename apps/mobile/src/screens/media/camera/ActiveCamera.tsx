@@ -38,7 +38,7 @@ export function ActiveCamera({
   const navigation = useNavigation();
   const { Viewfinder, microphonePermission } = useDevice().media;
   const microphoneStatus = usePermission(microphonePermission, mode === 'video');
-  const { media } = useDraftMedia(draftId);
+  const { media, recordMediaCount } = useDraftMedia(draftId);
   const { openGallery } = useMediaSources(draftId);
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
@@ -53,7 +53,10 @@ export function ActiveCamera({
         mode === 'video' ? (
           <RecordingTimer elapsedMs={elapsedMs} isRecording={isRecording} />
         ) : (
-          t('media.position', { position: media.length, total: LIMITS.mediaPerParent })
+          t('media.position', {
+            position: recordMediaCount + media.length,
+            total: LIMITS.mediaPerParent,
+          })
         )
       }
       closeLabel={t('media.camera.close')}
