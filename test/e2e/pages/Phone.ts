@@ -5,9 +5,12 @@ import { BrowserErrorLog } from '../support/BrowserErrorLog';
 import { ActionPage } from './ActionPage';
 import { CameraPage } from './CameraPage';
 import { DashboardPage } from './DashboardPage';
+import { InspectionRunPage } from './InspectionRunPage';
+import { InspectionsPage } from './InspectionsPage';
 import { MediaViewerPage } from './MediaViewerPage';
 import { PageObject } from './PageObject';
 import { ProfilePage } from './ProfilePage';
+import { ReportDetailPage } from './ReportDetailPage';
 import { ReportFormPage, type GalleryFiles } from './ReportFormPage';
 import { SignInPage } from './SignInPage';
 
@@ -16,8 +19,11 @@ export class Phone extends PageObject {
   readonly errorLog = new BrowserErrorLog(this.page);
   readonly signInForm = new SignInPage(this.page);
   readonly dashboard = new DashboardPage(this.page);
+  readonly reportDetail = new ReportDetailPage(this.page);
   readonly reportForm = new ReportFormPage(this.page);
   readonly action = new ActionPage(this.page);
+  readonly inspections = new InspectionsPage(this.page);
+  readonly inspectionRun = new InspectionRunPage(this.page);
   readonly camera = new CameraPage(this.page);
   readonly mediaViewer = new MediaViewerPage(this.page);
   readonly profile = new ProfilePage(this.page);

@@ -1,11 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { CorrectiveAction, Media, Report, Role } from '@toeboard/shared';
+import type { CorrectiveAction, Inspection, InspectionAnswer, Media, Report, Role } from '@toeboard/shared';
 import type { UserInput } from '../../../dev/demo';
 import { buildTenantFile, buildUserInput } from '../../support/builders';
 import type { TestServer } from '../../support/server';
 
-type ReportRow = Pick<Report, 'id' | 'type' | 'title' | 'status'>;
+type ReportRow = Pick<Report, 'id' | 'type' | 'title' | 'status' | 'approval_step' | 'risk_score'>;
 type ActionRow = Pick<CorrectiveAction, 'title' | 'status' | 'source_id' | 'completion_note'>;
 type MediaRow = Pick<Media, 'parent_id' | 'kind' | 'remote_key' | 'upload_state'>;
 
@@ -34,7 +34,8 @@ export class TestTenant {
 
   listReports(): Promise<ReportRow[]> {
     return this.server.query(
-      'select id, type, title, status from reports where tenant_id = $1 order by received_at',
+      `select id, type, title, status, approval_step, risk_score
+       from reports where tenant_id = $1 order by received_at`,
       [this.id],
     );
   }
@@ -43,6 +44,21 @@ export class TestTenant {
     return this.server.query(
       `select title, status, source_id, completion_note
        from corrective_actions where tenant_id = $1 order by received_at`,
+      [this.id],
+    );
+  }
+
+  listInspections(): Promise<Pick<Inspection, 'id' | 'kind' | 'status'>[]> {
+    return this.server.query(
+      'select id, kind, status from inspections where tenant_id = $1 order by received_at',
+      [this.id],
+    );
+  }
+
+  listFailedAnswers(): Promise<Pick<InspectionAnswer, 'id' | 'inspection_id' | 'note'>[]> {
+    return this.server.query(
+      `select id, inspection_id, note
+       from inspection_answers where tenant_id = $1 and result = 'fail'`,
       [this.id],
     );
   }
