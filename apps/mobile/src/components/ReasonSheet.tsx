@@ -1,6 +1,7 @@
 import { noteSchema } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useDevice, useQueueCommand, type QueueCommand } from '../hooks';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
@@ -54,22 +55,12 @@ export function ReasonSheet({
 
   function requestClose(): void {
     if (text.trim() === '') return onClose();
+    Keyboard.dismiss();
     setIsConfirmingDiscard(true);
   }
 
-  return (
-    <BottomSheet isVisible title={title} onClose={requestClose}>
-      <AppText tone="neutral">{message}</AppText>
-      <LimitedTextField
-        multiline
-        autoFocus
-        schema={noteSchema}
-        label={t('forms.reason.label')}
-        hint={t('forms.reason.required')}
-        error={hasSubmitted && reason === undefined ? t('forms.reason.missing') : undefined}
-        value={text}
-        onChangeText={changeText}
-      />
+  const footer = (
+    <>
       {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
       {isConfirmingDiscard ? (
         <>
@@ -95,6 +86,24 @@ export function ReasonSheet({
           onPress={() => void submitReason()}
         />
       )}
+    </>
+  );
+
+  return (
+    <BottomSheet isVisible title={title} footer={footer} onClose={requestClose}>
+      <LimitedTextField
+        multiline
+        autoFocus
+        schema={noteSchema}
+        label={t('forms.reason.label')}
+        hint={t('forms.reason.required')}
+        error={hasSubmitted && reason === undefined ? t('forms.reason.missing') : undefined}
+        value={text}
+        onChangeText={changeText}
+      />
+      <AppText variant="caption" tone="neutral">
+        {message}
+      </AppText>
     </BottomSheet>
   );
 }

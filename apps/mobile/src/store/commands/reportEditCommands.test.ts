@@ -1,11 +1,7 @@
 import type { MediaKind } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
-import {
-  flushPromises,
-  startSignedInApp,
-  type HeadlessApp,
-} from '../../../../../test/support/runtime';
+import { startSignedInApp, type HeadlessApp } from '../../../../../test/support/runtime';
 import { attachPhoto } from '../../../../../test/support/runtime/actionFlows';
 import {
   enqueueTransition,

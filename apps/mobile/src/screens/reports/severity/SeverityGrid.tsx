@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
+import { useIsShortWindow } from '../../../hooks';
 import type { SeverityLevels } from '../../../store';
 import { findRating } from './findRating';
 import { MAX_GRID_FONT_SCALE, SeverityCell } from './SeverityCell';
@@ -20,6 +21,7 @@ function listLevels(levelCount: number): number[] {
 /** The tenant's matrix, with the highest risk at the top right. */
 export function SeverityGrid({ matrix, value, onChange }: SeverityGridProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const likelihoods = listLevels(matrix.likelihood_levels).reverse();
   const consequences = listLevels(matrix.consequence_levels);
   const axisProps = {
@@ -42,11 +44,20 @@ export function SeverityGrid({ matrix, value, onChange }: SeverityGridProps): Re
     );
   }
 
+  const consequenceTitle = (
+    <AppText {...axisProps} variant="captionStrong" style={styles.consequenceTitle}>
+      {t('reports.severity.consequence')} →
+    </AppText>
+  );
+
   return (
     <View role="radiogroup" aria-label={t('reports.severity.title')} style={styles.grid}>
-      <AppText {...axisProps} variant="captionStrong">
-        {t('reports.severity.likelihood')}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText {...axisProps} variant="captionStrong">
+          {t('reports.severity.likelihood')} ↑
+        </AppText>
+        {isShortWindow && consequenceTitle}
+      </View>
       {likelihoods.map((likelihood) => (
         <View key={likelihood} style={styles.row}>
           <AppText {...axisProps} style={styles.rowLabel}>
@@ -63,9 +74,7 @@ export function SeverityGrid({ matrix, value, onChange }: SeverityGridProps): Re
           </AppText>
         ))}
       </View>
-      <AppText {...axisProps} variant="captionStrong" style={styles.consequenceTitle}>
-        {t('reports.severity.consequence')}
-      </AppText>
+      {!isShortWindow && consequenceTitle}
     </View>
   );
 }
@@ -76,6 +85,7 @@ const CELL_GAP = 6;
 const styles = StyleSheet.create({
   grid: { gap: CELL_GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: CELL_GAP },
+  titleRow: { flexDirection: 'row', justifyContent: 'space-between' },
   rowLabel: { width: 16 },
   columnLabel: { flex: 1, textAlign: 'center' },
   consequenceTitle: { alignSelf: 'flex-end' },

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, Button, ButtonRow, Notice } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { useDevice, useIsShortWindow } from '../../../hooks';
 import type { SeverityLevels } from '../../../store';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { findRating } from './findRating';
@@ -34,6 +34,11 @@ export function SeveritySheet({
   const { haptics } = useDevice();
   const [levels, setLevels] = useState(initialLevels);
   const rating = findRating(matrix, levels);
+  // In a short window, the row under the grid can be out of view.
+  const title =
+    useIsShortWindow() && rating
+      ? t('reports.severity.selected', { ...rating })
+      : t('reports.severity.set');
 
   function selectLevels(newLevels: SeverityLevels): void {
     haptics.playFeedback('selection');
@@ -57,7 +62,7 @@ export function SeveritySheet({
   );
 
   return (
-    <BottomSheet isVisible title={t('reports.severity.set')} footer={footer} onClose={onClose}>
+    <BottomSheet isVisible title={title} footer={footer} onClose={onClose}>
       <SeverityGrid matrix={matrix} value={levels} onChange={selectLevels} />
       <View accessible aria-live="polite" style={styles.selection}>
         <SeverityRow rating={rating} placeholder={t('reports.severity.noSelection')} />
