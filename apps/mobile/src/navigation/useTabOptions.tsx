@@ -1,5 +1,6 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import { useAppSelector } from '../hooks';
@@ -9,6 +10,8 @@ import { fontFamilies, typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_TAB_COUNT = 5;
+const NARROW_WINDOW_WIDTH = 360;
 
 const ICON_BY_TAB = {
   Dashboard: 'home',
@@ -18,11 +21,22 @@ const ICON_BY_TAB = {
   Profile: 'person',
 } as const;
 
+/** A label may use its tab's padding, or "Inspections" would be cut short on most phones. */
+function getLabelStyle(windowWidth: number): TextStyle {
+  return {
+    ...typography.tab,
+    fontSize: windowWidth < NARROW_WINDOW_WIDTH ? 11 : typography.tab.fontSize,
+    minWidth: windowWidth / MAX_TAB_COUNT,
+    marginHorizontal: -5,
+  };
+}
+
 export function useTabOptions(): (tabName: keyof TabParamList) => BottomTabNavigationOptions {
   const { t } = useTranslation();
   const { getTerm } = useTerms();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const failedCount = useAppSelector((state) => selectFailedRecordIds(state).length);
 
   return function getTabOptions(tabName) {
@@ -44,7 +58,7 @@ export function useTabOptions(): (tabName: keyof TabParamList) => BottomTabNavig
       // The bar has a fixed height. At large text sizes, iOS magnifies a tab on long press.
       tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
-      tabBarLabelStyle: typography.tab,
+      tabBarLabelStyle: getLabelStyle(width),
       tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
     };
   };

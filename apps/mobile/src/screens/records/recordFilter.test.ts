@@ -104,6 +104,23 @@ describe('search', () => {
   });
 });
 
+describe('order', () => {
+  it('places an inspection by its completion time, and a future one last', async () => {
+    const app = await startSignedInApp();
+    const expectedRecords = [
+      seedInspection(app.backend, {
+        status: 'completed',
+        created_at: '2020-01-01T00:00:00.000Z',
+        completed_at: new Date().toISOString(),
+      }),
+      seedReport(app.backend, { created_at: '2021-01-01T00:00:00.000Z' }),
+      seedInspection(app.backend, { scheduled_for: getDateFromToday(1) }),
+    ];
+
+    expect(await listRows(app)).toMatchObject(expectedRecords.map(({ id }) => ({ id })));
+  });
+});
+
 describe('an unfinished run', () => {
   it.each([
     ['planned', ['in_progress']],

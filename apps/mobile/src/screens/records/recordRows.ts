@@ -20,6 +20,7 @@ import {
   type RootState,
 } from '../../store';
 import { getDraftSearchableText, getOwnerId, getRecordSearchableText } from './searchText';
+import { sortRecords } from './sortRecords';
 
 export type RecordStatus = TableRecord['record']['status'];
 
@@ -76,7 +77,7 @@ const selectDraftRows = createSelector(
 const selectSubmittedRows = createSelector(
   [selectListedRecords, selectUser, selectConfig, selectToday],
   (records, user, config, today) =>
-    records.map((tableRecord): RecordRow => {
+    sortRecords(records, today).map((tableRecord): RecordRow => {
       const { table, record } = tableRecord;
       return {
         id: record.id,
@@ -93,7 +94,7 @@ const selectSubmittedRows = createSelector(
     }),
 );
 
-/** Drafts, then records, each newest first. An unfinished run replaces its planned inspection. */
+/** Drafts, then records. An unfinished run replaces its planned inspection. */
 export const selectRecordRows = createSelector(
   [selectDraftRows, selectSubmittedRows, selectUnfinishedRuns, selectRecordsById],
   (draftRows, submittedRows, runs, recordsById) => {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectCanEditAsDraft, selectCanSendAsAdHoc } from '../../store';
-import { isItemInConflict } from '../../sync/retryPolicy';
 import { spacing } from '../../theme';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { QueueButton } from './QueueButton';
@@ -13,6 +12,7 @@ import {
   selectCanSendFirst,
   selectDependentActionCount,
   selectFrontRecordId,
+  selectHasConflict,
 } from './queueCardSelectors';
 import { useQueueActions } from './useQueueActions';
 import type { QueuedRecord } from './useQueuedRecord';
@@ -28,7 +28,7 @@ interface QueueCardActionsProps {
 }
 
 export function QueueCardActions({
-  record: { id: recordId, title, tableRecord, items },
+  record: { id: recordId, title, tableRecord },
   onRequestConfirmation,
 }: QueueCardActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +38,7 @@ export function QueueCardActions({
   const canSendFirst = useAppSelector((state) => selectCanSendFirst(state, recordId));
   const canEditAsDraft = useAppSelector((state) => selectCanEditAsDraft(state, recordId));
   const canSendAsAdHoc = useAppSelector((state) => selectCanSendAsAdHoc(state, recordId));
+  const hasConflict = useAppSelector((state) => selectHasConflict(state, recordId));
   const hasActions = useAppSelector((state) => selectDependentActionCount(state, recordId) > 0);
   const isAtFront = useAppSelector((state) => selectFrontRecordId(state) === recordId);
 
@@ -60,7 +61,7 @@ export function QueueCardActions({
           onPress={() => onRequestConfirmation({ action: 'discard', recordId })}
         />
         {canRetry && <QueueButton action="retry" title={title} onPress={retryRecord} />}
-        {tableRecord && (canSendAsAdHoc || items.some(isItemInConflict)) && (
+        {tableRecord && hasConflict && (
           <QueueButton action="openRecord" title={title} onPress={() => openRecord(tableRecord)} />
         )}
         {canSendFirst && <QueueButton action="sendFirst" title={title} onPress={sendFirst} />}

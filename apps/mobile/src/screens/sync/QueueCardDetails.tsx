@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components';
 import { useAppSelector, useCurrentTime } from '../../hooks';
 import { joinDetails, listMediaCounts, useFormatters } from '../../i18n';
 import { selectRetryTimeMs } from '../../store';
 import { isUploadItem, type QueueItem } from '../../sync/queueItem';
-import { isItemInConflict } from '../../sync/retryPolicy';
 import { formatRetryDelay } from './formatRetryDelay';
-import { selectAttemptedItem, selectWaitReason } from './queueCardSelectors';
+import { selectAttemptedItem, selectHasConflict, selectWaitReason } from './queueCardSelectors';
+import { summarizeChanges } from './queuedChanges';
 import { UploadProgressText } from './UploadProgress';
 import type { QueuedRecord } from './useQueuedRecord';
 
@@ -27,21 +28,47 @@ function AttemptDetails({ item }: { item: QueueItem }): ReactElement | string {
   return joinDetails([attempts, t(`sync.card.waitReason.${waitReason}`)]);
 }
 
-/** The text under a card's title: its progress, or else its attempts, or else its contents. */
-export function QueueCardDetails({ record }: { record: QueuedRecord }): ReactElement | string {
+function Caption({ children }: PropsWithChildren): ReactElement {
+  return (
+    <AppText variant="caption" tone="neutral">
+      {children}
+    </AppText>
+  );
+}
+
+/** The text under a card's title: what is waiting, then its progress or its attempts. */
+export function QueueCardDetails({ record }: { record: QueuedRecord }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeOrDate } = useFormatters();
   const attemptedItem = useAppSelector((state) => selectAttemptedItem(state, record.id));
+  const hasConflict = useAppSelector((state) => selectHasConflict(state, record.id));
   const { activeItem, items } = record;
-
-  if (activeItem && isUploadItem(activeItem)) return <UploadProgressText item={activeItem} />;
-  if (activeItem) return t('sync.card.sending');
-  if (attemptedItem && !items.some(isItemInConflict))
-    return <AttemptDetails item={attemptedItem} />;
   const uploads = items.filter(isUploadItem).map((item) => item.payload);
   const [firstItem] = items;
-  return joinDetails([
-    firstItem && formatTimeOrDate(firstItem.created_at),
-    ...listMediaCounts(t, uploads),
-  ]);
+
+  return (
+    <>
+      <Caption>
+        {joinDetails([
+          summarizeChanges(t, items),
+          firstItem && formatTimeOrDate(firstItem.created_at),
+          ...listMediaCounts(t, uploads),
+        ])}
+      </Caption>
+      {activeItem && (
+        <Caption>
+          {isUploadItem(activeItem) ? (
+            <UploadProgressText item={activeItem} />
+          ) : (
+            t('sync.card.sending')
+          )}
+        </Caption>
+      )}
+      {!activeItem && attemptedItem && !hasConflict && (
+        <Caption>
+          <AttemptDetails item={attemptedItem} />
+        </Caption>
+      )}
+    </>
+  );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, getRecordAppearance, IconDisc } from '../../components';
 import { getRecordKind } from '../../store';
@@ -7,14 +6,12 @@ import { isUploadItem } from '../../sync/queueItem';
 import { sizes, spacing } from '../../theme';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { QueueCardDetails } from './QueueCardDetails';
-import { summarizeChanges } from './queuedChanges';
 import { SyncStateLabel } from './SyncStateLabel';
 import type { QueuedRecord } from './useQueuedRecord';
 
 export function QueueCardHeader({ record }: { record: QueuedRecord }): ReactElement {
-  const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const { id, title, tableRecord, items, activeItem } = record;
+  const { id, title, tableRecord, activeItem } = record;
   const hasProgressBar = activeItem !== undefined && isUploadItem(activeItem);
   return (
     <AppPressable
@@ -24,18 +21,13 @@ export function QueueCardHeader({ record }: { record: QueuedRecord }): ReactElem
     >
       <IconDisc {...getRecordAppearance(tableRecord && getRecordKind(tableRecord))} />
       <View style={styles.content}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="captionStrong" tone="neutral">
-            {summarizeChanges(t, items)}
-          </AppText>
-          <AppText variant="caption" tone="neutral">
-            <QueueCardDetails record={record} />
-          </AppText>
+          {!hasProgressBar && <SyncStateLabel recordId={id} variant="chip" />}
         </View>
-        {!hasProgressBar && <SyncStateLabel recordId={id} variant="chip" />}
+        <QueueCardDetails record={record} />
       </View>
     </AppPressable>
   );
@@ -43,13 +35,13 @@ export function QueueCardHeader({ record }: { record: QueuedRecord }): ReactElem
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md, minHeight: sizes.touchTarget },
-  // On a narrow screen or with large text, the chip wraps under the text.
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  // With large text, the chip wraps under the title.
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexBasis: 110 },
 });

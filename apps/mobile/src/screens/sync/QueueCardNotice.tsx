@@ -9,7 +9,7 @@ import { describeSyncErrors } from './describeSyncErrors';
 import { selectBlockingRecordId } from './queueCardSelectors';
 import type { QueuedRecord } from './useQueuedRecord';
 
-/** Says why a record is not being sent, if anything is wrong. */
+/** Says why a record is not being sent. Renders nothing while it only awaits its turn. */
 export function QueueCardNotice({ record }: { record: QueuedRecord }): ReactElement | null {
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();

@@ -24,7 +24,7 @@ describe('Sync queue list', () => {
     await openTab('Sync');
 
     expect(screen.getByText('1 item waiting')).toBeOnTheScreen();
-    expect(screen.getByText(/^\d\d:\d\d · 2 photos · 1 video$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^New report · \d\d:\d\d · 2 photos · 1 video$/)).toBeOnTheScreen();
   });
 
   it('lists pending records in sending order, then failed records', async () => {

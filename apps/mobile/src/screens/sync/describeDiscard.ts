@@ -30,12 +30,12 @@ function hasUnconfirmedWrite({ items, activeItem }: QueuedRecord): boolean {
     .some((item) => item === activeItem || (item.attempts > 0 && !isItemRefused(item)));
 }
 
-/** Each change after the record's creation with its text, then the answers and the files. */
+/** Each change with its text, then the answers and the files. A new record is listed separately. */
 function listLostChanges(
   t: TFunction,
   { items, serverCopy, answerLabels }: QueuedRecord,
 ): string[] {
-  const changes = items.filter(isWriteItem).filter((item) => !isCreation(item));
+  const changes = items.filter(isWriteItem).filter((item) => serverCopy || !isCreation(item));
   const answerCount = findInspectionCompletion(items)?.answers.length;
   return [
     ...changes.flatMap((item) => [

@@ -77,12 +77,18 @@ export function selectWaitReason(state: RootState, item: QueueItem): WaitReason 
   return selectIsOffline(state) ? 'offline' : 'queue_order';
 }
 
-/** A conflict is final, because a retry would send the same stale `status_version`. */
+/** True when someone else changed the record first, so that the same request cannot succeed. */
+export function selectHasConflict(state: RootState, recordId: string): boolean {
+  return (
+    selectRecordQueueItems(state, recordId).some(isItemInConflict) ||
+    selectCanSendAsAdHoc(state, recordId)
+  );
+}
+
 export function selectCanRetry(state: RootState, recordId: string): boolean {
-  const items = selectRecordQueueItems(state, recordId);
-  if (selectRecordActiveItem(state, recordId) || items.some(isItemInConflict)) return false;
-  if (selectCanSendAsAdHoc(state, recordId)) return false;
-  return items.some(isItemFailed) || selectItemInBackOff(state, recordId) !== undefined;
+  if (selectRecordActiveItem(state, recordId) || selectHasConflict(state, recordId)) return false;
+  const hasFailedItem = selectRecordQueueItems(state, recordId).some(isItemFailed);
+  return hasFailedItem || selectItemInBackOff(state, recordId) !== undefined;
 }
 
 /** True when the record waits behind another record, or its write waits behind its own uploads. */

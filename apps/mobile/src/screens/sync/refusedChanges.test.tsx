@@ -89,7 +89,7 @@ describe('a change whose record is no longer cached', () => {
     await app.restartApp();
     await openTab('Sync');
 
-    expect(screen.getByText('Marked done')).toBeOnTheScreen();
+    expect(screen.getByText(/^Marked done · /)).toBeOnTheScreen();
     expect(screen.getByText(NOTE)).toBeOnTheScreen();
   });
 });
