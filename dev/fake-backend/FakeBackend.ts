@@ -1,4 +1,4 @@
-import type { Report, TableRecord, TenantConfig, User } from '@toeboard/shared';
+import type { MediaUpload, Report, TableRecord, TenantConfig, User } from '@toeboard/shared';
 import type { TenantFile, UserInput } from '../demo';
 import { createSequentialIdGenerator, type FakeEnvironment } from './environment';
 import type { Fault, MethodName } from './faults';
@@ -38,6 +38,11 @@ export class FakeBackend extends InMemoryBackend {
   /** Stores a record in any state without validation, and publishes the change. */
   seedRecord(entry: TableRecord): void {
     this.records.saveRecord(copyJson(entry));
+  }
+
+  /** Stores a file without a request. A record that is seeded later gets it attached. */
+  seedFile(upload: MediaUpload, uploader: User, bytes: Uint8Array): void {
+    this.media.saveFile(upload, uploader, bytes);
   }
 
   /** While unreachable, every call fails with `no_response` and event connections close. */

@@ -5,6 +5,7 @@ import {
   mediaUploadSchema,
   parseInput,
   UPLOAD_CHUNK_BYTES,
+  type Actor,
   type Media,
   type MediaFile,
   type MediaOwner,
@@ -32,6 +33,10 @@ interface PartialUpload {
   offset: number;
 }
 
+function getFileKey(upload: MediaUpload, actor: Actor): string {
+  return `${actor.tenant_id}/${actor.id}/${upload.id}`;
+}
+
 export class MediaStore {
   private readonly filesByKey = new Map<string, StoredMedia>();
   private readonly partialUploadsByKey = new Map<string, PartialUpload>();
@@ -46,8 +51,13 @@ export class MediaStore {
     assertCanUploadMedia(actor, config.tenant, upload);
     assertMediaSize(upload.kind, transfer.file.sizeBytes);
 
-    const key = `${actor.tenant_id}/${actor.id}/${upload.id}`;
-    const bytes = await this.receiveBytes(key, transfer);
+    const bytes = await this.receiveBytes(getFileKey(upload, actor), transfer);
+    return this.saveFile(upload, actor, bytes);
+  }
+
+  /** Returns the first file that `actor` stored under the id. */
+  saveFile(upload: MediaUpload, actor: Actor, bytes: Uint8Array): StoredMedia {
+    const key = getFileKey(upload, actor);
     const file = this.filesByKey.get(key) ?? {
       ...upload,
       uploader_id: actor.id,

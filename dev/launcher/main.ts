@@ -1,6 +1,7 @@
 import { reportFailure } from '../../apps/server/src/reportFailure';
 import { readDatabaseUrl } from '../../apps/server/src/settings';
 import { getDevDatabaseUrl } from '../databaseUrl';
+import { MEDIA_DIRECTORY } from './paths';
 import { prepareDatabase } from './prepareDatabase';
 import { runServices } from './runServices';
 import { defineApiService, defineMetroService, definePreviewService } from './services';
@@ -12,7 +13,7 @@ async function runDevelopmentServices(): Promise<void> {
   process.env.DATABASE_URL = getDevDatabaseUrl();
   const databaseUrl = readDatabaseUrl(process.env);
   const settings = readLauncherSettings(process.env);
-  await prepareDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl, MEDIA_DIRECTORY);
 
   const { PORT, METRO_PORT, PREVIEW_PORT, LAN_ADDRESS } = settings;
   const apiUrl = `http://localhost:${PORT}`;

@@ -1,8 +1,10 @@
+import { tmpdir } from 'node:os';
 import { expect, it, onTestFinished } from 'vitest';
 import { generateId } from '../../test/support/builders';
 import { findFreePort } from '../../test/support/loopbackServer';
 import { createTestEnvironment } from '../../test/support/server';
 import { createEmptyDatabase } from '../../test/support/server/testDatabase';
+import { listMediaFiles } from '../../test/support/server/testMedia';
 import { ALL_DEMO_USERS, CONSTRUCTION_TENANT, DEMO_USERS } from '../demo';
 import { prepareDatabase } from './prepareDatabase';
 
@@ -11,7 +13,7 @@ async function prepareMissingDatabase() {
   await database.drop();
   const environment = await createTestEnvironment(database);
   onTestFinished(environment.destroy);
-  await prepareDatabase(database.databaseUrl);
+  await prepareDatabase(database.databaseUrl, environment.mediaDirectory);
   return environment;
 }
 
@@ -23,12 +25,32 @@ it('creates a missing database with the demo users', async () => {
   expect(new Set(rows)).toEqual(new Set(ALL_DEMO_USERS.map(({ email }) => ({ email }))));
 });
 
+it('stores a file for each media item of the demo history', async () => {
+  const environment = await prepareMissingDatabase();
+
+  const rows = await environment.query('select upload_state, count(*)::int from media group by 1');
+
+  const files = await listMediaFiles(environment, 'files');
+  expect(rows).toEqual([{ upload_state: 'uploaded', count: files.length }]);
+});
+
+it('adds no record on the second run', async () => {
+  const { databaseUrl, mediaDirectory, query } = await prepareMissingDatabase();
+  const listEvents = () => query('select id from status_events order by id');
+  const expectedEvents = await listEvents();
+
+  await prepareDatabase(databaseUrl, mediaDirectory);
+
+  expect(await listEvents()).toEqual(expectedEvents);
+});
+
 it("keeps a developer's changes on the second run", async () => {
-  const { databaseUrl, applyTenant, setUserActive, query } = await prepareMissingDatabase();
+  const { databaseUrl, mediaDirectory, applyTenant, setUserActive, query } =
+    await prepareMissingDatabase();
   await applyTenant({ ...CONSTRUCTION_TENANT, name: 'Renamed' });
   const { email } = await setUserActive(DEMO_USERS.worker.email, false);
 
-  await prepareDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl, mediaDirectory);
 
   expect(await query('select name from tenants')).toContainEqual({ name: 'Renamed' });
   expect(await query('select email from users where not active')).toEqual([{ email }]);
@@ -38,9 +60,10 @@ it('names the address but not the password when PostgreSQL is unreachable', asyn
   const address = `127.0.0.1:${await findFreePort()}/toeboard_dev`;
   const password = generateId();
 
-  const error = await prepareDatabase(`postgres://developer:${password}@${address}`).catch(
-    (reason) => reason,
-  );
+  const error = await prepareDatabase(
+    `postgres://developer:${password}@${address}`,
+    tmpdir(),
+  ).catch((reason) => reason);
 
   expect(error).toMatchObject({ name: 'CommandError', message: expect.stringContaining(address) });
   expect(error.message).not.toContain(password);

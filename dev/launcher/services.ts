@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { loadJwtSecret } from './jwtSecret';
-import { resolveRepositoryPath } from './paths';
+import { MEDIA_DIRECTORY, resolveRepositoryPath } from './paths';
 import type { Service } from './runServices';
 import type { LauncherSettings } from './settings';
 
@@ -44,7 +44,7 @@ export function defineApiService(settings: LauncherSettings, databaseUrl: string
       PORT: String(PORT),
       DATABASE_URL: databaseUrl,
       JWT_SECRET: loadJwtSecret(resolveRepositoryPath('.data/jwt-secret')),
-      MEDIA_DIRECTORY: resolveRepositoryPath('.data/media'),
+      MEDIA_DIRECTORY,
       CORS_ORIGINS: `http://localhost:${PREVIEW_PORT},http://127.0.0.1:${PREVIEW_PORT}`,
     },
   };
