@@ -11,7 +11,7 @@ export class ActionPage extends PageObject {
   async raiseAction(title: string, ownerName: string): Promise<void> {
     await this.getButton('Raise action').click();
     await this.titleInput.fill(title);
-    await this.page.getByLabel('Owner').selectOption({ label: ownerName });
+    await this.page.getByRole('combobox', { name: 'Owner' }).selectOption({ label: ownerName });
     await this.page.getByRole('radio', { name: 'Tomorrow' }).click();
     await this.getButton('Raise').click();
     await expect(this.titleInput).toBeHidden();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -10,16 +10,12 @@ export interface Fact {
   warning?: string | null;
 }
 
-/** At the default text size. Columns that do not fit side by side are stacked. */
-const MIN_COLUMN_WIDTH = 110;
-
-/** Labelled values, side by side. */
+/** Labelled values, side by side where they fit and otherwise stacked. */
 export function FactColumns({ facts }: { facts: Fact[] }): ReactElement {
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.columns}>
       {facts.map(({ label, value, warning }) => (
-        <View key={label} accessible style={[styles.column, { flexBasis }]}>
+        <View key={label} accessible style={styles.column}>
           <AppText variant="caption" tone="neutral">
             {label}
           </AppText>

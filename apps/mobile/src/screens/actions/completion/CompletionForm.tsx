@@ -4,25 +4,19 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Card,
-  FormScreen,
   IconDisc,
   LimitedTextField,
   ListRow,
   Notice,
   RECORD_APPEARANCE,
-  ScreenHeader,
 } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { selectAction, submitActionCompletion, type ActionCompletionDraft } from '../../../store';
-import {
-  DeleteDraftButton,
-  DraftFormFooter,
-  DraftSaveStatus,
-  SaveFailureNotice,
-} from '../../forms';
+import { DraftFormScreen } from '../../forms/DraftFormScreen';
 import { DraftMediaField } from '../../media';
 import { ReasonNotice } from '../ReasonNotice';
 import { useAutosavedForm } from '../useAutosavedForm';
@@ -51,34 +45,25 @@ export function CompletionForm({ initialDraft }: CompletionFormProps): ReactElem
       validate: (note) => noteSchema.safeParse(note).success || t('actions.errors.noteRequired'),
     },
   });
+  const terms = { action: getInlineTerm('action') };
+  const existingMediaCount = action?.media.length ?? 0;
   const reviewButton = {
     label: t('actions.completion.review'),
     onPress: () => navigation.popTo('ActionDetail', { actionId }),
   };
 
   return (
-    <FormScreen
+    <DraftFormScreen
+      draftId={draftId}
+      submission={submission}
       submitCount={form.formState.submitCount}
-      header={
-        <ScreenHeader
-          title={t('actions.operations.complete')}
-          onBack={navigation.goBack}
-          trailing={<DraftSaveStatus draftId={draftId} />}
-        />
-      }
-      footer={
-        <DraftFormFooter
-          draftId={draftId}
-          submission={submission}
-          disabledReason={conflict ? t('actions.completion.cannotSend') : undefined}
-        />
-      }
+      title={t('actions.operations.complete')}
+      disabledReason={conflict ? t('actions.completion.cannotSend') : undefined}
     >
-      <SaveFailureNotice />
       {conflict && (
         <Notice
           tone="danger"
-          title={t(`actions.completion.conflict.${conflict}`, { action: getInlineTerm('action') })}
+          title={t(`actions.completion.conflict.${conflict}`, terms)}
           message={t('actions.completion.kept')}
           action={conflict === 'missing' ? undefined : reviewButton}
         />
@@ -101,7 +86,11 @@ export function CompletionForm({ initialDraft }: CompletionFormProps): ReactElem
         onChangeText={field.onChange}
       />
       <DraftMediaField draftId={draftId} />
-      <DeleteDraftButton draftId={draftId} />
-    </FormScreen>
+      {existingMediaCount > 0 && (
+        <AppText variant="caption" tone="neutral">
+          {t('actions.completion.existingMedia', { ...terms, count: existingMediaCount })}
+        </AppText>
+      )}
+    </DraftFormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CorrectiveAction } from '@toeboard/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components';
 import { useAppDispatch, useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
@@ -19,16 +19,20 @@ interface ActionButtonsProps {
 
 type ButtonProps = Omit<ComponentProps<typeof Button>, 'label'>;
 
+/** In a narrower window, Reopen and Verify share a row only without the icon. */
+const MIN_WIDTH_FOR_ICON = 340;
+
 export function ActionButtons({
   action,
   operations,
   onRequestReason,
 }: ActionButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { getTerm } = useTerms();
+  const { getTerm, getInlineTerm } = useTerms();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runCommand, isRunning } = useQueueCommand();
+  const icon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON ? 'checkmark' : undefined;
 
   function openCompletionForm(): void {
     navigation.navigate('ActionCompletion', { draftId: dispatch(startActionCompletion(action)) });
@@ -50,8 +54,8 @@ export function ActionButtons({
       variant: 'tinted',
       onPress: () => navigation.navigate('ActionEdit', { actionId: action.id }),
     },
-    verify: { icon: 'checkmark', isLoading: isRunning, onPress: verifyAction, style: styles.main },
-    complete: { icon: 'checkmark', onPress: openCompletionForm, style: styles.main },
+    verify: { icon, isLoading: isRunning, onPress: verifyAction, style: styles.main },
+    complete: { icon, onPress: openCompletionForm, style: styles.main },
   };
 
   return (
@@ -59,7 +63,7 @@ export function ActionButtons({
       {operations.map((operation) => (
         <Button
           key={operation}
-          label={t(`actions.operations.${operation}`)}
+          label={t(`actions.operations.${operation}`, { action: getInlineTerm('action') })}
           style={styles.secondary}
           {...propsByOperation[operation]}
         />

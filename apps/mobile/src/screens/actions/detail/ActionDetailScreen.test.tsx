@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
+import { buildInspection, generateId } from '../../../../../../test/support/builders';
 import { pressButton } from '../../../../../../test/support/jest';
 import {
   findServerAction,
@@ -11,7 +12,7 @@ import {
   seedTransition,
   typeText,
 } from '../../../../../../test/support/jest/actionFixtures';
-import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
+import { buildUserContext, seedReport } from '../../../../../../test/support/jest/recordFixtures';
 
 const { worker, supervisor, office } = DEMO_USERS;
 
@@ -52,11 +53,31 @@ describe('an open action', () => {
     expect(screen.queryByRole('button', { name: /Raised from/ })).toBeNull();
   });
 
+  it('names the inspection item that it was raised from', async () => {
+    const context = buildUserContext(backend, worker);
+    const [checklist] = context.config.checklists;
+    const inspection = buildInspection(context);
+    const answer = {
+      id: generateId(),
+      inspection_id: inspection.id,
+      item_id: checklist.items[1].id,
+      result: 'fail',
+      note: 'Open edge',
+    };
+    backend.seedRecord({
+      table: 'inspections',
+      record: { ...inspection, status: 'completed', completed_at: context.now, answers: [answer] },
+    });
+    seedAction(backend, { source_type: 'inspection_answer', source_id: answer.id });
+    await openAction(backend, worker);
+    expect(screen.getByRole('button', { name: `${checklist.name}, item 2` })).toBeOnTheScreen();
+  });
+
   it('is not closed without a reason', async () => {
     seedAction(backend);
     await openAction(backend, supervisor);
-    await pressButton('Close');
     await pressButton('Close action');
+    await pressButton('Close without verifying');
     expect(screen.getByText('Enter a reason')).toBeOnTheScreen();
     expect(findServerAction(backend).status).toBe('open');
   });
@@ -64,9 +85,9 @@ describe('an open action', () => {
   it('is closed with a reason', async () => {
     seedAction(backend);
     const app = await openAction(backend, supervisor);
-    await pressButton('Close');
-    typeText('Reason', 'Raised twice');
     await pressButton('Close action');
+    typeText('Reason', 'Raised twice');
+    await pressButton('Close without verifying');
     await app.waitForSync();
     expect(findServerAction(backend).status_events.at(-1)).toMatchObject({
       to_status: 'closed',

@@ -15,6 +15,7 @@ import { ActionHistoryCard } from './ActionHistoryCard';
 import { listActionOperations } from './actionOperations';
 import { ActionReasonSheet, type ReasonRequest } from './ActionReasonSheet';
 import { ActionSummaryCard } from './ActionSummaryCard';
+import { UnsentCompletionNotice } from './UnsentCompletionNotice';
 import { VerifierNote } from './VerifierNote';
 import { WorkDoneCard } from './WorkDoneCard';
 
@@ -89,7 +90,10 @@ export function ActionDetailScreen({
             <ActionHistoryCard action={action} />
           </>
         ) : (
-          <MissingActionState />
+          <>
+            <UnsentCompletionNotice actionId={actionId} />
+            <MissingActionState />
+          </>
         )}
       </Screen>
       {reasonRequest && (

@@ -36,8 +36,8 @@ export function ActionHistoryCard({ action }: { action: CorrectiveAction }): Rea
     },
   };
   const fieldDescriptions: Record<string, FieldDescription> = {
-    title: { label: t('actions.form.title') },
-    description: { label: t('actions.form.description') },
+    title: { label: t('reports.form.title') },
+    description: { label: t('reports.form.description') },
     owner_id: { label: t('actions.form.owner'), formatValue: (id) => getUserName(String(id)) },
     due_date: { label: t('actions.form.dueDate'), formatValue: (date) => formatDate(String(date)) },
     site_id: {

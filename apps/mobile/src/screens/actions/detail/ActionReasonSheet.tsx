@@ -25,12 +25,12 @@ export function ActionReasonSheet({
   const { t } = useTranslation();
   const { getTerm, getInlineTerm } = useTerms();
   const getUserName = useUserNames();
-  const title = t(`actions.${transition}.title`, { action: getInlineTerm('action') });
+  const terms = { action: getInlineTerm('action') };
   return (
     <ReasonSheet
-      title={title}
+      title={t(`actions.${transition}.title`, terms)}
       message={t(`actions.${transition}.message`, { name: getUserName(owner_id) })}
-      confirmLabel={title}
+      confirmLabel={t(`actions.${transition}.confirm`, terms)}
       confirmVariant={transition === 'close' ? 'danger' : 'primary'}
       successTitle={t(`actions.${transition}.success`, { action: getTerm('action') })}
       buildCommand={(reason) =>

@@ -33,7 +33,7 @@ export function ActionSummaryCard({ action }: { action: CorrectiveAction }): Rea
     >
       <RefusedContent actionId={action.id} />
       <ReasonNotice action={action} />
-      <UnsentCompletionNotice action={action} />
+      <UnsentCompletionNotice actionId={action.id} />
       {action.description !== '' && <AppText selectable>{action.description}</AppText>}
       <MediaGallery media={partitionActionMedia(action).generalMedia} />
       <Divider />

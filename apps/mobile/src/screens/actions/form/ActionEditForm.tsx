@@ -71,11 +71,7 @@ export function ActionEditForm({
           />
         }
       >
-        <ActionFields
-          control={form.control}
-          isLinked={source_id !== null}
-          savedDueDate={due_date}
-        />
+        <ActionFields form={form} isLinked={source_id !== null} savedDueDate={due_date} />
       </FormScreen>
       <UnsavedChangesDialog hasChanges={form.formState.isDirty && !isSaved} />
     </>

@@ -1,17 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { canRaiseAction } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, ScreenHeader } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { selectHasModule, selectUser, submitActionDraft, type ActionDraft } from '../../../store';
-import {
-  DeleteDraftButton,
-  DraftFormFooter,
-  DraftSaveStatus,
-  SaveFailureNotice,
-} from '../../forms';
+import { DraftFormScreen } from '../../forms/DraftFormScreen';
 import { DraftMediaField } from '../../media';
 import { SourceCard } from '../SourceCard';
 import { useAutosavedForm } from '../useAutosavedForm';
@@ -21,7 +14,6 @@ export function ActionForm({ initialDraft }: { initialDraft: ActionDraft }): Rea
   const { id: draftId, source_type, source_id } = initialDraft;
   const { t } = useTranslation();
   const { getTerm, getInlineTerm } = useTerms();
-  const navigation = useNavigation();
   const isAllowed = useAppSelector(
     (state) => selectHasModule(state, 'actions') && canRaiseAction(selectUser(state), source_type),
   );
@@ -32,29 +24,17 @@ export function ActionForm({ initialDraft }: { initialDraft: ActionDraft }): Rea
   );
 
   return (
-    <FormScreen
+    <DraftFormScreen
+      draftId={draftId}
+      submission={submission}
       submitCount={form.formState.submitCount}
-      header={
-        <ScreenHeader
-          title={t('actions.form.heading', { action: getInlineTerm('action') })}
-          onBack={navigation.goBack}
-          trailing={<DraftSaveStatus draftId={draftId} />}
-        />
-      }
-      footer={
-        <DraftFormFooter
-          draftId={draftId}
-          submission={submission}
-          submitLabel={t('actions.form.submit')}
-          disabledReason={isAllowed ? undefined : t('actions.notAllowed')}
-        />
-      }
+      title={t('actions.form.heading', { action: getInlineTerm('action') })}
+      submitLabel={t('actions.form.submit')}
+      disabledReason={isAllowed ? undefined : t('actions.notAllowed')}
     >
-      <SaveFailureNotice />
       {source_id !== null && <SourceCard sourceType={source_type} sourceId={source_id} />}
-      <ActionFields control={form.control} isLinked={source_id !== null} />
+      <ActionFields form={form} isLinked={source_id !== null} />
       <DraftMediaField draftId={draftId} />
-      <DeleteDraftButton draftId={draftId} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

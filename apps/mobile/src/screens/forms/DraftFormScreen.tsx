@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { FormScreen, ScreenHeader } from '../../components';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { DraftFormFooter } from './DraftFormFooter';
+import { DraftSaveStatus } from './DraftSaveStatus';
+import { SaveFailureNotice } from './SaveFailureNotice';
+
+interface DraftFormScreenProps extends ComponentProps<typeof DraftFormFooter> {
+  title: string;
+  submitCount: number;
+  children: ReactNode;
+}
+
+/** Surrounds a draft's fields with its save status and its Save, Submit and Delete buttons. */
+export function DraftFormScreen({
+  title,
+  submitCount,
+  children,
+  ...footerProps
+}: DraftFormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const saveStatus = <DraftSaveStatus draftId={footerProps.draftId} />;
+  return (
+    <FormScreen
+      submitCount={submitCount}
+      header={<ScreenHeader title={title} onBack={navigation.goBack} trailing={saveStatus} />}
+      footer={<DraftFormFooter {...footerProps} />}
+    >
+      <SaveFailureNotice />
+      {children}
+      <DeleteDraftButton draftId={footerProps.draftId} />
+    </FormScreen>
+  );
+}

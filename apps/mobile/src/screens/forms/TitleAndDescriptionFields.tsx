@@ -1,0 +1,52 @@
+import { descriptionSchema, titleSchema } from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { Controller, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getMaxLengthError, LimitedTextField } from '../../components';
+import { getTitleError } from '../reports/fields/fieldErrors';
+
+/** It needs a `FormProvider` whose values include `title` and `description`. */
+export function TitleAndDescriptionFields({
+  titlePlaceholder,
+}: {
+  titlePlaceholder: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ title: string; description: string }>();
+  return (
+    <>
+      <Controller
+        control={control}
+        name="title"
+        rules={{ validate: (title) => getTitleError(t, title) }}
+        render={({ field, fieldState }) => (
+          <LimitedTextField
+            schema={titleSchema}
+            label={t('reports.form.title')}
+            hint={t('reports.form.required')}
+            placeholder={titlePlaceholder}
+            enterKeyHint="done"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="description"
+        rules={{ validate: (description) => getMaxLengthError(t, descriptionSchema, description) }}
+        render={({ field }) => (
+          <LimitedTextField
+            multiline
+            schema={descriptionSchema}
+            label={t('reports.form.description')}
+            hint={t('reports.form.optional')}
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}
