@@ -49,7 +49,7 @@ const transitionItemSchema = queueItemBaseSchema.extend({
   op: z.literal('transition'),
   table: recordTableSchema,
   payload: recordTransitionSchema,
-  /** On a scheduled inspection's completion: what resending it as ad hoc needs, without the cache. */
+  /** On an inspection's completion: what resending it as ad hoc needs, without the cache. */
   run: z
     .object({ checklist_id: z.string(), site_id: z.string(), started_at: z.string() })
     .optional(),

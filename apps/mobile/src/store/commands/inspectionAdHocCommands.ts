@@ -12,7 +12,7 @@ import { CommandError } from './CommandError';
 import { finishInspectionRun } from './inspectionRunCommands';
 import type { SubmitOutcome } from './recordCommands';
 
-// Both commands give the ad hoc inspection the id of the run's draft, and replace rows under their
+// Both commands derive the ad hoc inspection's id from the run's own ids, and replace rows under their
 // existing keys in one write. An interruption therefore leaves the whole run on one id or the other,
 // and a repeated conversion cannot create a second inspection.
 
@@ -51,9 +51,9 @@ export function sendAsAdHoc(inspectionId: string): AppThunk<Promise<string | nul
   return async (dispatch, getState, { persistence, generateId }) => {
     const refusedRun = selectRefusedRun(getState(), inspectionId);
     if (!refusedRun) return null;
-    const { adHocId } = refusedRun;
+    const { adHocId, completionItem } = refusedRun;
     const runItems = selectRecordQueueItems(getState(), inspectionId).filter(
-      (item) => item.draft_id === adHocId,
+      (item) => item.draft_id === completionItem.draft_id,
     );
     const lastSequenceNumber = Object.values(getState().queue.entities).reduce(
       (maximum, item) => Math.max(maximum, item.sequence_number),

@@ -74,7 +74,9 @@ export function answerChecklistItem(
     if (!run) return;
     const now = getTimestamp();
     const answer = selectRunAnswers(getState(), runId).get(itemId);
-    if (!run.started_at) dispatch(draftActions.draftSaved({ ...run, started_at: now }));
+    if (!run.started_at) {
+      dispatch(draftActions.draftSaved({ ...run, started_at: now, updated_at: now }));
+    }
     dispatch(
       draftActions.draftSaved({
         ...(answer ?? buildDraftBase(generateId(), run.record_id, now)),
@@ -112,7 +114,7 @@ function listAnswerInputs(state: RootState, runId: string): InspectionAnswerInpu
 }
 
 function buildRunWrites(state: RootState, run: InspectionRunDraft, now: string): QueueOperation[] {
-  const completion = buildTransitionOperation(
+  const transition = buildTransitionOperation(
     run.record_id,
     {
       table: 'inspections',
@@ -123,13 +125,11 @@ function buildRunWrites(state: RootState, run: InspectionRunDraft, now: string):
     },
     now,
   );
-  if (isAdHocRun(run)) {
-    const fields = buildAdHocInput(run, selectUser(state).id);
-    return [buildUpsertOperation({ table: 'inspections', id: run.id, fields }), completion];
-  }
   const { checklist_id, site_id, started_at = now } = run;
-  const scheduledCompletion = { ...completion, run: { checklist_id, site_id, started_at } };
-  return [scheduledCompletion];
+  const completion = { ...transition, run: { checklist_id, site_id, started_at } };
+  if (!isAdHocRun(run)) return [completion];
+  const fields = buildAdHocInput(run, selectUser(state).id);
+  return [buildUpsertOperation({ table: 'inspections', id: run.id, fields }), completion];
 }
 
 /** True for a delivered run whose draft came back after a restart because its deletion failed. */

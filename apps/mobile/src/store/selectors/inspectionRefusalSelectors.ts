@@ -14,14 +14,14 @@ import { classifyRunConflict, type RunConflict } from './inspectionRunSelectors'
 import { selectQueueItemsByRecordId } from './queueSelectors';
 import { selectUser } from './sessionSelectors';
 
-/** A finished run that the server refused, because its scheduled inspection changed meanwhile. */
+/** A finished run that the server refused, because its inspection changed meanwhile. */
 export interface RefusedRun {
   conflict: RunConflict;
   completionItem: TransitionItem;
-  /** The id of the run's draft. A run has this one ad hoc id however often it is converted. */
+  /** The id of the run's draft, or that of its completion if the refused inspection has that id. */
   adHocId: string;
   adHocInput: InspectionInput;
-  /** The run's answers and media, under the id of the scheduled inspection. */
+  /** The run's answers and media, under the id of the refused inspection. */
   result: Inspection;
 }
 
@@ -43,8 +43,9 @@ export const selectRefusedRuns = createSelector(
     [...itemsByRecordId.values()].flatMap((items): RefusedRun[] => {
       const completionItem = findRefusedCompletion(items);
       if (!completionItem) return [];
-      const { record_id, draft_id: adHocId, payload, run } = completionItem;
-      if (!run || !('answers' in payload) || adHocId === null) return [];
+      const { record_id, draft_id, payload, run } = completionItem;
+      if (!run || !('answers' in payload) || draft_id === null) return [];
+      const adHocId = draft_id === record_id ? completionItem.id : draft_id;
       const serverCopy = serverCopies[record_id];
       const inspection = serverCopy?.table === 'inspections' ? serverCopy.record : undefined;
       // The server holds these answers already if a restored draft was finished a second time.
