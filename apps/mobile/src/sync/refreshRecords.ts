@@ -1,18 +1,21 @@
 import { LIMITS, listPageRecords } from '@toeboard/shared';
+import type { Draft } from '../store/drafts';
 import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
 import { recordActions } from '../store/slices/recordsSlice';
 import type { AppStore, SyncContext } from '../store/types';
 
+const REPORT_DRAFT_KINDS: Draft['kind'][] = ['new_report', 'report_edit', 'report_media'];
+
 /**
- * A record with queue items or a draft stays cached, because unsent work is shown on top of it. An
- * inspection run needs no cached copy, and the copy's absence is how it detects a reassignment.
+ * A record with queue items or a report draft stays cached, because unsent work is shown on top of
+ * it. Other drafts need no cached copy, and the copy's absence is how they detect a reassignment.
  */
 function dropRecords(store: AppStore, recordIds: string[]): void {
   const state = store.getState();
   const itemsByRecordId = selectQueueItemsByRecordId(state);
   const draftRecordIds = new Set(
     Object.values(state.drafts.entities)
-      .filter(({ kind }) => kind !== 'inspection_run' && kind !== 'inspection_answer')
+      .filter(({ kind }) => REPORT_DRAFT_KINDS.includes(kind))
       .map((draft) => draft.record_id),
   );
   const droppableIds = recordIds.filter(

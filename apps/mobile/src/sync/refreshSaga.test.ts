@@ -1,7 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../dev/demo';
-import { HOUR_MS, startSignedInApp } from '../../../../test/support/runtime';
-import { selectConfig, selectMetadata, selectRecords, selectReport } from '../store';
+import { flushPromises, HOUR_MS, startSignedInApp } from '../../../../test/support/runtime';
+import { raiseAction } from '../../../../test/support/runtime/actionFlows';
+import {
+  enqueueUpdate,
+  selectAction,
+  selectConfig,
+  selectMetadata,
+  selectRecords,
+  selectReport,
+  startActionCompletion,
+} from '../store';
 
 const TENANT_WITHOUT_REPORTS = { ...CONSTRUCTION_TENANT, modules: ['actions'] };
 
@@ -60,6 +69,17 @@ describe('records', () => {
     app.backend.applyTenant(TENANT_WITHOUT_REPORTS);
     await app.setForeground(true);
     expect(selectRecords(app.state)).toHaveLength(1);
+  });
+
+  it('drops a reassigned action that has only a completion draft', async () => {
+    const app = await startSignedInApp();
+    const supervisorApp = await app.startOtherApp(DEMO_USERS.supervisor);
+    const id = await raiseAction(supervisorApp);
+    app.store.dispatch(startActionCompletion(selectAction(app.state, id)));
+    const fields = { owner_id: app.backend.getUser(DEMO_USERS.office.email).id };
+    await supervisorApp.store.dispatch(enqueueUpdate({ table: 'corrective_actions', id, fields }));
+    await flushPromises();
+    expect(selectRecords(app.state)).toEqual([]);
   });
 
   it('repeats a failed refresh after 30 s', async () => {
