@@ -80,6 +80,15 @@ describe('marking an action done', () => {
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
   });
 
+  it('keeps the note readable when the action is reassigned meanwhile', async () => {
+    const app = await openCompletionForm();
+    typeText('Work done', NOTE);
+    seedEdit(backend, { owner_id: backend.getUser(office.email).id });
+    await refreshApp(app);
+    expect(screen.getByText('This action is no longer available to you')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
   it('shows the note with the refusal when the action was reassigned before it synced', async () => {
     const app = await openCompletionForm();
     await app.setAirplaneMode(true);
