@@ -5,6 +5,9 @@ import {
   type ConnectionEvent,
   type Credentials,
   type EventConnection,
+  type ExportTable,
+  type Insights,
+  type InsightsQuery,
   type Manifest,
   type MediaFile,
   type MediaUpload,
@@ -12,6 +15,9 @@ import {
   type RecordTable,
   type RequestOptions,
   type RuleContext,
+  type SearchFilter,
+  type SearchPage,
+  type SearchQuery,
   type TableRecord,
   type TaggedResponse,
   type TenantConfig,
@@ -23,11 +29,14 @@ import {
 } from '@toeboard/shared';
 import type { FakeEnvironment } from './environment';
 import { EventBroker } from './EventBroker';
+import { exportCsv } from './exportCsv';
 import { FakeNetwork, type RequestHandler } from './FakeNetwork';
 import type { MethodName } from './faults';
+import { getInsights } from './insights';
 import { copyJson, tagResponse } from './json';
 import { MediaStore } from './MediaStore';
 import { RecordStore } from './RecordStore';
+import { searchRecords } from './search';
 import { SessionStore } from './SessionStore';
 import { TenantStore } from './TenantStore';
 
@@ -107,6 +116,28 @@ export class InMemoryBackend implements BackendClient {
   transitionRecord(request: TransitionRequest, options: RequestOptions): Promise<TableRecord> {
     return this.sendUserRequest('transitionRecord', options, (context) =>
       this.records.transitionRecord(copyJson(request), context),
+    );
+  }
+
+  searchRecords(
+    table: RecordTable,
+    query: SearchQuery,
+    options: RequestOptions,
+  ): Promise<SearchPage> {
+    return this.sendUserRequest('searchRecords', options, (context) =>
+      searchRecords(this.records.listVisibleRecords(context), table, query, context),
+    );
+  }
+
+  getInsights(query: InsightsQuery, options: RequestOptions): Promise<Insights> {
+    return this.sendUserRequest('getInsights', options, (context) =>
+      getInsights(this.records.listVisibleRecords(context), query, context),
+    );
+  }
+
+  exportCsv(table: ExportTable, filter: SearchFilter, options: RequestOptions): Promise<string> {
+    return this.sendUserRequest('exportCsv', options, (context) =>
+      exportCsv(this.records.listVisibleRecords(context), table, filter, context),
     );
   }
 

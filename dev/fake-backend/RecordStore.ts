@@ -121,7 +121,7 @@ export class RecordStore {
     return next;
   }
 
-  private listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {
+  listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {
     return this.listRecords().filter((entry) => canViewRecord(actor, config.tenant, entry));
   }
 

@@ -82,6 +82,12 @@ export function bindToConnectivity(
       sendRequest(() => client.upsertRecord(request, addLinkSignal(options))),
     transitionRecord: (request, options) =>
       sendRequest(() => client.transitionRecord(request, addLinkSignal(options))),
+    searchRecords: (table, query, options) =>
+      sendRequest(() => client.searchRecords(table, query, addLinkSignal(options))),
+    getInsights: (query, options) =>
+      sendRequest(() => client.getInsights(query, addLinkSignal(options))),
+    exportCsv: (table, filter, options) =>
+      sendRequest(() => client.exportCsv(table, filter, addLinkSignal(options))),
     uploadMedia: (upload, file, options) =>
       sendRequest(() => client.uploadMedia(upload, file, addLinkSignal(options))),
     uploadMediaResumable: (upload, file, options) =>

@@ -1,9 +1,11 @@
 import type { AuthResponse, Credentials } from '../schemas/auth';
 import type { TenantConfig } from '../schemas/config';
 import type { ServerEvent } from '../schemas/events';
+import type { Insights, InsightsQuery } from '../schemas/insights';
 import type { MediaUpload, MediaUploadResult } from '../schemas/media';
 import type { RecordTable } from '../schemas/recordBase';
 import type { Manifest, TableRecord, WorkingSetPage } from '../schemas/records';
+import type { ExportTable, SearchFilter, SearchPage, SearchQuery } from '../schemas/search';
 import type { RecordTransition } from '../schemas/transition';
 import type { RecordUpsert } from '../schemas/upsert';
 
@@ -86,6 +88,16 @@ export interface BackendClient {
   upsertRecord: (request: UpsertRequest, options: RequestOptions) => Promise<TableRecord>;
   /** Rejects with a `ConflictError` when the transition is no longer valid. */
   transitionRecord: (request: TransitionRequest, options: RequestOptions) => Promise<TableRecord>;
+
+  /** Searches every record of `table` that the caller may see, not only the working set. */
+  searchRecords: (
+    table: RecordTable,
+    query: SearchQuery,
+    options: RequestOptions,
+  ) => Promise<SearchPage>;
+  getInsights: (query: InsightsQuery, options: RequestOptions) => Promise<Insights>;
+  /** Resolves to the text of the whole file, which starts with a byte-order mark. */
+  exportCsv: (table: ExportTable, filter: SearchFilter, options: RequestOptions) => Promise<string>;
 
   /** Sends the file in one multipart request. */
   uploadMedia: (

@@ -1,18 +1,27 @@
 import type { z } from 'zod';
 import { authResponseSchema } from '../schemas/auth';
 import { tenantConfigSchema } from '../schemas/config';
+import { insightsSchema } from '../schemas/insights';
 import type { RecordTable } from '../schemas/recordBase';
 import { manifestSchema } from '../schemas/records';
 import type { BackendClient, RequestOptions, TaggedResponse } from './BackendClient';
 import { openEventConnection, type EventSocket } from './eventConnection';
 import { createHttpTransport, type HttpResponse } from './httpTransport';
 import { sendMultipartUpload } from './multipartUpload';
-import { assertStatus, parseBody, parseRecord, parseWorkingSetPage } from './responses';
+import {
+  assertStatus,
+  parseBody,
+  parseCsv,
+  parseRecord,
+  parseSearchPage,
+  parseWorkingSetPage,
+} from './responses';
 import { sendResumableUpload } from './resumableUpload';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 /** A failed health check makes the phone count as offline, so a slow link must still pass it. */
 const HEALTH_TIMEOUT_MS = 15_000;
+const EXPORT_TIMEOUT_MS = 5 * 60_000;
 
 export interface HttpBackendClientOptions {
   baseUrl: string;
@@ -103,6 +112,21 @@ export function createHttpBackendClient(clientOptions: HttpBackendClientOptions)
         data: body,
       };
       return parseRecord(await transport.sendRequest(request, options), body.table, id);
+    },
+
+    async searchRecords(table, params, options) {
+      const response = await transport.sendRequest({ url: `/records/${table}`, params }, options);
+      return parseSearchPage(response, table);
+    },
+
+    async getInsights(params, options) {
+      const response = await transport.sendRequest({ url: '/insights', params }, options);
+      return parseBody(response, insightsSchema);
+    },
+
+    async exportCsv(table, params, options) {
+      const request = { url: `/exports/${table}.csv`, params, timeout: EXPORT_TIMEOUT_MS };
+      return parseCsv(await transport.sendRequest(request, options));
     },
 
     uploadMedia: (upload, file, options) => sendMultipartUpload(transport, upload, file, options),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError, ConflictError, type TransportError } from '../errors';
+import { BYTE_ORDER_MARK } from '../exports/cells';
 import { errorResponseSchema } from '../schemas/errorResponse';
 import { mediaUploadResultSchema, type MediaUploadResult } from '../schemas/media';
 import type { RecordTable } from '../schemas/recordBase';
@@ -10,10 +11,15 @@ import {
   type TableRecord,
   type WorkingSetPage,
 } from '../schemas/records';
+import type { SearchPage } from '../schemas/search';
 import type { WorkingSetQuery } from './BackendClient';
 import { createTransportError, type HttpResponse } from './httpTransport';
 
 const recordBodySchema = z.object({ record: z.unknown() });
+const searchBodySchema = z.object({
+  records: z.array(z.unknown()),
+  next_cursor: z.string().nullable(),
+});
 const conflictBodySchema = errorResponseSchema.extend({ record: z.looseObject({}) });
 
 export function createInvalidResponseError(
@@ -81,4 +87,21 @@ export function parseUploadResult(response: HttpResponse, mediaId: string): Medi
   const result = parseBody(response, mediaUploadResultSchema);
   assertRequestedId(response, result.id, [mediaId]);
   return result;
+}
+
+export function parseSearchPage(response: HttpResponse, table: RecordTable): SearchPage {
+  const { records, next_cursor } = parseBody(response, searchBodySchema);
+  return {
+    records: records.map((record) => parseValue(response, tableRecordSchema, { table, record })),
+    next_cursor,
+  };
+}
+
+/** Restores the byte-order mark, which most platforms remove when they decode the response. */
+export function parseCsv(response: HttpResponse): string {
+  const text = parseBody(response, z.string());
+  if (!String(response.headers['content-type']).startsWith('text/csv')) {
+    throw createInvalidResponseError(response, 'is not CSV');
+  }
+  return text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
 }

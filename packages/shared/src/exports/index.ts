@@ -1,0 +1,2 @@
+export { BYTE_ORDER_MARK } from './cells';
+export * from './exportLayout';
