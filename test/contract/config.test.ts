@@ -76,7 +76,11 @@ describe.each(BACKENDS)('configuration on %s', (_name, setUpBackend) => {
   });
 
   it('adds a version with the same id for a changed checklist', async () => {
-    const { file, worker, updateTenant } = await createTestTenant(backend);
+    const { file, worker, updateTenant } = await createTestTenant(backend, {
+      checklists: [
+        { key: 'scaffold', name: 'Scaffold', items: [{ id: 'ties', text: 'Ties hold' }] },
+      ],
+    });
     const [firstVersion] = worker.config.checklists;
     const item = { id: 'tags', text: 'Inspection tag is up to date' };
 

@@ -68,3 +68,10 @@ it('refuses an assignee whose role lacks the inspections module', async () => {
 
   await expect(result).rejects.toThrow('has role worker, which lacks the inspections module');
 });
+
+it('says that the file was applied when only its expansion fails', async () => {
+  const { applySchedule } = await createScheduledTenant(server);
+  await server.query(`alter table schedule_occurrences add check (date <> '2026-03-07')`);
+
+  await expect(applySchedule({ weekdays: ['sat'] })).rejects.toThrow('The tenant file was applied');
+});
