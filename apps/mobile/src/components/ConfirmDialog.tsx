@@ -17,7 +17,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Shown under `items`. */
+  /** Shown above `message`. */
   children?: ReactNode;
 }
 
@@ -49,6 +49,7 @@ export function ConfirmDialog({
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
+            {children}
             <AppText tone="neutral">{message}</AppText>
             {items.length > 0 && (
               <View style={styles.items}>
@@ -59,7 +60,6 @@ export function ConfirmDialog({
                 ))}
               </View>
             )}
-            {children}
           </ScrollView>
           <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
           <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
