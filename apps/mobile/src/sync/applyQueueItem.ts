@@ -1,5 +1,6 @@
 import {
   actionInputSchema,
+  appendFieldChanges,
   applyActionPatch,
   applyInspectionPatch,
   applyReportPatch,
@@ -7,14 +8,20 @@ import {
   buildPlannedInspection,
   buildRaisedAction,
   buildSubmittedReport,
+  diffActions,
+  diffInspections,
+  diffReports,
   inspectionInputSchema,
   reportInputSchema,
   type Actor,
   type ChangeContext,
+  type FieldDifference,
+  type RecordBase,
   type TableRecord,
   type TenantConfig,
 } from '@toeboard/shared';
 import type { UpsertItem, WriteItem } from './queueItem';
+import { isItemRefused } from './retryPolicy';
 
 /** Returns undefined when `item` is an update, which holds too few fields to build a record. */
 function buildRecord(
@@ -37,19 +44,27 @@ function buildRecord(
   }
 }
 
-function patchRecord(
-  current: TableRecord,
-  { table, payload }: UpsertItem,
-  context: ChangeContext,
-): TableRecord {
+function patchRecord(current: TableRecord, item: UpsertItem, context: ChangeContext): TableRecord {
+  const { table, payload } = item;
+
+  function addHistory<Target extends RecordBase>(
+    record: Target,
+    differences: FieldDifference[],
+  ): Target {
+    return isItemRefused(item) ? record : appendFieldChanges(record, differences, context);
+  }
+
   if (table === 'reports' && current.table === table) {
-    return { table, record: applyReportPatch(current.record, payload, context) };
+    const record = applyReportPatch(current.record, payload, context);
+    return { table, record: addHistory(record, diffReports(current.record, record)) };
   }
   if (table === 'corrective_actions' && current.table === table) {
-    return { table, record: applyActionPatch(current.record, payload, context) };
+    const record = applyActionPatch(current.record, payload, context);
+    return { table, record: addHistory(record, diffActions(current.record, record)) };
   }
   if (table === 'inspections' && current.table === table) {
-    return { table, record: applyInspectionPatch(current.record, payload) };
+    const record = applyInspectionPatch(current.record, payload);
+    return { table, record: addHistory(record, diffInspections(current.record, record)) };
   }
   return current;
 }

@@ -137,13 +137,25 @@ describe('Correct answers', () => {
     expect(items.map(({ payload }) => payload)).toEqual([{ answers: { days_lost: 3 } }]);
   });
 
-  it('shows the old and the new answer in the history', async () => {
-    await openAnswersForm();
+  it('shows the old and the new answer in the history while offline', async () => {
+    const app = await openAnswersForm();
+    await app.setAirplaneMode(true);
     await pressRadio('Yes');
 
     await pressButton('Save changes');
 
     expect(await screen.findByText('Was work stopped? No → Yes')).toBeOnTheScreen();
+  });
+
+  it('leaves a refused correction out of the history', async () => {
+    const app = await openAnswersForm();
+    app.backend.injectFault('upsertRecord', { type: 'status', status: 403 });
+    await pressRadio('Yes');
+
+    await pressButton('Save changes');
+    await screen.findByText('Open Sync queue');
+
+    expect(screen.queryByText('Was work stopped? No → Yes')).not.toBeOnTheScreen();
   });
 
   it('asks before leaving with unsaved changes', async () => {
