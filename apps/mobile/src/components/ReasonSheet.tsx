@@ -6,7 +6,7 @@ import { useDevice, useQueueCommand, type QueueCommand } from '../hooks';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
+import { DiscardPrompt } from './DiscardPrompt';
 import { LimitedTextField } from './LimitedTextField';
 import { Notice } from './Notice';
 
@@ -63,21 +63,7 @@ export function ReasonSheet({
     <>
       {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
       {isConfirmingDiscard ? (
-        <>
-          <Notice
-            tone="warning"
-            title={t('forms.reason.discardTitle')}
-            message={t('forms.reason.discardMessage')}
-          />
-          <ButtonRow>
-            <Button variant="danger" label={t('forms.reason.discard')} onPress={onClose} />
-            <Button
-              variant="tinted"
-              label={t('forms.reason.keep')}
-              onPress={() => setIsConfirmingDiscard(false)}
-            />
-          </ButtonRow>
-        </>
+        <DiscardPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
       ) : (
         <Button
           variant={confirmVariant}

@@ -8,6 +8,7 @@ export * from './ChoiceButtons';
 export * from './ConfirmDialog';
 export * from './ConnectivityBanner';
 export * from './DateField';
+export * from './DiscardPrompt';
 export * from './Divider';
 export * from './DoubleTapGuard';
 export * from './EmptyState';

@@ -6,6 +6,7 @@ import {
 } from '@toeboard/shared';
 import { buildUpsertOperation } from '../../sync/queueOperations';
 import { buildDraftBase, type ReportDraft, type ReportDraftValues } from '../drafts';
+import { selectDraft } from '../selectors/draftSelectors';
 import { selectConfig, selectUser } from '../selectors/sessionSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { metadataActions } from '../slices/metadataSlice';
@@ -49,7 +50,11 @@ export function startReportDraft(type: ReportType): AppThunk<string> {
 }
 
 export function updateReportDraft(draftId: string, changes: Partial<ReportDraftValues>): AppThunk {
-  return updateDraftValues(draftId, 'new_report', changes);
+  return (dispatch, getState) => {
+    const kind = selectDraft(getState(), draftId)?.kind;
+    if (kind !== 'new_report' && kind !== 'report_edit') return;
+    dispatch(updateDraftValues(draftId, kind, changes));
+  };
 }
 
 export function submitReportDraft(

@@ -8,6 +8,7 @@ import {
 import { inspectionAnswerDraftSchema, inspectionRunDraftSchema } from './inspectionDrafts';
 import {
   hasReportEdits,
+  hasReportInput,
   reportDraftSchema,
   reportEditDraftSchema,
   reportMediaDraftSchema,
@@ -31,10 +32,8 @@ export type ListedDraft = Exclude<Draft, { kind: 'inspection_answer' }>;
 export function hasDraftContent(draft: Draft): boolean {
   if (draft.media.length > 0) return true;
   switch (draft.kind) {
-    case 'new_report': {
-      const { title, description, answers, severity } = draft.values;
-      return severity !== null || [title, description, ...Object.values(answers)].some(isAnswered);
-    }
+    case 'new_report':
+      return hasReportInput(draft.values);
     case 'new_action':
       return listChangedActionFields(draft.initial_values, draft.values).length > 0;
     case 'action_completion':

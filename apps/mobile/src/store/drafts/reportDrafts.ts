@@ -2,6 +2,7 @@ import {
   diffAnswers,
   diffFields,
   fieldValueSchema,
+  isAnswered,
   mergeAnswers,
   reportTypeSchema,
   type Report,
@@ -83,6 +84,13 @@ export function diffReportValues(before: ReportDraftValues, after: ReportDraftVa
     ...(hasMoved && { lat: after.location?.lat ?? null, lng: after.location?.lng ?? null }),
     ...(Object.keys(answers).length > 0 && { answers }),
   };
+}
+
+export function hasReportInput(values: ReportDraftValues): boolean {
+  const { title, description, answers, severity, is_site_chosen, location } = values;
+  const hasTypedLocation = location?.accuracy_m === null;
+  if (severity !== null || is_site_chosen || hasTypedLocation) return true;
+  return [title, description, ...Object.values(answers)].some(isAnswered);
 }
 
 export function hasReportEdits({

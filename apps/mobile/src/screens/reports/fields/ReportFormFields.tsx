@@ -1,12 +1,11 @@
-import { descriptionSchema, titleSchema, type Site, type TemplateField } from '@toeboard/shared';
+import type { Site, TemplateField } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getMaxLengthError, LimitedTextField } from '../../../components';
+import { TitleAndDescriptionFields } from '../../forms/TitleAndDescriptionFields';
 import type { Coordinates } from '../location/coordinates';
 import { LocationField } from '../location/LocationField';
 import { AnswerField } from './AnswerField';
-import { getTitleError } from './fieldErrors';
 import type { ReportFormValues } from './reportFormValues';
 import { findNearestSite } from './sitePreselection';
 import { TimeAndSiteFields } from './TimeAndSiteFields';
@@ -34,38 +33,7 @@ export function ReportFormFields({
 
   return (
     <>
-      <Controller
-        control={control}
-        name="title"
-        rules={{ validate: (title) => getTitleError(t, title) }}
-        render={({ field, fieldState }) => (
-          <LimitedTextField
-            schema={titleSchema}
-            label={t('reports.form.title')}
-            hint={t('reports.form.required')}
-            placeholder={t('reports.form.titlePlaceholder')}
-            enterKeyHint="done"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="description"
-        rules={{ validate: (description) => getMaxLengthError(t, descriptionSchema, description) }}
-        render={({ field }) => (
-          <LimitedTextField
-            multiline
-            schema={descriptionSchema}
-            label={t('reports.form.description')}
-            hint={t('reports.form.optional')}
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
+      <TitleAndDescriptionFields titlePlaceholder={t('reports.form.titlePlaceholder')} />
       <TimeAndSiteFields sites={sites} />
       <Controller
         control={control}

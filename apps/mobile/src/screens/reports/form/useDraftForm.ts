@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../../hooks';
 import {
   selectMetadata,
-  updateDraftValues,
+  updateReportDraft,
   type ReportDraft,
   type ReportEditDraft,
 } from '../../../store';
@@ -41,7 +41,7 @@ export function useDraftForm({
   const updateDraft = useEffectEvent(() => {
     const values = getValues();
     dispatch(
-      updateDraftValues(initialDraft.id, initialDraft.kind, {
+      updateReportDraft(initialDraft.id, {
         ...values,
         // The store freezes what it receives, and react-hook-form mutates its own objects.
         location: values.location && { ...values.location },

@@ -11,6 +11,7 @@ import { parseCoordinate, type ReportLocation } from './coordinates';
 
 interface CoordinatesFormProps {
   location: ReportLocation | null;
+  onEdit: () => void;
   onSave: (location: ReportLocation) => void;
 }
 
@@ -19,7 +20,7 @@ const AXES = ['lat', 'lng'] as const;
 const DECIMAL_PLACE_COUNT = 6;
 const MIN_FIELD_WIDTH = 130;
 
-export function CoordinatesForm({ location, onSave }: CoordinatesFormProps): ReactElement {
+export function CoordinatesForm({ location, onEdit, onSave }: CoordinatesFormProps): ReactElement {
   const { t } = useTranslation();
   const { getDecimalSeparator } = useDevice();
   const { fontScale } = useWindowDimensions();
@@ -59,7 +60,10 @@ export function CoordinatesForm({ location, onSave }: CoordinatesFormProps): Rea
                 label={t(`reports.location.${axis}`)}
                 value={field.value}
                 error={fieldState.error?.message}
-                onChangeText={field.onChange}
+                onChangeText={(text) => {
+                  field.onChange(text);
+                  onEdit();
+                }}
                 style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
               />
             )}

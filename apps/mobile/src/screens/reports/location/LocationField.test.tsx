@@ -122,3 +122,30 @@ it('keeps the location when a requested fix fails', async () => {
   expect(await screen.findByText('Location not updated')).toBeVisible();
   expect(screen.getByText(/53.4808, -2.2426/)).toBeVisible();
 });
+
+describe('typed coordinates', () => {
+  async function enterCoordinates() {
+    await renderApp();
+    await openReportForm();
+    await pressButton('Add location');
+    await enterText('Latitude', '53.4');
+    await enterText('Longitude', '-2.9');
+  }
+
+  it('are not dropped without a question when the sheet closes', async () => {
+    await enterCoordinates();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
+  });
+
+  it('keep an otherwise empty draft', async () => {
+    await enterCoordinates();
+    await pressButton('Save location');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('No title yet')).toBeOnTheScreen();
+  });
+});

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { BottomSheet, Button, Notice } from '../../../components';
+import { BottomSheet, Button, DiscardPrompt, Notice } from '../../../components';
 import { useDevice } from '../../../hooks';
 import type { ReportLocation } from './coordinates';
 import { CoordinatesForm } from './CoordinatesForm';
 import { LocationCard } from './LocationCard';
 import { useLocationRequest } from './useLocationRequest';
+
+/** `edited`: the sheet holds typed coordinates that are not saved. */
+type SheetState = 'closed' | 'open' | 'edited' | 'confirming_discard';
 
 interface LocationFieldProps {
   location: ReportLocation | null;
@@ -21,32 +24,46 @@ export function LocationField({
 }: LocationFieldProps): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetState, setSheetState] = useState<SheetState>('closed');
   const { status, startRequest, cancelRequest } = useLocationRequest(shouldLocateOnMount, onChange);
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setIsSheetOpen(true);
+    setSheetState('open');
+  }
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (sheetState === 'open') setSheetState('closed');
+    if (sheetState === 'edited') setSheetState('confirming_discard');
   }
 
   function requestCurrentLocation(): void {
     startRequest();
-    setIsSheetOpen(false);
+    setSheetState('closed');
   }
 
   function applyEdit(editedLocation: ReportLocation | null): void {
     cancelRequest();
     onChange(editedLocation);
-    setIsSheetOpen(false);
+    setSheetState('closed');
   }
+
+  const discardPrompt = (
+    <DiscardPrompt
+      onDiscard={() => setSheetState('closed')}
+      onCancel={() => setSheetState('edited')}
+    />
+  );
 
   return (
     <View>
       <LocationCard location={location} status={status} onEdit={openSheet} />
       <BottomSheet
         title={t('reports.location.title')}
-        isVisible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isVisible={sheetState !== 'closed'}
+        footer={sheetState === 'confirming_discard' ? discardPrompt : undefined}
+        onClose={requestClose}
       >
         {status === 'denied' && (
           <Notice
@@ -62,7 +79,11 @@ export function LocationField({
           label={t('reports.location.useCurrent')}
           onPress={requestCurrentLocation}
         />
-        <CoordinatesForm location={location} onSave={applyEdit} />
+        <CoordinatesForm
+          location={location}
+          onEdit={() => setSheetState('edited')}
+          onSave={applyEdit}
+        />
         {(location || status === 'locating') && (
           <Button
             variant="danger"
