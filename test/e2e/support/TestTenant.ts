@@ -1,6 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { CorrectiveAction, Inspection, InspectionAnswer, Media, Report, Role } from '@toeboard/shared';
+import type {
+  CorrectiveAction,
+  Inspection,
+  InspectionAnswer,
+  Media,
+  Report,
+  Role,
+} from '@toeboard/shared';
 import type { UserInput } from '../../../dev/demo';
 import { buildTenantFile, buildUserInput } from '../../support/builders';
 import type { TestServer } from '../../support/server';

@@ -6,6 +6,8 @@ import { spacing } from '../theme';
 interface DoubleTapGuardProps {
   /** Must change whenever the buttons are replaced, and when a sheet over them opens or closes. */
   contentKey: string | number;
+  /** For a button that appears in the position of the one that opened its screen. */
+  isInitiallyBlocked?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -16,10 +18,15 @@ export const DOUBLE_TAP_INTERVAL_MS = 600;
  * Ignores touches briefly after `contentKey` changes or the screen regains focus, so that the second
  * tap of a double tap cannot press a button that the first one revealed.
  */
-export function DoubleTapGuard({ contentKey, style, children }: DoubleTapGuardProps): ReactElement {
+export function DoubleTapGuard({
+  contentKey,
+  isInitiallyBlocked = false,
+  style,
+  children,
+}: DoubleTapGuardProps): ReactElement {
   const isFocused = useIsFocused();
   const currentKey = `${contentKey}:${isFocused}`;
-  const [state, setState] = useState({ key: currentKey, isBlocked: false });
+  const [state, setState] = useState({ key: currentKey, isBlocked: isInitiallyBlocked });
   // Set during render, so that no frame shows the new buttons unblocked.
   if (state.key !== currentKey) setState({ key: currentKey, isBlocked: true });
 

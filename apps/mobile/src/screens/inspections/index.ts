@@ -1,4 +1,3 @@
 export { InspectionCard } from './InspectionCard';
-export { InspectionStatusChip } from './InspectionStatusChip';
 export { RunCard } from './RunCard';
 export { useOpenInspection } from './useOpenInspection';

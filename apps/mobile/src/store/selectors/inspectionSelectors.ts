@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
+  addDays,
   findLatestChecklist,
   isInspectionOverdue,
   type Inspection,
@@ -38,7 +39,7 @@ export function getDueGroup(inspection: Inspection, today: string): DueGroup {
   if (isInspectionOverdue(inspection, today)) return 'overdue';
   const dueDate = inspection.scheduled_for ?? today;
   if (dueDate === today) return 'today';
-  return dayjs(dueDate).diff(today, 'day') <= DUE_SOON_DAY_COUNT ? 'soon' : 'later';
+  return dueDate <= addDays(today, DUE_SOON_DAY_COUNT) ? 'soon' : 'later';
 }
 
 /** The status that users see. The server stores `planned` for all three unfinished ones. */

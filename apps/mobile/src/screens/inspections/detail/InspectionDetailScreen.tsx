@@ -1,14 +1,12 @@
 import { formatReference, type Inspection } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Button, DoubleTapGuard, EmptyState, Screen, ScreenHeader } from '../../../components';
+import { Button, DoubleTapGuard, Screen, ScreenHeader } from '../../../components';
 import { useAppSelector, usePullToRefresh } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { selectInspection, selectRefusedRun } from '../../../store';
-import { spacing } from '../../../theme';
 import { CancelSheet } from '../sheets/CancelSheet';
 import { EditScheduleSheet, type EditOperation } from '../sheets/EditScheduleSheet';
 import { ChecklistPreviewCard } from './ChecklistPreviewCard';
@@ -18,6 +16,7 @@ import { InspectionHistoryCard } from './InspectionHistoryCard';
 import { selectInspectionOperations } from './inspectionOperations';
 import { InspectionResult } from './InspectionResult';
 import { InspectionSummaryCard } from './InspectionSummaryCard';
+import { MissingInspection } from './MissingInspection';
 import { RefusedRunSummaryCard } from './RefusedRunSummaryCard';
 
 interface OpenSheet {
@@ -41,7 +40,6 @@ export function InspectionDetailScreen({
     shallowEqual,
   );
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const inlineTerms = { inspection: getInlineTerm('inspection') };
   const result = refusedResult ?? (inspection?.status === 'completed' ? inspection : undefined);
 
   function openSheet(operation: OpenSheet['operation']): void {
@@ -67,18 +65,11 @@ export function InspectionDetailScreen({
           <Button
             isCompact
             variant="danger"
-            label={t('inspections.cancel.label', inlineTerms)}
+            label={t('inspections.cancel.label', { inspection: getInlineTerm('inspection') })}
             onPress={() => openSheet('cancel')}
           />
         )}
-        {!inspection && (
-          <EmptyState
-            icon="clipboard-outline"
-            title={t('inspections.detail.missingTitle', inlineTerms)}
-            message={t('inspections.detail.missingMessage')}
-            action={{ label: t('inspections.detail.goBack'), onPress: navigation.goBack }}
-          />
-        )}
+        {!inspection && <MissingInspection inspectionId={inspectionId} />}
       </>
     );
   }
@@ -94,7 +85,7 @@ export function InspectionDetailScreen({
     reference: formatReference(inspectionId),
   });
   const footer = (
-    <DoubleTapGuard contentKey={sheet?.operation ?? ''} style={styles.footer}>
+    <DoubleTapGuard contentKey={sheet?.operation ?? ''}>
       <InspectionButtons inspectionId={inspectionId} operations={operations} onEdit={openSheet} />
     </DoubleTapGuard>
   );
@@ -113,7 +104,3 @@ export function InspectionDetailScreen({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-});

@@ -36,7 +36,7 @@ export function RunChecklist({
   submission,
 }: RunChecklistProps): ReactElement {
   const bottomInset = useBottomInset();
-  const { listRef, restorePosition, scrollToNextIncomplete, advanceAfterAnswer } =
+  const { listRef, restorePosition, scrollToNextIncomplete, markAnswered, advanceAfterAnswer } =
     useChecklistScroll(runId);
   return (
     <>
@@ -55,12 +55,13 @@ export function RunChecklist({
               siteId={siteId}
               item={item}
               index={index}
-              onAnswered={advanceAfterAnswer}
+              onAnswered={markAnswered}
             />
           )}
           renderScrollComponent={ChecklistScrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          onContentSizeChange={advanceAfterAnswer}
           onLoad={restorePosition}
         />
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable, AppText, Button } from '../../../components';
+import { AppPressable, AppText, Button, DoubleTapGuard } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import {
   selectIsRunProcessingMedia,
@@ -76,13 +76,14 @@ export function RunFooter({ runId, submission, onGoToNext }: RunFooterProps): Re
       )}
       <View style={styles.row}>
         <RunSummary progress={progress} onGoToNext={onGoToNext} />
-        <Button
-          label={t(hasConflict ? 'inspections.sendAsAdHoc' : 'inspections.run.finish')}
-          isDisabled={!progress.isComplete}
-          isLoading={isSubmitting}
-          onPress={() => void submitDraft()}
-          style={styles.button}
-        />
+        <DoubleTapGuard isInitiallyBlocked contentKey={String(hasConflict)} style={styles.button}>
+          <Button
+            label={t(hasConflict ? 'inspections.sendAsAdHoc' : 'inspections.run.finish')}
+            isDisabled={!progress.isComplete}
+            isLoading={isSubmitting}
+            onPress={() => void submitDraft()}
+          />
+        </DoubleTapGuard>
       </View>
     </>
   );
@@ -91,5 +92,5 @@ export function RunFooter({ runId, submission, onGoToNext }: RunFooterProps): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, justifyContent: 'center', minHeight: sizes.button },
-  button: { flex: 1 },
+  button: { minWidth: '48%', maxWidth: '62%' },
 });

@@ -11,14 +11,22 @@ interface ChecklistScroll {
   restorePosition: () => void;
   /** Scrolls to the incomplete item after the last one answered or shown, wrapping at the end. */
   scrollToNextIncomplete: () => void;
+  /** Stable. Schedules `advanceAfterAnswer` for when the answered row has grown. */
+  markAnswered: (index: number) => void;
   /** Keeps the following item in view, so that a series of passes needs no swipe. */
-  advanceAfterAnswer: (index: number) => void;
+  advanceAfterAnswer: () => void;
+}
+
+function canShowWithNextRow(list: FlashListRef<ChecklistItem>, index: number): boolean {
+  const getRowHeight = (rowIndex: number): number => list.getLayout(rowIndex)?.height ?? 0;
+  return getRowHeight(index) + getRowHeight(index + 1) <= list.getWindowSize().height;
 }
 
 export function useChecklistScroll(runId: string): ChecklistScroll {
   const store = useAppStore();
   const listRef = useRef<FlashListRef<ChecklistItem>>(null);
   const currentIndexRef = useRef(-1);
+  const isAdvancePendingRef = useRef(false);
 
   function restorePosition(): void {
     const [index = 0] = selectIncompleteItemIndexes(store.getState(), runId);
@@ -36,13 +44,22 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
     if (item) AccessibilityInfo.announceForAccessibility(item.text);
   }
 
-  const advanceAfterAnswer = useCallback((index: number) => {
+  const markAnswered = useCallback((index: number) => {
     currentIndexRef.current = index;
+    isAdvancePendingRef.current = true;
+  }, []);
+
+  function advanceAfterAnswer(): void {
+    if (!isAdvancePendingRef.current) return;
+    isAdvancePendingRef.current = false;
+    const index = currentIndexRef.current;
     const list = listRef.current;
     // The row at `endIndex` can be cut off.
     if (!list || index + 1 < list.computeVisibleIndices().endIndex) return;
-    void list.scrollToIndex({ index, animated: true });
-  }, []);
+    const needsNote = selectIncompleteItemIndexes(store.getState(), runId).includes(index);
+    const topIndex = needsNote || canShowWithNextRow(list, index) ? index : index + 1;
+    void list.scrollToIndex({ index: topIndex, animated: true });
+  }
 
-  return { listRef, restorePosition, scrollToNextIncomplete, advanceAfterAnswer };
+  return { listRef, restorePosition, scrollToNextIncomplete, markAnswered, advanceAfterAnswer };
 }

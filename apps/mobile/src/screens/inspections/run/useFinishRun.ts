@@ -23,11 +23,11 @@ export function useFinishRun(runId: string): DraftSubmission {
     const run = selectRun(store.getState(), runId);
     if (!run) return;
     const hasConflict = selectRunConflict(store.getState(), runId) !== null;
-    await store.dispatch(hasConflict ? finishRunAsAdHoc(runId) : finishInspectionRun(runId));
+    const finishRun = hasConflict ? finishRunAsAdHoc : finishInspectionRun;
+    const outcome = await store.dispatch(finishRun(runId));
+    const inspectionId = hasConflict && outcome === 'queued' ? runId : run.record_id;
     showQueuedFeedback(t('inspections.run.finished', { inspection: getTerm('inspection') }));
     // With no detail screen in the stack, `popTo` replaces the current screen.
-    if (navigation.isFocused()) {
-      navigation.popTo('InspectionDetail', { inspectionId: hasConflict ? runId : run.record_id });
-    }
+    if (navigation.isFocused()) navigation.popTo('InspectionDetail', { inspectionId });
   });
 }

@@ -24,9 +24,9 @@ export function AdHocSheet({ onClose }: { onClose: () => void }): ReactElement {
       isVisible
       title={t('inspections.form.adHocTitle', { inspection: getInlineTerm('inspection') })}
       onClose={onClose}
+      footer={<Button label={t('inspections.form.start')} onPress={() => void startRun()} />}
     >
       <ChecklistAndSiteFields control={control} />
-      <Button label={t('inspections.form.start')} onPress={() => void startRun()} />
     </BottomSheet>
   );
 }

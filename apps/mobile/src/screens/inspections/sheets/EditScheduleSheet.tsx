@@ -2,10 +2,11 @@ import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, Notice } from '../../../components';
+import { BottomSheet } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { enqueueUpdate, type ScheduleFields } from '../../../store';
+import { SaveFooter } from './SaveFooter';
 import { AssigneeField, ScheduledDateField } from './scheduleFields';
 
 const FIELD_BY_OPERATION = {
@@ -29,7 +30,7 @@ export function EditScheduleSheet({
 }: EditScheduleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getTerm } = useTerms();
-  const { runCommand, isRunning, failureMessage } = useQueueCommand();
+  const { runCommand, ...commandState } = useQueueCommand();
   const { id, assignee_id, scheduled_for } = inspection;
   const { control, handleSubmit } = useForm<ScheduleFields>({
     defaultValues: { assignee_id, scheduled_for: scheduled_for ?? undefined },
@@ -44,14 +45,13 @@ export function EditScheduleSheet({
   });
 
   return (
-    <BottomSheet isVisible title={t(`inspections.${operation}.label`)} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={t(`inspections.${operation}.label`)}
+      onClose={onClose}
+      footer={<SaveFooter {...commandState} onSave={saveChange} />}
+    >
       <Field control={control} />
-      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
-      <Button
-        label={t('inspections.form.save')}
-        isLoading={isRunning}
-        onPress={() => void saveChange()}
-      />
     </BottomSheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, Notice } from '../../../components';
+import { BottomSheet } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { scheduleInspection } from '../../../store';
+import { SaveFooter } from './SaveFooter';
 import {
   AssigneeField,
   ChecklistAndSiteFields,
@@ -19,7 +20,7 @@ interface ScheduleSheetProps {
 export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getTerm, getInlineTerm } = useTerms();
-  const { runCommand, isRunning, failureMessage } = useQueueCommand();
+  const { runCommand, ...commandState } = useQueueCommand();
   const { control, handleSubmit } = useNewInspectionForm();
 
   const saveSchedule = handleSubmit(async (fields) => {
@@ -32,16 +33,11 @@ export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): Rea
       isVisible
       title={t('inspections.form.scheduleTitle', { inspection: getInlineTerm('inspection') })}
       onClose={onClose}
+      footer={<SaveFooter {...commandState} onSave={saveSchedule} />}
     >
       <ChecklistAndSiteFields control={control} />
       <AssigneeField control={control} />
       <ScheduledDateField control={control} />
-      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
-      <Button
-        label={t('inspections.form.save')}
-        isLoading={isRunning}
-        onPress={() => void saveSchedule()}
-      />
     </BottomSheet>
   );
 }

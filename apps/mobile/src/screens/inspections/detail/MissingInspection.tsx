@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import { useTerms } from '../../../i18n';
+import { selectUnfinishedRun } from '../../../store';
+import { RunCard } from '../RunCard';
+
+/** For an inspection that is not cached: the user's run of it, or else an explanation. */
+export function MissingInspection({ inspectionId }: { inspectionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { getInlineTerm } = useTerms();
+  const navigation = useNavigation();
+  const run = useAppSelector((state) => selectUnfinishedRun(state, inspectionId));
+  if (run) return <RunCard run={run} />;
+  return (
+    <EmptyState
+      icon="clipboard-outline"
+      title={t('inspections.detail.missingTitle', { inspection: getInlineTerm('inspection') })}
+      message={t('inspections.detail.missingMessage')}
+      action={{ label: t('inspections.detail.goBack'), onPress: navigation.goBack }}
+    />
+  );
+}
