@@ -19,7 +19,7 @@ import {
   type WorkingSetQuery,
 } from '@toeboard/shared';
 import { z } from 'zod';
-import { isSameJson } from './json';
+import { copyJson, isSameJson } from './json';
 import type { MediaStore } from './MediaStore';
 import { assertUniqueAnswerIds, findActionSource, listReportActions } from './recordLinks';
 import { buildPage, selectWorkingSet } from './workingSet';
@@ -77,8 +77,9 @@ export class RecordStore {
     const { id } = parseInput(idParameterSchema, request);
     const body = parseInput(recordTransitionSchema, request.body);
     const linkedActions = listReportActions(this.listRecords(), id);
+    // The rule gets a copy, because a ConflictError hands its record to the caller.
     return this.writeRecord(body.table, id, request.idempotencyKey, context, (current) =>
-      transitionRecord(id, current, body, { ...context, linkedActions }),
+      transitionRecord(id, current && copyJson(current), body, { ...context, linkedActions }),
     );
   }
 
