@@ -1,5 +1,6 @@
 import {
   addDays,
+  getDateInTimeZone,
   parseInput,
   parseRecordUpsert,
   recordTransitionSchema,
@@ -18,7 +19,6 @@ import {
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
-import { getDateInTimeZone } from '../../apps/server/src/schedules/recurrence';
 import { findActionSource, listReportActions } from '../fake-backend';
 import type { DemoStep, FixtureName } from './types';
 

@@ -1,5 +1,6 @@
+import { getDateInTimeZone } from '@toeboard/shared';
 import { buildScheduledInspection } from '../../apps/server/src/schedules/occurrenceChanges';
-import { getDateInTimeZone, listUpcomingDates } from '../../apps/server/src/schedules/recurrence';
+import { listUpcomingDates } from '../../apps/server/src/schedules/recurrence';
 import type { FakeBackend } from '../fake-backend';
 import { buildDemoRecords, getByKey } from './buildDemoRecords';
 import { DEMO_HISTORIES } from './histories';

@@ -9,19 +9,6 @@ export type Recurrence =
   | { frequency: 'weekly'; weekdays: (typeof WEEKDAYS)[number][] }
   | { frequency: 'monthly'; day_of_month: number };
 
-/** The calendar date at the ISO 8601 `timestamp` in `timeZone`, as `YYYY-MM-DD`. */
-export function getDateInTimeZone(timestamp: string, timeZone: string): string {
-  const format = new Intl.DateTimeFormat('en', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  });
-  const parts = format.formatToParts(new Date(timestamp));
-  const { year, month, day } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  return `${year}-${month}-${day}`;
-}
-
 export function isOccurrenceDate(recurrence: Recurrence, date: string): boolean {
   // A date without a time parses as midnight UTC, so the process's time zone has no effect.
   const midnight = new Date(date);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, type HistoryContext } from '@toeboard/shared';
+import { addDays, getDateInTimeZone, type HistoryContext } from '@toeboard/shared';
 import type { Database, Transaction } from '../db/database';
 import { lockRecord, lockSchedule } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import { findRecord } from '../records/recordReadRepository';
 import { saveRecord } from '../records/saveRecord';
 import { buildScheduledInspection, reconcileInspection } from './occurrenceChanges';
-import { getDateInTimeZone, listUpcomingDates } from './recurrence';
+import { listUpcomingDates } from './recurrence';
 import {
   deleteOccurrence,
   getSchedule,
