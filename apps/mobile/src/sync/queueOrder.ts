@@ -1,10 +1,19 @@
-import { isUploadItem, isWriteItem, type QueueItem } from './queueItem';
+import { isUploadItem, isWriteItem, listItemMedia, type QueueItem } from './queueItem';
 import { isItemFailed, isItemInConflict, isItemRefused } from './retryPolicy';
 
 // Each function takes the whole queue, sorted by `sortQueueItems`.
 
 export function sortQueueItems(items: QueueItem[]): QueueItem[] {
   return [...items].sort((first, second) => first.sequence_number - second.sequence_number);
+}
+
+/** True for an upload that no queued write lists, because its own write has been accepted. */
+function isUploadOfAcceptedWrite(items: QueueItem[], item: QueueItem): boolean {
+  if (!isUploadItem(item)) return false;
+  return items
+    .filter((other) => other.record_id === item.record_id && isWriteItem(other))
+    .flatMap(listItemMedia)
+    .every(({ id }) => id !== item.payload.id);
 }
 
 /**
@@ -19,8 +28,10 @@ export function findNextQueueItem(
   const blockedPartitionKeys = new Set<string>();
   const blockedRecordIds = new Set<string>();
   for (const item of items) {
-    if (blockedPartitionKeys.has(item.partition_key)) continue;
-    if (blockedRecordIds.has(item.record_id)) continue;
+    const isBlocked =
+      blockedPartitionKeys.has(item.partition_key) || blockedRecordIds.has(item.record_id);
+    // The server is waiting for such a file, and discarding the failed write would delete it.
+    if (isBlocked && !isUploadOfAcceptedWrite(items, item)) continue;
     if (!isItemRefused(item) && !isInBackOff(item)) return item;
     if (!isItemFailed(item)) return undefined;
     if (isItemInConflict(item)) blockedRecordIds.add(item.record_id);

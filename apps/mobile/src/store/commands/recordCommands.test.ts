@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { flushPromises, startSignedInApp } from '../../../../../test/support/runtime';
+import { attachPhoto } from '../../../../../test/support/runtime/actionFlows';
 import {
   discardRecordItems,
   enqueueTransition,
   enqueueUpdate,
   selectRecord,
   selectReport,
+  sendRecordFirst,
+  startReportMediaDraft,
+  submitReportMediaDraft,
 } from '..';
 
 /** A worker's near miss that waits for a supervisor, cached on that supervisor's phone. */
@@ -125,6 +129,20 @@ describe('a conflict', () => {
   it('does not hold back an action of the same partition', async () => {
     const { app, actionId } = await startAppWithConflict();
     expect(findServerRecord(app, actionId).status).toBe('open');
+  });
+
+  it('does not hold back the photo of an accepted write after Send first', async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    const reportId = await app.submitReport();
+    app.phone.setNetworkOnline(false);
+    const draftId = app.store.dispatch(startReportMediaDraft(reportId));
+    await attachPhoto(app, draftId);
+    await app.store.dispatch(submitReportMediaDraft(draftId));
+    await sendTransition(app, reportId, 'approve');
+    app.store.dispatch(sendRecordFirst(reportId));
+    await sendTransition(await app.startOtherApp(DEMO_USERS.supervisor), reportId, 'approve');
+    await app.setOnline(true);
+    expect(findServerRecord(app, reportId).media).toMatchObject([{ upload_state: 'uploaded' }]);
   });
 });
 
