@@ -30,7 +30,7 @@ function parseOptions(): SimulationOptions {
 function printCounts(heading: string, countsByName: Record<string, number>): void {
   console.log(heading);
   for (const name of Object.keys(countsByName).sort()) {
-    console.log(`  ${name.padEnd(22)}${String(countsByName[name]).padStart(9)}`);
+    console.log(`  ${name.padEnd(64)}${String(countsByName[name]).padStart(9)}`);
   }
 }
 
@@ -42,6 +42,7 @@ if (failure) {
 } else {
   printCounts('Commands that applied:', statistics.commandCounts);
   printCounts('Faults that fired:', statistics.faultCounts);
+  printCounts('Outcomes:', statistics.outcomeCounts);
   const seconds = Math.round(process.uptime());
   console.log(
     `${options.runCount} runs passed on the ${options.backendName} backend in ${seconds} s, seed ${seed}.`,

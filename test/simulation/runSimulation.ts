@@ -17,6 +17,8 @@ export interface SimulationOptions {
   seed?: number;
   /** The path of a printed failure, which skips the runs and shrinks that led to it. */
   path?: string;
+  /** Reports a failure without shrinking it, which can take minutes. Its replay is shrunk. */
+  endOnFailure?: boolean;
 }
 
 export interface SimulationResult {
@@ -37,14 +39,14 @@ function formatFailure(details: fc.RunDetails<[Scenario]>, backendName: string):
 }
 
 export async function runSimulation(options: SimulationOptions): Promise<SimulationResult> {
-  const { backendName, runCount, seed = randomInt(2 ** 31), path } = options;
+  const { backendName, runCount, seed = randomInt(2 ** 31), path, endOnFailure } = options;
   const statistics = new Statistics();
   const backend = await BACKEND_STARTERS[backendName]();
   try {
     const details = await fc.check(
       fc.asyncProperty(scenarioArbitrary, (scenario) => runScenario(scenario, backend, statistics)),
       // fast-check's bias favours short scenarios, in which few faults meet a call.
-      { numRuns: runCount, seed, path, unbiased: true },
+      { numRuns: runCount, seed, path, endOnFailure, unbiased: true },
     );
     const failure = details.failed ? formatFailure(details, backendName) : null;
     return { seed, statistics, failure };

@@ -4,8 +4,9 @@ import { commandArbitrary } from './commands';
 import type { Command } from './commands/Command';
 import { roleArbitrary } from './commands/sessionCommands';
 
-const MAX_PHONE_COUNT = 2;
-const MAX_STEP_COUNT = 60;
+const MAX_PHONE_COUNT = 3;
+/** Most steps do not apply and are skipped, because commands for rare states have high weights. */
+const MAX_STEP_COUNT = 180;
 
 export interface Step {
   /** Taken modulo the number of phones. */
@@ -17,21 +18,26 @@ export interface Step {
 }
 
 export interface Scenario {
-  /** The user who first signs in on each phone. */
-  roles: Role[];
+  /** Each phone's first user, and whether it goes offline once that user has signed in. */
+  phones: { role: Role; isOffline: boolean }[];
   steps: Step[];
 }
 
 const stepArbitrary: fc.Arbitrary<Step> = fc.record({
-  // Most steps go to the first phone, so that its commands and faults overlap.
-  phoneIndex: fc.oneof(fc.constant(0), fc.nat(MAX_PHONE_COUNT - 1)),
+  // Half of the steps go to the first phone, so that its commands and faults overlap.
+  phoneIndex: fc.constantFrom(0, 0, 0, 1, 1, 2),
   command: commandArbitrary,
   eventCount: fc.option(fc.nat(12), { nil: Infinity, freq: 3 }),
   eventOrder: fc.option(fc.array(fc.nat(3), { maxLength: 8 }), { nil: [], freq: 2 }),
 });
 
+const phoneArbitrary = fc.record({
+  role: roleArbitrary,
+  isOffline: fc.constantFrom(false, false, true),
+});
+
 export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
-  roles: fc.array(roleArbitrary, { minLength: 1, maxLength: MAX_PHONE_COUNT }),
+  phones: fc.array(phoneArbitrary, { minLength: 1, maxLength: MAX_PHONE_COUNT }),
   steps: fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' }),
 });
 
@@ -47,9 +53,12 @@ function formatStep(step: Step, phoneCount: number): string {
   ].join(', ');
 }
 
-export function formatScenario({ roles, steps }: Scenario): string {
+export function formatScenario({ phones, steps }: Scenario): string {
   return [
-    ...roles.map((role, phoneIndex) => `phone ${phoneIndex}: signed in as ${role}`),
-    ...steps.map((step) => formatStep(step, roles.length)),
+    ...phones.map(
+      ({ role, isOffline }, index) =>
+        `phone ${index}: signed in as ${role}${isOffline ? ', offline' : ''}`,
+    ),
+    ...steps.map((step) => formatStep(step, phones.length)),
   ].join('\n');
 }

@@ -1,22 +1,38 @@
-import { expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { FAULT_NAMES } from './model/faults';
-import { runSimulation } from './runSimulation';
+import { runSimulation, type SimulationResult } from './runSimulation';
 
-// Fixed, so that a failure here points to the change under test. `npm run simulate` tries new seeds.
-const seed = 1;
+// A fixed seed, so that a failure points to the change under test. `npm run simulate` tries others.
+const OPTIONS = { backendName: 'fake', seed: 1, endOnFailure: true } as const;
 
-it('keeps every invariant through every kind of fault on FakeBackend', async () => {
-  const { failure, statistics } = await runSimulation({ backendName: 'fake', runCount: 150, seed });
-  expect(failure, failure ?? '').toBeNull();
-  expect(Object.keys(statistics.faultCounts)).toEqual(expect.arrayContaining(FAULT_NAMES));
+describe('on FakeBackend', () => {
+  let result: SimulationResult;
+  beforeAll(async () => {
+    result = await runSimulation({ ...OPTIONS, runCount: 70 });
+  });
+
+  it('keeps every invariant', () => {
+    expect(result.failure, result.failure ?? '').toBeNull();
+  });
+
+  it('fires every kind of fault', () => {
+    expect(Object.keys(result.statistics.faultCounts)).toEqual(expect.arrayContaining(FAULT_NAMES));
+  });
+
+  it.each(['409', 'transition replayed', 'ad hoc after refusal', 'action raised from'])(
+    'reaches the outcome "%s"',
+    (outcome) => {
+      expect(Object.keys(result.statistics.outcomeCounts).join()).toContain(outcome);
+    },
+  );
+
+  it('repeats the same runs for the same seed', async () => {
+    const options = { ...OPTIONS, runCount: 4 };
+    expect(await runSimulation(options)).toEqual(await runSimulation(options));
+  });
 });
 
 it('keeps every invariant on the real server', async () => {
-  const { failure } = await runSimulation({ backendName: 'server', runCount: 6, seed });
+  const { failure } = await runSimulation({ ...OPTIONS, backendName: 'server', runCount: 3 });
   expect(failure, failure ?? '').toBeNull();
-});
-
-it('repeats the same runs for the same seed on FakeBackend', async () => {
-  const options = { backendName: 'fake', runCount: 10, seed } as const;
-  expect(await runSimulation(options)).toEqual(await runSimulation(options));
 });

@@ -1,15 +1,15 @@
 import type { Clock } from '../../../apps/mobile/src/store';
-import { CONSTRUCTION_TENANT } from '../../../dev/demo';
 import { FakeBackend } from '../../../dev/fake-backend';
 import { createSequentialIdGenerator } from '../../../dev/fake-backend/environment';
 import type { SimulationBackend, SimulationTenant } from './SimulationBackend';
+import { SIMULATION_TENANT } from './tenantFile';
 import { buildTenantUsers } from './tenantUsers';
 
 async function createTenant(clock: Clock): Promise<SimulationTenant> {
   const generateId = createSequentialIdGenerator();
   const backend = new FakeBackend({ getTimeMs: () => clock.getTimeMs(), generateId });
-  const usersByRole = buildTenantUsers(CONSTRUCTION_TENANT.slug);
-  backend.applyTenant(CONSTRUCTION_TENANT);
+  const usersByRole = buildTenantUsers(SIMULATION_TENANT.slug);
+  backend.applyTenant(SIMULATION_TENANT);
   for (const user of Object.values(usersByRole)) backend.createUser(user);
   return {
     client: backend,

@@ -1,10 +1,11 @@
 import { createHttpBackendClient, UPLOAD_CHUNK_BYTES } from '@toeboard/shared';
 import { WebSocket } from 'ws';
-import { buildTenantFile, generateId } from '../../support/builders';
+import { generateId } from '../../support/builders';
 import { startFaultProxy, type ProxyFault } from '../../support/faultProxy';
 import { createTestEnvironment, spawnServerProcess } from '../../support/server';
 import { sendRequest } from '../../support/server/httpClient';
 import type { NetworkFault, SimulationBackend, SimulationTenant } from './SimulationBackend';
+import { SIMULATION_TENANT } from './tenantFile';
 import { buildTenantUsers } from './tenantUsers';
 
 /** A tus upload is several requests. Its cut or lost response is saved for one that carries bytes. */
@@ -26,7 +27,7 @@ export async function startServerBackend(): Promise<SimulationBackend> {
   );
 
   async function createTenant(): Promise<SimulationTenant> {
-    const tenantFile = buildTenantFile();
+    const tenantFile = { ...SIMULATION_TENANT, slug: `tenant-${generateId()}` };
     const usersByRole = buildTenantUsers(tenantFile.slug);
     await environment.applyTenant(tenantFile);
     await Promise.all(Object.values(usersByRole).map(environment.createUser));

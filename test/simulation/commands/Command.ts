@@ -60,23 +60,35 @@ export function defineSessionCommand<Parameters extends object>(
   });
 }
 
+/** Discarding a report rewrites its actions' items, so they count as one record. */
+function getBusyId({ simulation }: PhoneContext, recordId: string): string {
+  return simulation.ledger.reportIdByActionId.get(recordId) ?? recordId;
+}
+
 /** Starts `task` without waiting for it. The record takes no other command until it ends. */
 export function startRecordTask(
-  { simulation, phone }: PhoneContext,
+  context: PhoneContext,
   recordId: string,
   task: Promise<void>,
 ): void {
-  const { busyRecordIds } = phone.process;
-  busyRecordIds.add(recordId);
-  simulation.startTask(task.finally(() => busyRecordIds.delete(recordId)));
+  const { busyRecordIds } = context.phone.process;
+  const busyId = getBusyId(context, recordId);
+  busyRecordIds.add(busyId);
+  context.simulation.startTask(task.finally(() => busyRecordIds.delete(busyId)));
 }
 
-const commandFaultArbitrary = fc.oneof(
+export const commandFaultArbitrary = fc.oneof(
   { withCrossShrink: true },
   fc.constant(null),
   fc.constantFrom('write_failure', 'removal_failure'),
   fc.constantFrom('late_duplicate', 'response_lost', 'refusal_400', 'kill_after_effect'),
 );
+
+export function planCommandFault({ phone }: PhoneContext, fault: PlannedFaultName | null): void {
+  if (!fault) return;
+  const callName = CALL_NAMES_BY_FAULT[fault][0]!;
+  phone.faultPlan.addFault({ fault, callName, skipCount: 0, hitCount: 1 });
+}
 
 /**
  * Defines a command on one of the records or drafts that `listRecordIds` offers. Most start with a
@@ -95,18 +107,12 @@ export function defineRecordCommand<Parameters extends object>(
   const allOptions = { ...options, parameters } as CommandOptions<AllParameters>;
   return defineSessionCommand(allOptions, (context, values) => {
     const { busyRecordIds } = context.phone.process;
-    const recordIds = options.listRecordIds(context).filter((id) => !busyRecordIds.has(id));
+    const recordIds = options
+      .listRecordIds(context)
+      .filter((id) => !busyRecordIds.has(getBusyId(context, id)));
     const recordId = recordIds[values.recordIndex % recordIds.length];
     if (!recordId) return false;
-    if (values.fault) {
-      const callName = CALL_NAMES_BY_FAULT[values.fault][0]!;
-      context.phone.faultPlan.addFault({
-        fault: values.fault,
-        callName,
-        skipCount: 0,
-        hitCount: 1,
-      });
-    }
+    planCommandFault(context, values.fault);
     startRecordTask(context, recordId, run(context, recordId, values));
     return true;
   });

@@ -5,7 +5,7 @@ import { defineCommand, defineSessionCommand } from './Command';
 const advanceTime = defineCommand(
   {
     name: 'advanceTime',
-    weight: 6,
+    weight: 10,
     parameters: { seconds: fc.constantFrom(1, 5, 30, 30 * 60, 4 * 24 * 60 * 60) },
   },
   ({ simulation }, { seconds }) => {
@@ -15,7 +15,7 @@ const advanceTime = defineCommand(
 );
 
 const setOnline = defineCommand(
-  { name: 'setOnline', weight: 8, parameters: { isOnline: fc.boolean() } },
+  { name: 'setOnline', weight: 16, parameters: { isOnline: fc.boolean() } },
   ({ phone }, { isOnline }) => {
     phone.setOnline(isOnline);
     return true;

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { LIMITS } from '@toeboard/shared';
 import fc from 'fast-check';
 import {
-  attachDraftMedia,
   flushDrafts,
   removeDraftMedia,
   selectConfig,
@@ -12,57 +10,44 @@ import {
   submitReportDraft,
   updateReportDraft,
 } from '../../../apps/mobile/src/store';
+import { INCIDENT_ANSWERS } from '../backends/tenantFile';
 import {
+  commandFaultArbitrary,
   defineRecordCommand,
   defineSessionCommand,
+  planCommandFault,
   startRecordTask,
   type SessionContext,
 } from './Command';
-import { captureMedia, mediaNameArbitrary, type MediaName } from './media';
-import { catchStorageFailure, recordWrite } from './outcomes';
-
-const INCIDENT_ANSWERS = { treatment: 'None', work_stopped: false, immediate_action: 'Cordon' };
+import { attachMedia, listDraftUploads, mediaNameArbitrary, type MediaName } from './media';
+import { catchStorageFailure, recordWrites, repeatCommand } from './outcomes';
 
 /** A kill can leave behind the draft of a report that was sent. Users do not work on that one. */
 function listDraftIds({ state, ledger, simulation }: SessionContext): string[] {
   return Object.keys(state.drafts.entities).filter(
-    (id) => ledger.draftsById.has(id) && !simulation.network.deliveredRecordIds.has(id),
+    (id) => ledger.draftsById.has(id) && !simulation.network.hasDelivered(id),
   );
 }
 
-async function attachMedia(context: SessionContext, draftId: string, mediaName: MediaName) {
-  const { store, ledger } = context;
-  if (selectDraft(store.getState(), draftId)!.media.length === LIMITS.mediaPerParent) return;
-  const source = captureMedia(context, mediaName);
-  const attached = await catchStorageFailure(store.dispatch(attachDraftMedia(draftId, source)));
-  if (attached && (await catchStorageFailure(store.dispatch(flushDrafts())))) {
-    ledger.draftsById.get(draftId)!.mediaIds.add(attached.value.id);
+async function attachAndSave(context: SessionContext, draftId: string, mediaName: MediaName) {
+  const mediaId = await attachMedia(context, draftId, mediaName);
+  if (mediaId && (await catchStorageFailure(context.store.dispatch(flushDrafts())))) {
+    context.ledger.draftsById.get(draftId)!.mediaIds.add(mediaId);
   }
 }
 
 async function submitDraft(context: SessionContext, draftId: string, tapCount = 1) {
-  const { store, ledger, phone } = context;
+  const { store, ledger } = context;
   const draft = selectDraftOfKind(store.getState(), draftId, 'new_report')!;
   const { title, occurred_at } = draft.values;
   const description = `Submission ${ledger.generateUniqueNumber()}`;
   const site_id = selectConfig(store.getState())!.sites[0]!.id;
   const fields = { title, description, occurred_at, site_id, answers: INCIDENT_ANSWERS };
-  const uploads = draft.media.map(({ id, relative_path }) => ({
-    mediaId: id,
-    bytes: phone.device.files.documents.get(relative_path)!.bytes,
-  }));
-  const isQueued = await recordWrite(
+  const effect = { type: 'create', values: { title, description } } as const;
+  const isQueued = await recordWrites(
     context,
-    {
-      recordId: draftId,
-      effect: { type: 'create', title, description },
-      uploads,
-      matchesPayload: (payload) => 'description' in payload && payload.description === description,
-    },
-    (dispatch) =>
-      Promise.all(
-        Array.from({ length: tapCount }, () => dispatch(submitReportDraft(draftId, fields))),
-      ),
+    [{ recordId: draftId, effect, uploads: listDraftUploads(context, draftId) }],
+    repeatCommand(submitReportDraft(draftId, fields), tapCount),
   );
   if (isQueued) ledger.draftsById.delete(draftId);
   else
@@ -83,7 +68,7 @@ async function fillDraft(
   store.dispatch(updateReportDraft(draftId, { title }));
   if (!(await catchStorageFailure(store.dispatch(flushDrafts())))) return;
   ledger.draftsById.set(draftId, { ...origin, title, mediaIds: new Set() });
-  for (const mediaName of media) await attachMedia(context, draftId, mediaName);
+  for (const mediaName of media) await attachAndSave(context, draftId, mediaName);
   if (isSubmitted) await submitDraft(context, draftId);
 }
 
@@ -94,10 +79,12 @@ const newReport = defineSessionCommand(
     parameters: {
       media: fc.array(mediaNameArbitrary, { maxLength: 2 }),
       isSubmitted: fc.constantFrom(true, true, false),
+      fault: commandFaultArbitrary,
     },
   },
   (context, parameters) => {
     if (!selectConfig(context.state)) return false;
+    planCommandFault(context, parameters.fault);
     const draftId = context.store.dispatch(startReportDraft('incident'));
     startRecordTask(context, draftId, fillDraft(context, draftId, parameters));
     return true;
@@ -111,7 +98,7 @@ const attach = defineRecordCommand(
     parameters: { mediaName: mediaNameArbitrary },
     listRecordIds: listDraftIds,
   },
-  (context, draftId, { mediaName }) => attachMedia(context, draftId, mediaName),
+  (context, draftId, { mediaName }) => attachAndSave(context, draftId, mediaName),
 );
 
 const remove = defineRecordCommand(

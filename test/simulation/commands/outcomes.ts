@@ -3,8 +3,14 @@ import {
   selectRecordQueueItems,
   type AppThunk,
 } from '../../../apps/mobile/src/store';
-import type { ExpectedWrite } from '../model/Ledger';
+import type { ExpectedEffect, ExpectedUpload, ExpectedWrite } from '../model/Ledger';
 import type { SessionContext } from './Command';
+
+interface WriteDetails {
+  recordId: string;
+  effect: ExpectedEffect;
+  uploads?: ExpectedUpload[];
+}
 
 /** Resolves to null when the app tells the user that it could not store the change. */
 export async function catchStorageFailure<Value>(
@@ -18,16 +24,33 @@ export async function catchStorageFailure<Value>(
   }
 }
 
-/** Enters a write in the ledger, and runs the command that queues it. True if it was queued. */
-export async function recordWrite(
-  { ledger, origin, store }: SessionContext,
-  details: Pick<ExpectedWrite, 'recordId' | 'effect' | 'uploads' | 'matchesPayload'>,
+/** Enters writes in the ledger, and runs the command that queues them. True if they were queued. */
+export async function recordWrites(
+  { simulation, ledger, origin, store }: SessionContext,
+  details: WriteDetails[],
   command: AppThunk<Promise<unknown>>,
 ): Promise<boolean> {
-  const write: ExpectedWrite = { ...origin, ...details, outcome: 'unknown' };
-  ledger.writes.push(write);
-  write.outcome = (await catchStorageFailure(store.dispatch(command))) ? 'queued' : 'not_queued';
-  return write.outcome === 'queued';
+  simulation.clock.shiftDate(1);
+  const timeMs = simulation.clock.getTimeMs();
+  const writes = details.map((detail): ExpectedWrite => ({
+    ...origin,
+    uploads: [],
+    ...detail,
+    timeMs,
+    outcome: 'unknown',
+  }));
+  ledger.writes.push(...writes);
+  const isQueued = (await catchStorageFailure(store.dispatch(command))) !== null;
+  for (const write of writes) write.outcome = isQueued ? 'queued' : 'not_queued';
+  return isQueued;
+}
+
+/** Runs `command` once for each of `tapCount` quick taps. */
+export function repeatCommand(
+  command: AppThunk<Promise<unknown>>,
+  tapCount: number,
+): AppThunk<Promise<unknown>> {
+  return (dispatch) => Promise.all(Array.from({ length: tapCount }, () => dispatch(command)));
 }
 
 /** Runs a command that discards a record's items. If it fails, they are still owed delivery. */
@@ -37,6 +60,7 @@ export async function recordDiscard(
   command: AppThunk<Promise<void>>,
 ): Promise<boolean> {
   const items = selectRecordQueueItems(state, recordId);
+  ledger.discardedRecordIds.add(recordId);
   for (const item of items) ledger.discardedItems.add(item);
   if (await catchStorageFailure(store.dispatch(command))) return true;
   for (const item of items) ledger.discardedItems.delete(item);

@@ -3,6 +3,7 @@ import {
   editReportAsDraft,
   retryRecordItems,
   selectCanEditAsDraft,
+  selectLinkedActions,
   selectQueueItemsByRecordId,
   selectReport,
   sendRecordFirst,
@@ -20,22 +21,37 @@ const retry = defineRecordCommand(
 );
 
 const sendFirst = defineRecordCommand(
-  { name: 'sendFirst', weight: 8, parameters: {}, listRecordIds: listQueuedRecordIds },
+  { name: 'sendFirst', weight: 14, parameters: {}, listRecordIds: listQueuedRecordIds },
   async ({ store }, recordId) => store.dispatch(sendRecordFirst(recordId)),
 );
 
+async function discardRecord(context: SessionContext, recordId: string): Promise<void> {
+  context.ledger.draftsById.delete(recordId);
+  await recordDiscard(context, recordId, discardRecordItems(recordId));
+}
+
 const discard = defineRecordCommand(
   { name: 'discard', weight: 8, parameters: {}, listRecordIds: listQueuedRecordIds },
-  async (context, recordId) => {
-    context.ledger.draftsById.delete(recordId);
-    await recordDiscard(context, recordId, discardRecordItems(recordId));
+  discardRecord,
+);
+
+const discardActionSource = defineRecordCommand(
+  {
+    name: 'discardActionSource',
+    weight: 20,
+    parameters: {},
+    listRecordIds: (context) =>
+      listQueuedRecordIds(context).filter(
+        (id) => selectLinkedActions(context.state, id).length > 0,
+      ),
   },
+  discardRecord,
 );
 
 const editAsDraft = defineRecordCommand(
   {
     name: 'editAsDraft',
-    weight: 16,
+    weight: 50,
     parameters: {},
     listRecordIds: (context) =>
       listQueuedRecordIds(context).filter((id) => selectCanEditAsDraft(context.state, id)),
@@ -50,4 +66,4 @@ const editAsDraft = defineRecordCommand(
   },
 );
 
-export const QUEUE_COMMANDS = [retry, sendFirst, discard, editAsDraft];
+export const QUEUE_COMMANDS = [retry, sendFirst, discard, discardActionSource, editAsDraft];

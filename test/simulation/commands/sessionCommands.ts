@@ -19,7 +19,7 @@ const revokeSession = defineSessionCommand(
 
 /** After a refused session, the same user or another one signs in. */
 const signIn = defineCommand(
-  { name: 'signIn', weight: 12, parameters: { role: roleArbitrary } },
+  { name: 'signIn', weight: 40, parameters: { role: roleArbitrary } },
   ({ simulation, phone }, { role }) => {
     if (!phone.isSignInRequired()) return false;
     simulation.startTask(phone.signIn(role).catch(ignoreInjectedFailure));

@@ -1,39 +1,55 @@
 import type { Simulation } from '../model/Simulation';
 import {
-  checkLastWriteWins,
+  checkActionsKeptLinks,
   checkMediaArrivedIntact,
+  checkNewRecordsArrived,
   checkNothingElseArrived,
   checkPhonesMatchServer,
-  checkReportsArrivedOnce,
-  checkUpdatesArrivedInOrder,
-  checkUpdatesArrivedOnce,
 } from './deliveryInvariants';
 import {
   checkDraftFilesExist,
   checkNoUnexpectedErrors,
   checkOneItemInFlight,
-  checkQueuedReportsAreVisible,
+  checkQueuedRecordsAreVisible,
+  checkSavedAnswersAreStored,
   checkSavedDraftsAreIntact,
   checkUnsentWorkIsStored,
 } from './phoneInvariants';
-import { loadServerState } from './serverState';
+import type { ServerState } from './serverState';
+import {
+  checkHistoriesAreLegal,
+  checkNoConflictWithOwnRetry,
+  checkRunsArrivedIntact,
+  checkTransitionsArrivedOnce,
+} from './transitionInvariants';
+import {
+  checkLastWriteWins,
+  checkUpdatesArrivedInOrder,
+  checkUpdatesArrivedOnce,
+} from './updateInvariants';
 
 /** Hold after every event, faults and restarts included. */
 const CONTINUOUS_INVARIANTS = [
   checkNoUnexpectedErrors,
   checkOneItemInFlight,
-  checkQueuedReportsAreVisible,
+  checkQueuedRecordsAreVisible,
   checkUnsentWorkIsStored,
+  checkSavedAnswersAreStored,
   checkSavedDraftsAreIntact,
   checkDraftFilesExist,
 ];
 
 /** Hold once the faults have stopped and the queues have drained. */
 const FINAL_INVARIANTS = [
-  checkReportsArrivedOnce,
+  checkNewRecordsArrived,
+  checkActionsKeptLinks,
   checkUpdatesArrivedOnce,
   checkUpdatesArrivedInOrder,
   checkLastWriteWins,
+  checkTransitionsArrivedOnce,
+  checkNoConflictWithOwnRetry,
+  checkHistoriesAreLegal,
+  checkRunsArrivedIntact,
   checkMediaArrivedIntact,
   checkNothingElseArrived,
   checkPhonesMatchServer,
@@ -55,8 +71,10 @@ export function checkContinuousInvariants(simulation: Simulation): void {
   }
 }
 
-export async function checkFinalInvariants(simulation: Simulation): Promise<void> {
-  const serverState = await loadServerState(simulation.tenant, 'office');
+export async function checkFinalInvariants(
+  simulation: Simulation,
+  serverState: ServerState,
+): Promise<void> {
   for (const checkInvariant of FINAL_INVARIANTS) {
     try {
       await checkInvariant(simulation, serverState);

@@ -11,18 +11,15 @@ function findState({ phones }: Simulation, origin: Origin) {
   return session && isSameOrigin(session.origin, origin) ? session.store.getState() : null;
 }
 
-function listUnsentReports({ ledger, network }: Simulation): ExpectedWrite[] {
+function listUnsentRecords({ ledger, network }: Simulation): ExpectedWrite[] {
   return ledger
     .listRequiredWrites()
-    .filter(
-      ({ effect, recordId }) =>
-        effect.type === 'create' && !network.deliveredRecordIds.has(recordId),
-    );
+    .filter(({ effect, recordId }) => effect.type === 'create' && !network.hasDelivered(recordId));
 }
 
 function listUnsentDrafts({ ledger, network }: Simulation) {
   return [...ledger.draftsById]
-    .filter(([recordId]) => !network.deliveredRecordIds.has(recordId))
+    .filter(([recordId]) => !network.hasDelivered(recordId))
     .map(([recordId, draft]) => ({ recordId, ...draft }));
 }
 
@@ -42,24 +39,36 @@ export function checkOneItemInFlight({ phones }: Simulation): void {
   }
 }
 
-export function checkQueuedReportsAreVisible(simulation: Simulation): void {
-  for (const write of listUnsentReports(simulation)) {
+export function checkQueuedRecordsAreVisible(simulation: Simulation): void {
+  for (const write of listUnsentRecords(simulation)) {
     const state = findState(simulation, write);
     assert(
       !state || selectRecord(state, write.recordId),
-      `queued report ${write.recordId} is neither visible on the phone nor on the server`,
+      `queued record ${write.recordId} is neither visible on the phone nor on the server`,
     );
   }
 }
 
 /** Equivalent to a kill after every event: what is only in memory would be lost. */
 export function checkUnsentWorkIsStored(simulation: Simulation): void {
-  const unsentWork = [...listUnsentReports(simulation), ...listUnsentDrafts(simulation)];
+  const unsentWork = [...listUnsentRecords(simulation), ...listUnsentDrafts(simulation)];
   for (const { phoneIndex, recordId } of unsentWork) {
     const rows = [...simulation.phones[phoneIndex]!.device.durableStore.rows.values()];
     assert(
-      rows.some((row) => row.includes(recordId)),
-      `unsent report ${recordId} is in no stored queue item or draft`,
+      rows.some((row) => row.includes(`"record_id":"${recordId}"`)),
+      `unsent record ${recordId} is in no stored queue item or draft`,
+    );
+  }
+}
+
+export function checkSavedAnswersAreStored({ ledger, network, phones }: Simulation): void {
+  for (const [answerId, { phoneIndex }] of ledger.originByAnswerId) {
+    if (network.hasDelivered(answerId)) continue;
+    const hasAnswer = (row: string) => row.includes(`"id":"${answerId}"`);
+    assert(
+      [...phones[phoneIndex]!.device.durableStore.rows.values()].some(hasAnswer) ||
+        hasAnswer(JSON.stringify([...ledger.discardedItems])),
+      `saved answer ${answerId} is in no stored queue item or draft`,
     );
   }
 }

@@ -1,5 +1,11 @@
 import type { BackendClient, EventConnection } from '@toeboard/shared';
-import { InjectedStorageError, QUEUE_CALLS, type FaultName, type FaultPlan } from './faults';
+import {
+  getBackendCallName,
+  InjectedStorageError,
+  QUEUE_CALLS,
+  type FaultName,
+  type FaultPlan,
+} from './faults';
 import { getAbortSignal, type BackendRequest } from './SimulatedNetwork';
 import type { Simulation } from './Simulation';
 
@@ -40,15 +46,20 @@ export class AppProcess {
   }
 
   callBackend(request: BackendRequest): Promise<unknown> {
-    const { network } = this.simulation;
-    const callName = `backend.${request.methodName}`;
+    const { network, statistics } = this.simulation;
+    const callName = getBackendCallName(request.methodName);
     if (QUEUE_CALLS.includes(callName)) this.queueRequests.add(request);
     return this.scheduleCall(
       () => {
         const fault = this.faultPlan.takeFault(callName);
         return fault && network.canApplyFault(request, fault) ? fault : undefined;
       },
-      (fault) => network.sendRequest(request, fault),
+      (fault) => {
+        if (request.methodName === 'transitionRecord' && !fault && network.isReplay(request)) {
+          statistics.countOutcome('transition replayed');
+        }
+        return network.sendRequest(request, fault);
+      },
     ).finally(() => this.queueRequests.delete(request));
   }
 

@@ -1,4 +1,11 @@
-import { TransportError, type RequestOptions, type UpsertRequest } from '@toeboard/shared';
+import {
+  ConflictError,
+  TransportError,
+  type RequestOptions,
+  type TableRecord,
+  type TransitionRequest,
+  type UpsertRequest,
+} from '@toeboard/shared';
 import type { MethodName } from '../../../dev/fake-backend';
 import type { NetworkFault, SimulationTenant } from '../backends/SimulationBackend';
 import type { FaultName } from './faults';
@@ -35,17 +42,28 @@ function getRequestKey({ parameters }: BackendRequest): string {
 
 /** Carries every phone's requests to the backend, with a fault if one is given. */
 export class SimulatedNetwork {
-  /** The records that a write has reached, whether or not its response arrived. */
-  readonly deliveredRecordIds = new Set<string>();
+  /** Every 409 that the backend answered. */
+  readonly conflicts: { request: TransitionRequest; serverCopy: TableRecord }[] = [];
+  private readonly deliveredIds = new Set<string>();
   private readonly sentRequestKeys = new Set<string>();
   private readonly lateRequests: BackendRequest[] = [];
 
   constructor(private readonly tenant: SimulationTenant) {}
 
+  /** True once a write of the record or answer `id` has arrived, whatever its response. */
+  hasDelivered(id: string): boolean {
+    return this.deliveredIds.has(id);
+  }
+
+  /** True if an earlier attempt of `request` has reached the backend, or will do so late. */
+  isReplay(request: BackendRequest): boolean {
+    return this.sentRequestKeys.has(getRequestKey(request));
+  }
+
   canApplyFault(request: BackendRequest, fault: FaultName): boolean {
     if (getAbortSignal(request)?.aborted) return false;
     // The server does not refuse the replay of a request that it has accepted.
-    return fault !== 'refusal_400' || !this.sentRequestKeys.has(getRequestKey(request));
+    return fault !== 'refusal_400' || !this.isReplay(request);
   }
 
   async sendRequest(request: BackendRequest, fault: FaultName | undefined): Promise<unknown> {
@@ -94,16 +112,29 @@ export class SimulatedNetwork {
 
   private recordDelivery(request: BackendRequest): void {
     this.sentRequestKeys.add(getRequestKey(request));
-    if (request.methodName !== 'upsertRecord') return;
-    this.deliveredRecordIds.add((request.parameters[0] as UpsertRequest).id);
+    if (request.methodName === 'upsertRecord') {
+      this.deliveredIds.add((request.parameters[0] as UpsertRequest).id);
+    }
+    if (request.methodName === 'transitionRecord') {
+      const { body } = request.parameters[0] as TransitionRequest;
+      for (const { id } of 'answers' in body ? body.answers : []) this.deliveredIds.add(id);
+    }
   }
 
   private callClientWithFault(request: BackendRequest, fault: NetworkFault): Promise<unknown> {
     return this.tenant.applyFault(request.methodName, fault, () => this.callClient(request));
   }
 
-  private callClient({ methodName, parameters }: BackendRequest): Promise<unknown> {
+  private async callClient({ methodName, parameters }: BackendRequest): Promise<unknown> {
     const { client } = this.tenant;
-    return Reflect.apply(client[methodName], client, parameters);
+    try {
+      return await Reflect.apply(client[methodName], client, parameters);
+    } catch (error) {
+      if (error instanceof ConflictError) {
+        const request = parameters[0] as TransitionRequest;
+        this.conflicts.push({ request, serverCopy: error.serverCopy });
+      }
+      throw error;
+    }
   }
 }

@@ -1,13 +1,24 @@
-/** How often each fault hit a call, and how often each command found something to act on. */
+type Counts = Record<string, number>;
+
+function incrementCount(counts: Counts, name: string): void {
+  counts[name] = (counts[name] ?? 0) + 1;
+}
+
+/** How often each fault hit a call, each command applied, and each outcome was reached. */
 export class Statistics {
-  readonly faultCounts: Record<string, number> = {};
-  readonly commandCounts: Record<string, number> = {};
+  readonly faultCounts: Counts = {};
+  readonly commandCounts: Counts = {};
+  readonly outcomeCounts: Counts = {};
 
   countFault(name: string): void {
-    this.faultCounts[name] = (this.faultCounts[name] ?? 0) + 1;
+    incrementCount(this.faultCounts, name);
   }
 
   countCommand(name: string): void {
-    this.commandCounts[name] = (this.commandCounts[name] ?? 0) + 1;
+    incrementCount(this.commandCounts, name);
+  }
+
+  countOutcome(name: string): void {
+    incrementCount(this.outcomeCounts, name);
   }
 }

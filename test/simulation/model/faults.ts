@@ -1,8 +1,10 @@
-const WRITE_CALLS = ['backend.upsertRecord'];
+import type { MethodName } from '../../../dev/fake-backend';
+
+const WRITE_CALL = 'backend.writeRecord';
 const UPLOAD_CALLS = ['backend.uploadMedia', 'backend.uploadMediaResumable'];
 
 /** The calls that send a queue item. */
-export const QUEUE_CALLS = [...WRITE_CALLS, ...UPLOAD_CALLS];
+export const QUEUE_CALLS = [WRITE_CALL, ...UPLOAD_CALLS];
 
 const BACKEND_CALLS = [
   ...QUEUE_CALLS,
@@ -63,6 +65,12 @@ export interface PlannedFault {
   skipCount: number;
   /** The number of consecutive calls that it hits. */
   hitCount: number;
+}
+
+/** Upserts and transitions share a name, so a command's fault hits whichever of them it sends. */
+export function getBackendCallName(methodName: MethodName): string {
+  const isWrite = methodName === 'upsertRecord' || methodName === 'transitionRecord';
+  return isWrite ? WRITE_CALL : `backend.${methodName}`;
 }
 
 export class InjectedStorageError extends Error {}
