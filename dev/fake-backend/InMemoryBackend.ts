@@ -12,6 +12,7 @@ import {
   type MediaFile,
   type MediaUpload,
   type MediaUploadResult,
+  type PasswordChange,
   type RecordTable,
   type RequestOptions,
   type RuleContext,
@@ -75,6 +76,13 @@ export class InMemoryBackend implements BackendClient {
   signOut(refreshToken: string): Promise<void> {
     return this.network.sendRequest('signOut', () => {
       this.sessions.revokeSession(refreshToken);
+      this.events.closeInvalidConnections();
+    });
+  }
+
+  changePassword(change: PasswordChange, options: RequestOptions): Promise<void> {
+    return this.sendUserRequest('changePassword', options, () => {
+      this.sessions.changePassword(options.accessToken, change);
       this.events.closeInvalidConnections();
     });
   }

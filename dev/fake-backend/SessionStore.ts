@@ -1,9 +1,12 @@
 import {
   createApiError,
+  createWrongCurrentPasswordError,
   credentialsSchema,
   parseInput,
+  passwordChangeSchema,
   type AuthResponse,
   type Credentials,
+  type PasswordChange,
   type RuleContext,
   type User,
 } from '@toeboard/shared';
@@ -45,10 +48,19 @@ export class SessionStore {
     if (claims?.token_type === 'refresh') this.revokedSessionIds.add(claims.sid);
   }
 
-  revokeUserSessions(userId: string): void {
+  revokeUserSessions(userId: string, keptSessionId?: string): void {
     for (const [sessionId, sessionUserId] of this.userIdBySessionId) {
-      if (sessionUserId === userId) this.revokedSessionIds.add(sessionId);
+      if (sessionUserId !== userId || sessionId === keptSessionId) continue;
+      this.revokedSessionIds.add(sessionId);
     }
+  }
+
+  changePassword(accessToken: string, change: PasswordChange): void {
+    const { account, sessionId } = this.verifyToken(accessToken, 'access');
+    const { current_password, new_password } = parseInput(passwordChangeSchema, change);
+    if (account.password !== current_password) throw createWrongCurrentPasswordError();
+    account.password = new_password;
+    this.revokeUserSessions(account.user.id, sessionId);
   }
 
   authenticateRequest(accessToken: string): RuleContext {

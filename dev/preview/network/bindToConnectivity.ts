@@ -71,6 +71,8 @@ export function bindToConnectivity(
     signIn: (credentials) => sendRequest(() => client.signIn(credentials)),
     refreshSession: (refreshToken) => sendRequest(() => client.refreshSession(refreshToken)),
     signOut: (refreshToken) => sendRequest(() => client.signOut(refreshToken)),
+    changePassword: (change, options) =>
+      sendRequest(() => client.changePassword(change, addLinkSignal(options))),
     getConfig: (etag, options) => sendRequest(() => client.getConfig(etag, addLinkSignal(options))),
     getManifest: (etag, options) =>
       sendRequest(() => client.getManifest(etag, addLinkSignal(options))),

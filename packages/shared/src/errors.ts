@@ -70,6 +70,11 @@ export function createValidationError(fields: FieldErrors): ApiError {
   return createApiError('validation_failed', message, Object.fromEntries(entries));
 }
 
+/** A 400, because a client takes a 401 to mean that its access token has expired. */
+export function createWrongCurrentPasswordError(): ApiError {
+  return createValidationError({ current_password: 'is incorrect' });
+}
+
 /** Throws a `validation_failed` error unless `fields` is empty. */
 export function assertNoFieldErrors(fields: FieldErrors): void {
   if (Object.keys(fields).length > 0) throw createValidationError(fields);

@@ -7,6 +7,7 @@ export const LIMITS = {
   titleMaxLength: 120,
   descriptionLength: 20_000,
   textLength: 2_000,
+  passwordMinLength: 8,
   photoBytes: 20 * MEBIBYTE,
   photoLongEdgePixels: 2048,
   videoBytes: 100 * MEBIBYTE,

@@ -1,4 +1,4 @@
-import type { AuthResponse, Credentials } from '../schemas/auth';
+import type { AuthResponse, Credentials, PasswordChange } from '../schemas/auth';
 import type { TenantConfig } from '../schemas/config';
 import type { ServerEvent } from '../schemas/events';
 import type { Insights, InsightsQuery } from '../schemas/insights';
@@ -71,6 +71,8 @@ export interface BackendClient {
   signIn: (credentials: Credentials) => Promise<AuthResponse>;
   refreshSession: (refreshToken: string) => Promise<AuthResponse>;
   signOut: (refreshToken: string) => Promise<void>;
+  /** Ends the user's other sessions. A wrong password is a 400 that names `current_password`. */
+  changePassword: (change: PasswordChange, options: RequestOptions) => Promise<void>;
 
   /** Resolves to null when `etag` is still current. */
   getConfig: (

@@ -79,6 +79,11 @@ export function createHttpBackendClient(clientOptions: HttpBackendClientOptions)
       assertStatus(await postJson('/auth/logout', { refresh_token: refreshToken }), 204);
     },
 
+    async changePassword(change, options) {
+      const request = { method: 'POST', url: '/auth/password', data: change };
+      assertStatus(await transport.sendRequest(request, options), 204);
+    },
+
     getConfig: (etag, options) => getIfChanged('/config', tenantConfigSchema, etag, options),
 
     getManifest: (etag, options) => getIfChanged('/mine/manifest', manifestSchema, etag, options),

@@ -9,6 +9,16 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+export const newPasswordSchema = z.string().min(LIMITS.passwordMinLength).max(LIMITS.textLength);
+
+export const passwordChangeSchema = z
+  .object({ current_password: credentialsSchema.shape.password, new_password: newPasswordSchema })
+  .refine((change) => change.new_password !== change.current_password, {
+    path: ['new_password'],
+    error: 'must differ from current_password',
+  });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const refreshTokenRequestSchema = z.object({
   refresh_token: z.string().min(1).max(LIMITS.textLength),
 });
