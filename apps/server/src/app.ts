@@ -5,6 +5,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import { LIMITS } from '@toeboard/shared';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { authRoutes } from './auth/authRoutes';
+import { passwordRoutes } from './auth/passwordRoutes';
 import { requireSession } from './auth/requireSession';
 import { createConfigCache } from './config/configCache';
 import { configRoutes } from './config/configRoutes';
@@ -20,9 +21,13 @@ import { scheduleMediaCleanup } from './media/cleanup';
 import { mediaRoutes } from './media/mediaRoutes';
 import { createMediaDirectories } from './media/mediaStorage';
 import { tusRoutes } from './media/tusRoutes';
+import { registerOpenApi } from './openapi/registerOpenApi';
 import { recordRoutes } from './records/recordRoutes';
+import { reportingRoutes } from './reporting/reportingRoutes';
+import { registerSearchIndexJob } from './reporting/searchIndexJob';
 import { registerScheduleJob } from './schedules/scheduleJob';
 import type { Settings } from './settings';
+import { registerWebhookWorker } from './webhooks/webhookWorker';
 
 export type AppOptions = Omit<Settings, 'host' | 'port'>;
 
@@ -54,6 +59,7 @@ async function createHttpApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(fastifyCors, createCorsOptions(options.corsOrigins));
   await app.register(fastifyJwt, { secret: options.jwtSecret, verify: { algorithms: ['HS256'] } });
   await app.register(fastifyWebsocket, WEBSOCKET_OPTIONS);
+  await registerOpenApi(app);
   return app;
 }
 
@@ -65,6 +71,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.addHook('onClose', () => database.destroy());
   scheduleMediaCleanup(app, mediaDirectories);
   registerScheduleJob(app, database);
+  registerWebhookWorker(app, database);
+  registerSearchIndexJob(app, database);
 
   const dependencies: Dependencies = {
     database,
@@ -77,8 +85,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(eventRoutes, { ...dependencies, databaseUrl: options.databaseUrl });
   await app.register(async (authenticatedApp) => {
     requireSession(authenticatedApp, dependencies);
+    await authenticatedApp.register(passwordRoutes, dependencies);
     await authenticatedApp.register(configRoutes);
     await authenticatedApp.register(recordRoutes, dependencies);
+    await authenticatedApp.register(reportingRoutes, dependencies);
     await authenticatedApp.register(mediaRoutes, dependencies);
     await authenticatedApp.register(tusRoutes, dependencies);
   });

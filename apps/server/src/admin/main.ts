@@ -2,8 +2,10 @@ import { Command } from 'commander';
 import { runMigrations } from '../db/migrations';
 import { reportFailure } from '../reportFailure';
 import { readDatabaseUrl } from '../settings';
+import { addApiKeyCommands } from './apiKeyCommands';
 import { addTenantCommands } from './tenantCommands';
 import { addUserCommands } from './userCommands';
+import { addWebhookCommands } from './webhookCommands';
 
 const program = new Command('npm run admin --')
   .description('Administer the Toeboard database that DATABASE_URL names.')
@@ -19,5 +21,7 @@ program
   });
 addTenantCommands(program);
 addUserCommands(program);
+addApiKeyCommands(program);
+addWebhookCommands(program);
 
 await program.parseAsync().catch(reportFailure);

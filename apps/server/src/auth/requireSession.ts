@@ -1,6 +1,8 @@
 import { createApiError } from '@toeboard/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies';
+import { isApiKey, loadApiKeySession } from './apiKeys';
+import { acceptsApiKey } from './security';
 import { loadSession, type Session } from './session';
 import { verifyToken } from './tokens';
 
@@ -17,11 +19,23 @@ function getBearerToken(request: FastifyRequest): string {
   throw createApiError('invalid_token', 'Authorization header must be "Bearer <access token>"');
 }
 
+async function authenticateRequest(
+  dependencies: Dependencies,
+  request: FastifyRequest,
+): Promise<Session> {
+  const token = getBearerToken(request);
+  if (!isApiKey(token)) {
+    return loadSession(dependencies, verifyToken(dependencies.jwt, token, 'access'));
+  }
+  const session = await loadApiKeySession(dependencies, token);
+  if (acceptsApiKey(request.routeOptions.schema)) return session;
+  throw createApiError('forbidden', 'this route does not accept an API key');
+}
+
 /** Authenticates every route of `app`, before the request's body is read. */
 export function requireSession(app: FastifyInstance, dependencies: Dependencies): void {
   app.decorateRequest('session');
   app.addHook('onRequest', async (request) => {
-    const claims = verifyToken(dependencies.jwt, getBearerToken(request), 'access');
-    request.session = await loadSession(dependencies, claims);
+    request.session = await authenticateRequest(dependencies, request);
   });
 }

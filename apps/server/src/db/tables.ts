@@ -23,6 +23,7 @@ type ConfigRow<Columns> = Omit<Columns, 'id'> & { id: Generated<string>; tenant_
 
 type RecordRow<Fields> = Omit<Fields, 'media' | 'status_events' | 'field_changes'> & {
   finished_at: string | null;
+  search_terms: string | null;
 };
 
 /** The columns that link a row to a record in any of the three record tables. */
@@ -32,11 +33,37 @@ export interface RecordLink {
   record_id: string;
 }
 
+export type DeliveryStatus = 'pending' | 'delivered' | 'failed';
+
 /** The tables of `migrations/` that queries built with Kysely use. */
 export interface Tables {
   tenants: Omit<Tenant, 'id'> & { id: Generated<string>; config_version: Generated<number> };
   users: ConfigRow<User & { password_hash: string }>;
   sessions: { id: Generated<string>; tenant_id: string; user_id: string; expires_at: string };
+  api_keys: ConfigRow<{
+    name: string;
+    key_hash: string;
+    created_at: Generated<string>;
+    revoked_at: string | null;
+  }>;
+  password_failures: { email_hash: string; client_address: string; expires_at: string };
+  webhooks: ConfigRow<{
+    url: string;
+    secret: string;
+    active: Generated<boolean>;
+    created_at: Generated<string>;
+  }>;
+  webhook_deliveries: RecordLink & {
+    webhook_id: string;
+    event_id: string;
+    payload: string;
+    status: DeliveryStatus;
+    attempt_count: number;
+    next_attempt_at: string;
+    last_error: string | null;
+    created_at: string;
+    finished_at: string | null;
+  };
   sites: ConfigRow<Site>;
   form_templates: ConfigRow<{ report_type: ReportType; version: number; fields: JsonColumn }>;
   severity_matrices: ConfigRow<{

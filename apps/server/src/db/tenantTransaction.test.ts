@@ -14,6 +14,7 @@ import {
   putReport,
   type TestUser,
 } from '../../../../test/support/server/testTenant';
+import { addWebhook } from '../admin/webhooks';
 import { withTenantTransaction } from './tenantTransaction';
 
 let server: TestServer;
@@ -31,6 +32,8 @@ async function createPopulatedTenant() {
   await putReport(supervisor, upload.parent_id, { likelihood: 1, consequence: 1 }, 'key');
   await seedAnswer(server, supervisor, await seedRecord(server, 'inspections', supervisor));
   await seedRecord(server, 'corrective_actions', supervisor);
+  // Added last, so that nothing is delivered.
+  await addWebhook(server.database, { tenant: file.slug, url: server.url });
   return supervisor;
 }
 
@@ -59,7 +62,8 @@ describe('tenant isolation', () => {
   it("shows an unfiltered query only the tenant's rows, in every readable table", async () => {
     const tables = await server.query<{ table_name: string }>(
       `select table_name from information_schema.columns
-       where column_name = 'tenant_id' and table_name <> 'sessions'`,
+       where column_name = 'tenant_id'
+         and table_name not in ('sessions', 'api_keys', 'webhook_deliveries')`,
     );
 
     expect(tables.length).toBeGreaterThan(0);
@@ -138,6 +142,10 @@ describe("the request role's privileges", () => {
     `update users set role = 'office'`,
     `select password_hash from users`,
     `select id from sessions`,
+    `select secret from webhooks`,
+    `select payload from webhook_deliveries`,
+    `delete from password_failures`,
+    `select key_hash from api_keys`,
   ])('exclude: %s', async (statement) => {
     await expect(runAsTenant(statement)).rejects.toThrow('permission denied');
   });

@@ -1,7 +1,9 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
-import { createValidationError } from '@toeboard/shared';
+import { createValidationError, serverEventSchema } from '@toeboard/shared';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { NO_AUTHENTICATION } from '../auth/security';
 import type { Dependencies } from '../dependencies';
+import { describeJsonResponse } from '../openapi/responses';
 import { EventHub } from './eventHub';
 import { handleEventSocket } from './eventSocket';
 import { startHeartbeat } from './heartbeat';
@@ -17,6 +19,14 @@ export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
   },
 };
 
+const eventRouteSchema = {
+  operationId: 'connectEvents',
+  summary: 'Open a WebSocket that announces changed records',
+  description: 'The client authenticates with its first message, `{ "access_token": "…" }`.',
+  security: NO_AUTHENTICATION,
+  response: { 101: describeJsonResponse('Each message from the server', serverEventSchema) },
+};
+
 export const eventRoutes: FastifyPluginAsyncZod<Dependencies & { databaseUrl: string }> = async (
   app,
   { databaseUrl, ...dependencies },
@@ -29,6 +39,7 @@ export const eventRoutes: FastifyPluginAsyncZod<Dependencies & { databaseUrl: st
   app.route({
     method: 'GET',
     url: '/events',
+    schema: eventRouteSchema,
     wsHandler: (socket, request) => {
       startHeartbeat(socket);
       handleEventSocket(socket, { hub, jwt: dependencies.jwt, logger: request.log });

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+export const conditionalHeadersSchema = z.object({ 'if-none-match': z.string().optional() });
 
 /** Sends `body` as JSON with an ETag, or 304 when the request's If-None-Match lists that ETag. */
 export function sendWithEtag(reply: FastifyReply, body: object): FastifyReply {

@@ -2,16 +2,13 @@ import { access } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
-import { idSchema } from '@toeboard/shared';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { getOriginal, getThumbnail, type Download } from './downloadService';
+import { originalRouteSchema, thumbnailRouteSchema, uploadRouteSchema } from './mediaRouteSchemas';
 import { MULTIPART_OPTIONS, readMultipartUpload } from './multipartUpload';
 import { receiveFile } from './uploadService';
-
-const downloadSchema = { params: z.object({ id: idSchema }) };
 
 async function sendDownload(reply: FastifyReply, download: Download): Promise<FastifyReply> {
   // A stored file that is missing is a server fault to log. sendFile would answer a silent 404.
@@ -23,15 +20,18 @@ export const mediaRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, depe
   await app.register(fastifyMultipart, MULTIPART_OPTIONS);
   await app.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
 
-  app.post('/media', async (request) =>
+  app.post('/media', { schema: uploadRouteSchema }, async (request) =>
     receiveFile(dependencies, request.session, await readMultipartUpload(request)),
   );
 
-  app.get('/media/:id', { schema: downloadSchema }, async ({ session, params }, reply) =>
+  app.get('/media/:id', { schema: originalRouteSchema }, async ({ session, params }, reply) =>
     sendDownload(reply, await getOriginal(dependencies, session, params.id)),
   );
 
-  app.get('/media/:id/thumbnail', { schema: downloadSchema }, async ({ session, params }, reply) =>
-    sendDownload(reply, await getThumbnail(dependencies, session, params.id)),
+  app.get(
+    '/media/:id/thumbnail',
+    { schema: thumbnailRouteSchema },
+    async ({ session, params }, reply) =>
+      sendDownload(reply, await getThumbnail(dependencies, session, params.id)),
   );
 };

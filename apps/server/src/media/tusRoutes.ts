@@ -1,9 +1,10 @@
-import { idSchema, parseInput } from '@toeboard/shared';
+import { parseInput } from '@toeboard/shared';
 import { TUS_RESUMABLE } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Dependencies } from '../dependencies';
+import { tusHeadRouteSchema, tusPatchRouteSchema, tusPostRouteSchema } from './mediaRouteSchemas';
 import {
   headHeadersSchema,
   patchHeadersSchema,
@@ -11,8 +12,6 @@ import {
   uploadMetadataSchema,
 } from './tusHeaders';
 import { createTusHandler, TUS_PATH } from './tusService';
-
-const uploadSchema = { params: z.object({ id: idSchema }) };
 
 /** Builds a Fetch API request that has only the headers of `headersSchema`. */
 function toWebRequest(
@@ -46,21 +45,26 @@ export const tusRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, depend
     reply.header('tus-resumable', TUS_RESUMABLE);
   });
 
-  app.post(TUS_PATH, async (request, reply) => {
+  app.post(TUS_PATH, { schema: tusPostRouteSchema }, async (request, reply) => {
     const webRequest = toWebRequest(request, postHeadersSchema);
     const { id } = parseInput(uploadMetadataSchema, request.headers['upload-metadata']);
     return sendWebResponse(reply, await handleTusRequest(request.session, id, webRequest));
   });
 
-  app.route({
-    method: ['HEAD', 'PATCH'],
-    url: `${TUS_PATH}/:id`,
-    schema: uploadSchema,
-    handler: async (request, reply) => {
-      const { method, session, params } = request;
-      const headersSchema = method === 'HEAD' ? headHeadersSchema : patchHeadersSchema;
-      const webRequest = toWebRequest(request, headersSchema);
-      return sendWebResponse(reply, await handleTusRequest(session, params.id, webRequest));
-    },
+  // The OpenAPI document omits a HEAD route unless it is exposed.
+  const headOptions = {
+    schema: tusHeadRouteSchema,
+    config: { swagger: { exposeHeadRoute: true } },
+  };
+  app.head(`${TUS_PATH}/:id`, headOptions, async (request, reply) => {
+    const { session, params } = request;
+    const webRequest = toWebRequest(request, headHeadersSchema);
+    return sendWebResponse(reply, await handleTusRequest(session, params.id, webRequest));
+  });
+
+  app.patch(`${TUS_PATH}/:id`, { schema: tusPatchRouteSchema }, async (request, reply) => {
+    const { session, params } = request;
+    const webRequest = toWebRequest(request, patchHeadersSchema);
+    return sendWebResponse(reply, await handleTusRequest(session, params.id, webRequest));
   });
 };

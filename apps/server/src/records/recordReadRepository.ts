@@ -30,7 +30,7 @@ export async function selectRecords<Table extends RecordTable>(
 ): Promise<TableRecord<Table>[]> {
   if (ids.length === 0) return [];
   const { rows } = await sql<{ record: unknown }>`
-    select to_jsonb(record) || ${selectChildLists(table)} as record
+    select (to_jsonb(record) - 'search_terms') || ${selectChildLists(table)} as record
     from ${sql.table(table)} as record
     where id = any(${ids})
     order by id

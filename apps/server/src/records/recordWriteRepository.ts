@@ -9,15 +9,17 @@ import {
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { RecordLink, Tables } from '../db/tables';
+import { formatSearchVector } from '../reporting/textSearch';
 
 function toRow(tableRecord: TableRecord): Tables[RecordTable] {
   const finished_at = getFinishedAt(tableRecord);
+  const search_terms = formatSearchVector(tableRecord);
   if (tableRecord.table === 'inspections') {
     const { media, status_events, field_changes, answers, ...columns } = tableRecord.record;
-    return { ...columns, finished_at };
+    return { ...columns, finished_at, search_terms };
   }
   const { media, status_events, field_changes, ...columns } = tableRecord.record;
-  return { ...columns, finished_at };
+  return { ...columns, finished_at, search_terms };
 }
 
 async function isRecordIdInUse(transaction: Transaction, id: string): Promise<boolean> {

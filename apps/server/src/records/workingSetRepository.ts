@@ -14,7 +14,7 @@ import type { Transaction } from '../db/database';
 type Sql = RawBuilder<unknown>;
 
 /** The columns that hold `getParticipantIds` of each table. */
-const PARTICIPANT_COLUMNS: Record<RecordTable, string[]> = {
+export const PARTICIPANT_COLUMNS: Record<RecordTable, string[]> = {
   reports: ['author_id'],
   inspections: ['assignee_id'],
   corrective_actions: ['owner_id', 'raised_by'],

@@ -1,0 +1,44 @@
+import {
+  exportTableSchema,
+  insightsQuerySchema,
+  insightsSchema,
+  recordTableSchema,
+  SEARCH_PAGE_SIZE,
+  searchFilterSchema,
+} from '@toeboard/shared';
+import { z } from 'zod';
+import { ACCESS_TOKEN_OR_API_KEY } from '../auth/security';
+import { describeFileResponse, describeJsonResponse } from '../openapi/responses';
+import { anyRecordSchema } from '../records/recordRouteSchemas';
+import { searchCursorSchema } from './searchCursor';
+
+export const searchRouteSchema = {
+  operationId: 'searchRecords',
+  summary: 'Search the records that the caller may see',
+  security: ACCESS_TOKEN_OR_API_KEY,
+  params: z.object({ table: recordTableSchema }),
+  querystring: searchFilterSchema.safeExtend({ cursor: searchCursorSchema.optional() }),
+  response: {
+    200: describeJsonResponse(
+      `Up to ${SEARCH_PAGE_SIZE} records, newest first`,
+      z.object({ records: z.array(anyRecordSchema), next_cursor: z.string().nullable() }),
+    ),
+  },
+};
+
+export const insightsRouteSchema = {
+  operationId: 'getInsights',
+  summary: "Get aggregates of the whole tenant's records. Workers are refused",
+  security: ACCESS_TOKEN_OR_API_KEY,
+  querystring: insightsQuerySchema,
+  response: { 200: describeJsonResponse('One section for each module', insightsSchema) },
+};
+
+export const exportRouteSchema = {
+  operationId: 'exportCsv',
+  summary: 'Export the records that match the search filters',
+  security: ACCESS_TOKEN_OR_API_KEY,
+  params: z.object({ table: exportTableSchema }),
+  querystring: searchFilterSchema,
+  response: { 200: describeFileResponse('UTF-8 with a byte-order mark', ['text/csv']) },
+};
