@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { FormScreen, ScreenHeader } from '../../components';
+import { DoubleTapGuard, FormScreen, ScreenHeader } from '../../components';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DraftFormFooter } from './DraftFormFooter';
 import { DraftSaveStatus } from './DraftSaveStatus';
@@ -9,6 +9,8 @@ import { SaveFailureNotice } from './SaveFailureNotice';
 interface DraftFormScreenProps extends ComponentProps<typeof DraftFormFooter> {
   title: string;
   submitCount: number;
+  /** For a form whose buttons appear in the position of another button. */
+  tapGuard?: Omit<ComponentProps<typeof DoubleTapGuard>, 'children'>;
   children: ReactNode;
 }
 
@@ -16,16 +18,18 @@ interface DraftFormScreenProps extends ComponentProps<typeof DraftFormFooter> {
 export function DraftFormScreen({
   title,
   submitCount,
+  tapGuard,
   children,
   ...footerProps
 }: DraftFormScreenProps): ReactElement {
   const navigation = useNavigation();
   const saveStatus = <DraftSaveStatus draftId={footerProps.draftId} />;
+  const footer = <DraftFormFooter {...footerProps} />;
   return (
     <FormScreen
       submitCount={submitCount}
       header={<ScreenHeader title={title} onBack={navigation.goBack} trailing={saveStatus} />}
-      footer={<DraftFormFooter {...footerProps} />}
+      footer={tapGuard ? <DoubleTapGuard {...tapGuard}>{footer}</DoubleTapGuard> : footer}
     >
       <SaveFailureNotice />
       {children}

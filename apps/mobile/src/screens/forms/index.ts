@@ -1,5 +1,6 @@
 export * from './DeleteDraftButton';
 export * from './DraftFormFooter';
+export * from './DraftFormScreen';
 export * from './DraftSaveStatus';
 export * from './MissingDraftScreen';
 export * from './SaveFailureNotice';

@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../../components';
 import { useAppDispatch, useAppSelector, useQueuedFeedback } from '../../../hooks';
 import { selectReport, submitReportMediaDraft, type Draft } from '../../../store';
-import {
-  DeleteDraftButton,
-  DraftFormFooter,
-  DraftSaveStatus,
-  SaveFailureNotice,
-  useDraftSubmission,
-  useEmptyDraftCleanup,
-} from '../../forms';
+import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../../forms';
 import { selectHasDraftContent } from '../../forms/selectHasDraftContent';
 import { EditHeading } from './EditHeading';
 import { ReportMediaField } from './ReportMediaField';
@@ -36,26 +28,15 @@ export function MediaForm({ initialDraft }: { initialDraft: Draft }): ReactEleme
   });
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('reports.media.title')}
-          onBack={navigation.goBack}
-          trailing={<DraftSaveStatus draftId={draftId} />}
-        />
-      }
-      footer={
-        <DraftFormFooter
-          draftId={draftId}
-          submission={submission}
-          disabledReason={disabledReason ?? (hasNewMedia ? undefined : t('reports.media.empty'))}
-        />
-      }
+    <DraftFormScreen
+      draftId={draftId}
+      submission={submission}
+      title={t('reports.media.title')}
+      submitCount={0}
+      disabledReason={disabledReason ?? (hasNewMedia ? undefined : t('reports.media.empty'))}
     >
-      <SaveFailureNotice />
       {report && <EditHeading title={report.title} message={t('reports.media.message')} />}
       <ReportMediaField draftId={draftId} />
-      <DeleteDraftButton draftId={draftId} />
-    </Screen>
+    </DraftFormScreen>
   );
 }

@@ -2,18 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, ScreenHeader } from '../../../components';
 import { useAppDispatch, useDevice, useQueuedFeedback } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { removeReportMedia, resubmitReportDraft } from '../../../store';
-import {
-  DeleteDraftButton,
-  DraftFormFooter,
-  DraftSaveStatus,
-  SaveFailureNotice,
-  useDraftSubmission,
-  useEmptyDraftCleanup,
-} from '../../forms';
+import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../../forms';
 import { parseAnswers } from '../fields/answerValues';
 import { ReportFormFields } from '../fields/ReportFormFields';
 import type { ReportFormValues } from '../fields/reportFormValues';
@@ -54,25 +46,15 @@ export function ResubmitForm(options: DraftFormOptions): ReactElement {
   );
 
   return (
-    <FormScreen
+    <DraftFormScreen
+      draftId={draftId}
+      submission={submission}
+      title={t('reports.resubmit.title', { type: getInlineTerm(initialDraft.type) })}
       submitCount={form.formState.submitCount}
-      header={
-        <ScreenHeader
-          title={t('reports.resubmit.title', { type: getInlineTerm(initialDraft.type) })}
-          onBack={navigation.goBack}
-          trailing={<DraftSaveStatus draftId={draftId} />}
-        />
-      }
-      footer={
-        <DraftFormFooter
-          draftId={draftId}
-          submission={submission}
-          submitLabel={t('reports.resubmit.label')}
-          disabledReason={initialReport ? disabledReason : t('reportDetail.missing.title')}
-        />
-      }
+      submitLabel={t('reports.resubmit.label')}
+      disabledReason={initialReport ? disabledReason : t('reportDetail.missing.title')}
+      tapGuard={{ contentKey: draftId, isInitiallyBlocked: true }}
     >
-      <SaveFailureNotice />
       {initialReport && <RejectionNotice report={initialReport} />}
       <ReportMediaField
         draftId={draftId}
@@ -85,7 +67,6 @@ export function ResubmitForm(options: DraftFormOptions): ReactElement {
           shouldLocateOnMount={false}
         />
       </FormProvider>
-      <DeleteDraftButton draftId={draftId} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

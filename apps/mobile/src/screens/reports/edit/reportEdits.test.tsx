@@ -41,8 +41,20 @@ describe('Edit and resubmit', () => {
       createReviewBackend(['reject'], { media: buildPhotos(photoCount) }),
     );
     await pressButton('Edit and resubmit');
+    await waitForDoubleTapGuard();
     return app;
   }
+
+  it('ignores a second tap that lands on Resubmit', async () => {
+    const app = await openReport(worker, createReviewBackend(['reject']));
+
+    jest.useFakeTimers();
+    await pressButton('Edit and resubmit');
+    await pressButton('Resubmit');
+    jest.useRealTimers();
+
+    expect(await readServerReport(app)).toMatchObject({ status: 'rejected' });
+  });
 
   it('shows the reason for the rejection above the form', async () => {
     await openEditForm();

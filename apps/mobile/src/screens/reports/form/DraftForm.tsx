@@ -1,19 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { isReviewer } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DoubleTapGuard, FormScreen, ScreenHeader } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { selectConfig, selectHasModule, selectUser } from '../../../store';
-import {
-  DeleteDraftButton,
-  DraftFormFooter,
-  DraftSaveStatus,
-  SaveFailureNotice,
-  useEmptyDraftCleanup,
-} from '../../forms';
+import { DraftFormScreen, useEmptyDraftCleanup } from '../../forms';
 import { DraftMediaField } from '../../media';
 import { ReportFormFields } from '../fields/ReportFormFields';
 import { SeverityField } from '../severity/SeverityField';
@@ -24,7 +16,6 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
   const { initialDraft, templateFields, sites } = props;
   const draftId = initialDraft.id;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { getTerm } = useTerms();
   const hasReportsModule = useAppSelector((state) => selectHasModule(state, 'reports'));
   const config = useAppSelector(selectConfig);
@@ -35,26 +26,14 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
   useEmptyDraftCleanup(draftId);
 
   return (
-    <FormScreen
+    <DraftFormScreen
+      draftId={draftId}
+      submission={submission}
+      title={getTerm(initialDraft.type)}
       submitCount={form.formState.submitCount}
-      header={
-        <ScreenHeader
-          title={getTerm(initialDraft.type)}
-          onBack={navigation.goBack}
-          trailing={<DraftSaveStatus draftId={draftId} />}
-        />
-      }
-      footer={
-        <DoubleTapGuard contentKey={String(isSeverityOpen)}>
-          <DraftFormFooter
-            draftId={draftId}
-            submission={submission}
-            disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
-          />
-        </DoubleTapGuard>
-      }
+      disabledReason={hasReportsModule ? undefined : t('reports.noModule.title')}
+      tapGuard={{ contentKey: String(isSeverityOpen) }}
     >
-      <SaveFailureNotice />
       <DraftMediaField draftId={draftId} />
       <FormProvider {...form}>
         <ReportFormFields
@@ -70,7 +49,6 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
           />
         )}
       </FormProvider>
-      <DeleteDraftButton draftId={draftId} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }
