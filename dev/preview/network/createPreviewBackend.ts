@@ -1,11 +1,10 @@
 import { createHttpBackendClient, type BackendClient } from '@toeboard/shared';
 import { parseApiUrl } from '../../../apps/mobile/src/device/network/parseApiUrl';
-import { createDemoBackend } from '../../fake-backend';
+import { loadDemoBackend } from './loadDemoBackend';
 
 export const API_URL: string | undefined = process.env.EXPO_PUBLIC_API_URL;
 
-/** The demo backend accepts the tokens of an earlier instance, so a session survives a reload. */
-export function createPreviewBackend(): BackendClient {
-  if (!API_URL) return createDemoBackend();
+export async function createPreviewBackend(): Promise<BackendClient> {
+  if (!API_URL) return loadDemoBackend();
   return createHttpBackendClient({ baseUrl: parseApiUrl(API_URL, { isRelease: false }) });
 }

@@ -10,7 +10,7 @@ import { loadIndexedDbFileStore } from './loadIndexedDbFileStore';
 
 export async function loadPreviewDependencies(): Promise<RuntimeDependencies> {
   return {
-    backend: bindToConnectivity(createPreviewBackend(), browserConnectivity),
+    backend: bindToConnectivity(await createPreviewBackend(), browserConnectivity),
     secureStore: browserSecureStore,
     durableStore: createIndexedDbStore('toeboard-durable'),
     cacheStore: createIndexedDbStore('toeboard-cache'),
