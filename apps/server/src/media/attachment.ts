@@ -43,5 +43,5 @@ export async function attachNewFile(transaction: Transaction, file: StoredFile):
   const updatedAt = getNextUpdatedAt(tableRecord.record.updated_at, new Date().toISOString());
   await updateUploadState(transaction, markUploaded(listing, file));
   await setUpdatedAt(transaction, record_type, record_id, updatedAt);
-  await notifyRecordChanged(transaction, tableRecord);
+  await notifyRecordChanged(transaction, tableRecord, tableRecord);
 }
