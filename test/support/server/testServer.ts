@@ -1,7 +1,9 @@
 import { startServer, type Settings } from '../../../apps/server/src';
 import { createTestEnvironment, type TestEnvironment } from './testEnvironment';
 
-export type TestServerOptions = Partial<Pick<Settings, 'corsOrigins' | 'port' | 'logLevel'>>;
+export type TestServerOptions = Partial<
+  Pick<Settings, 'corsOrigins' | 'port' | 'logLevel' | 'trustProxy'>
+>;
 
 export interface TestServer extends Omit<TestEnvironment, 'destroy'> {
   url: string;
@@ -19,7 +21,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     host: '127.0.0.1',
     port: options.port ?? 0,
     corsOrigins: options.corsOrigins ?? [],
-    trustProxy: false,
+    trustProxy: options.trustProxy ?? false,
     logLevel: options.logLevel ?? 'error',
   }).catch(async (error: unknown) => {
     await destroy();

@@ -75,7 +75,7 @@ describe('tenant apply', () => {
   it.each([
     ['the path of a mistake', stringifyYaml(buildTenantFile({ time_zone: 'x' })), 'time_zone:'],
     ['the line of a syntax error', 'slug: a\nslug: b\n', 'line 2'],
-    ['the expected encoding', Buffer.from('name: Café', 'latin1'), 'utf-8'],
+    ['the expected encoding', Buffer.from('name: Café', 'latin1'), 'not UTF-8'],
   ])('fails and prints %s', async (_name, content, expectedText) => {
     const { exitCode, stderr } = await applyFile(content);
 

@@ -1,4 +1,9 @@
-import { authResponseSchema, credentialsSchema, passwordChangeSchema, refreshTokenRequestSchema } from '@toeboard/shared';
+import {
+  authResponseSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  refreshTokenRequestSchema,
+} from '@toeboard/shared';
 import { describeJsonResponse, EMPTY_RESPONSE } from '../openapi/responses';
 import { NO_AUTHENTICATION } from './security';
 

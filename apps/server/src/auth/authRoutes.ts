@@ -4,7 +4,9 @@ import { refreshRouteSchema, signInRouteSchema, signOutRouteSchema } from './aut
 import { refreshSession, signIn, signOut } from './authService';
 
 export const authRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
-  app.post('/auth/login', { schema: signInRouteSchema }, ({ body, ip }) => signIn(dependencies, body, ip));
+  app.post('/auth/login', { schema: signInRouteSchema }, ({ body, ip }) =>
+    signIn(dependencies, body, ip),
+  );
 
   app.post('/auth/refresh', { schema: refreshRouteSchema }, ({ body }) =>
     refreshSession(dependencies, body.refresh_token),

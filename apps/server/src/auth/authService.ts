@@ -1,15 +1,25 @@
 import type { JWT } from '@fastify/jwt';
-import { createApiError, type AuthResponse, type Credentials, type User } from '@toeboard/shared';
+import {
+  createApiError,
+  createWrongCurrentPasswordError,
+  type ApiError,
+  type AuthResponse,
+  type Credentials,
+  type PasswordChange,
+  type User,
+} from '@toeboard/shared';
 import {
   deleteExpiredSessions,
+  deleteOtherSessions,
   deleteSession,
   extendSession,
   insertSession,
 } from '../db/owner/sessionRepository';
-import { findAccountByEmail } from '../db/owner/userRepository';
+import { lockUnchangedAccount, updateUser } from '../db/owner/userRepository';
 import type { Dependencies } from '../dependencies';
-import { verifyPassword } from './passwords';
-import { createAccountDisabledError, loadSession } from './session';
+import { verifyPasswordAttempt } from './passwordAttempts';
+import { hashPassword } from './passwords';
+import { createAccountDisabledError, loadSession, type Session } from './session';
 import { signToken, TOKEN_LIFETIME_SECONDS, verifyToken } from './tokens';
 
 function calculateSessionExpiry(): string {
@@ -24,20 +34,26 @@ function issueTokens(jwt: JWT, user: User, sessionId: string): AuthResponse {
   };
 }
 
+function createInvalidCredentialsError(): ApiError {
+  return createApiError('invalid_credentials', 'email or password is incorrect');
+}
+
 export async function signIn(
   { database, jwt }: Dependencies,
-  { email, password }: Credentials,
+  credentials: Credentials,
+  clientAddress: string,
 ): Promise<AuthResponse> {
-  const account = await findAccountByEmail(database, email);
-  const isPasswordCorrect = await verifyPassword(password, account?.passwordHash);
-  if (!account || !isPasswordCorrect) {
-    throw createApiError('invalid_credentials', 'email or password is incorrect');
-  }
+  const account = await verifyPasswordAttempt(database, { ...credentials, clientAddress });
+  if (!account) throw createInvalidCredentialsError();
   const { user } = account;
   if (!user.active) throw createAccountDisabledError();
 
-  await deleteExpiredSessions(database, user.id);
-  const sessionId = await insertSession(database, user, calculateSessionExpiry());
+  const sessionId = await database.transaction().execute(async (transaction) => {
+    // Without the lock, a sign-in that overlaps a password reset would outlive it.
+    if (!(await lockUnchangedAccount(transaction, account))) throw createInvalidCredentialsError();
+    await deleteExpiredSessions(transaction, user.id);
+    return insertSession(transaction, user, calculateSessionExpiry());
+  });
   return issueTokens(jwt, user, sessionId);
 }
 
@@ -57,4 +73,23 @@ export async function signOut(
   refreshToken: string,
 ): Promise<void> {
   await deleteSession(database, verifyToken(jwt, refreshToken, 'refresh').sid);
+}
+
+export async function changePassword(
+  { database }: Dependencies,
+  { id: sessionId, user }: Session,
+  { current_password, new_password }: PasswordChange,
+  clientAddress: string,
+): Promise<void> {
+  const attempt = { email: user.email, password: current_password, clientAddress };
+  const account = await verifyPasswordAttempt(database, attempt);
+  if (!account) throw createWrongCurrentPasswordError();
+
+  const passwordHash = await hashPassword(new_password);
+  await database.transaction().execute(async (transaction) => {
+    if (!(await lockUnchangedAccount(transaction, account)))
+      throw createWrongCurrentPasswordError();
+    await updateUser(transaction, user.email, { password_hash: passwordHash });
+    await deleteOtherSessions(transaction, user.id, sessionId);
+  });
 }

@@ -50,3 +50,7 @@ export function lockSchedule(transaction: Transaction, scheduleId: string): Prom
 export function lockTenant(transaction: Transaction, slug: string): Promise<void> {
   return acquireLocks(transaction, [`tenant:${slug}`]);
 }
+
+export function lockPasswordFailures(transaction: Transaction, emailHash: string): Promise<void> {
+  return acquireLocks(transaction, [`password-failures:${emailHash}`]);
+}

@@ -16,7 +16,14 @@ export function createCorsOptions(allowedOrigins: string[]): FastifyCorsOptions 
       'Range',
       ...TUS_HEADERS,
     ],
-    exposedHeaders: ['Accept-Ranges', 'Content-Range', 'ETag', 'Location', ...TUS_HEADERS],
+    exposedHeaders: [
+      'Accept-Ranges',
+      'Content-Range',
+      'ETag',
+      'Location',
+      'Retry-After',
+      ...TUS_HEADERS,
+    ],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     strictPreflight: false,
   };

@@ -1,2 +1,2 @@
-export { BYTE_ORDER_MARK } from './cells';
+export { BYTE_ORDER_MARK, formatCell } from './cells';
 export * from './exportLayout';

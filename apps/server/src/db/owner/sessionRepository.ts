@@ -62,6 +62,18 @@ export async function deleteUserSessions(database: Database, userId: string): Pr
   await database.deleteFrom('sessions').where('user_id', '=', userId).execute();
 }
 
+export async function deleteOtherSessions(
+  database: Database,
+  userId: string,
+  keptSessionId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('id', '<>', keptSessionId)
+    .execute();
+}
+
 export async function deleteExpiredSessions(database: Database, userId: string): Promise<void> {
   await database
     .deleteFrom('sessions')

@@ -1,5 +1,6 @@
 import type { User } from '@toeboard/shared';
-import type { Database } from '../database';
+import { sql } from 'kysely';
+import type { Database, Transaction } from '../database';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -15,6 +16,10 @@ export interface Account {
   passwordHash: string;
 }
 
+export type UserUpdate = Partial<
+  Pick<User, 'name' | 'role' | 'active'> & { password_hash: string }
+>;
+
 export async function findAccountByEmail(
   database: Database,
   email: string,
@@ -27,6 +32,23 @@ export async function findAccountByEmail(
   if (!row) return undefined;
   const { password_hash, ...user } = row;
   return { user, passwordHash: password_hash };
+}
+
+export function selectTenantUsers(database: Database, tenantId: string): Promise<User[]> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('tenant_id', '=', tenantId)
+    .orderBy('email')
+    .execute();
+}
+
+export function selectUsersByEmail(database: Database, emails: string[]): Promise<User[]> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where(sql<boolean>`email = any(${emails})`)
+    .execute();
 }
 
 /** Returns undefined when `user.email` is already in use. */
@@ -43,15 +65,32 @@ export function insertUser(
     .executeTakeFirst();
 }
 
-export function updateUserActive(
+export function updateUser(
   database: Database,
   email: string,
-  isActive: boolean,
+  update: UserUpdate,
 ): Promise<User | undefined> {
   return database
     .updateTable('users')
-    .set({ active: isActive })
+    .set(update)
     .where('email', '=', email)
     .returning(USER_COLUMNS)
     .executeTakeFirst();
+}
+
+/**
+ * Locks the user's row, and returns false if the account was disabled or given another password
+ * since `account` was read. A later change of either kind waits for `transaction`.
+ */
+export async function lockUnchangedAccount(
+  transaction: Transaction,
+  { user, passwordHash }: Account,
+): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where((where) => where.and({ id: user.id, password_hash: passwordHash, active: true }))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return row !== undefined;
 }
