@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CommandError, parseCommandInput } from '../commandErrors';
 import { selectTenantConfig } from '../config/configRepository';
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { lockTenant } from '../db/locks';
 import { selectTenantSchedules } from '../db/owner/scheduleRepository';
 import { findTenantId } from '../db/owner/tenantRepository';
@@ -18,30 +18,28 @@ import {
 } from './tenantChanges';
 import { tenantFileSchema, type ParsedTenantFile } from './tenantFile';
 
-function saveTenantFile(
-  database: Database,
+async function saveTenantFile(
+  transaction: Transaction,
   file: ParsedTenantFile,
 ): Promise<{ tenantId: string; changes: string[] }> {
-  return database.transaction().execute(async (transaction) => {
-    await lockTenant(transaction, file.slug);
-    const existingId = await findTenantId(transaction, file.slug);
-    const changes: string[] = [];
-    const update: TenantUpdate = {
-      transaction,
-      tenantId: existingId ?? randomUUID(),
-      file,
-      current: existingId ? await selectTenantConfig(transaction, existingId) : undefined,
-      reportChange: (description) => changes.push(description),
-    };
-    await applySettings(update);
-    await applySites(update);
-    await applyFormTemplates(update);
-    await applySeverityMatrix(update);
-    await applyApprovalChains(update);
-    await applyChecklists(update);
-    await applySchedules(update);
-    return { tenantId: update.tenantId, changes };
-  });
+  await lockTenant(transaction, file.slug);
+  const existingId = await findTenantId(transaction, file.slug);
+  const changes: string[] = [];
+  const update: TenantUpdate = {
+    transaction,
+    tenantId: existingId ?? randomUUID(),
+    file,
+    current: existingId ? await selectTenantConfig(transaction, existingId) : undefined,
+    reportChange: (description) => changes.push(description),
+  };
+  await applySettings(update);
+  await applySites(update);
+  await applyFormTemplates(update);
+  await applySeverityMatrix(update);
+  await applyApprovalChains(update);
+  await applyChecklists(update);
+  await applySchedules(update);
+  return { tenantId: update.tenantId, changes };
 }
 
 /** Each schedule has its own transaction, so that a large tenant never holds many locks at once. */
@@ -65,10 +63,23 @@ export async function applyTenant(
   now = new Date().toISOString(),
 ): Promise<string[]> {
   const file = parseCommandInput(tenantFileSchema, content, 'tenant file');
-  const { tenantId, changes } = await saveTenantFile(database, file);
+  const { tenantId, changes } = await database
+    .transaction()
+    .execute((transaction) => saveTenantFile(transaction, file));
   await expandTenantSchedules(database, tenantId, now).catch((cause: unknown) => {
     const message = `The tenant file was applied, but its schedules were not all expanded (${cause}). Run the command again.`;
     throw new CommandError(message, { cause });
   });
   return changes;
+}
+
+/** Returns what `applyTenant` would, by making the same changes and rolling them back. */
+export async function previewTenant(database: Database, content: unknown): Promise<string[]> {
+  const file = parseCommandInput(tenantFileSchema, content, 'tenant file');
+  const transaction = await database.startTransaction().execute();
+  try {
+    return (await saveTenantFile(transaction, file)).changes;
+  } finally {
+    await transaction.rollback().execute();
+  }
 }

@@ -1,7 +1,23 @@
 import type { Command } from 'commander';
-import { applyTenant } from './applyTenant';
+import { stringify as stringifyYaml } from 'yaml';
+import { applyTenant, previewTenant } from './applyTenant';
+import { exportTenant } from './exportTenant';
 import { readTenantFile } from './readTenantFile';
 import { withDatabase } from './withDatabase';
+
+async function runApply(filePath: string, { dryRun }: { dryRun?: boolean }): Promise<void> {
+  const content = await readTenantFile(filePath);
+  const changes = await withDatabase((database) =>
+    dryRun ? previewTenant(database, content) : applyTenant(database, content),
+  );
+  console.log(changes.length > 0 ? changes.join('\n') : 'No changes');
+  if (dryRun) console.log('Dry run: nothing was saved');
+}
+
+async function runExport(slug: string): Promise<void> {
+  const file = await withDatabase((database) => exportTenant(database, slug));
+  process.stdout.write(stringifyYaml(file));
+}
 
 export function addTenantCommands(program: Command): void {
   const tenantCommand = program.command('tenant').description('manage organisations');
@@ -15,9 +31,17 @@ export function addTenantCommands(program: Command): void {
         'file no longer lists are deactivated. Scheduled inspections are then brought up to date.',
     )
     .argument('<file>', 'a tenant file in YAML or JSON, encoded as UTF-8')
-    .action(async (filePath: string) => {
-      const content = await readTenantFile(filePath);
-      const changes = await withDatabase((database) => applyTenant(database, content));
-      console.log(changes.length > 0 ? changes.join('\n') : 'No changes');
-    });
+    .option('--dry-run', 'check the file and print what would change, without saving anything')
+    .action(runApply);
+
+  tenantCommand
+    .command('export')
+    .description("print a tenant's active configuration as a tenant file")
+    .argument('<slug>', "the tenant's slug")
+    .addHelpText(
+      'after',
+      '\nExample (--silent keeps the lines that npm prints out of the file):\n' +
+        '  npm run --silent admin -- tenant export SLUG > tenant.yaml',
+    )
+    .action(runExport);
 }

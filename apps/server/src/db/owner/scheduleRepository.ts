@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Database, Transaction } from '../database';
 import type { Tables } from '../tables';
 
-type ScheduleRow = Selectable<Tables['inspection_schedules']>;
+export type ScheduleRow = Selectable<Tables['inspection_schedules']>;
 
 /** Includes deactivated schedules, whose future inspections may not be cancelled yet. */
 export function selectAllSchedules(database: Database): Promise<ScheduleRow[]> {
