@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import { useAppSelector, useToday } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
-import { selectHasModule, type Draft } from '../../store';
+import { selectConfig, selectHasModule, type Draft } from '../../store';
 import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { CardList } from './CardList';
 import { DraftCard } from './DraftCard';
@@ -25,7 +25,11 @@ export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): Reac
   const listRef = useRef<FlashListRef<RecordRow>>(null);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
-  const matchingRows = useMemo(() => filterRecordRows(rows, filter), [rows, filter]);
+  const config = useAppSelector(selectConfig);
+  const matchingRows = useMemo(
+    () => filterRecordRows(rows, filter, config),
+    [rows, filter, config],
+  );
 
   function changeFilter(changes: Partial<RecordFilter>): void {
     setFilter((current) => ({ ...current, ...changes }));

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectConfig } from '../../store';
 import { DEFAULT_FILTER, filterRecordRows, type RecordFilter } from './recordFilter';
 import type { RecordRow } from './recordRows';
 
@@ -13,7 +15,8 @@ interface NoMatchStateProps {
 /** Offers other people's records when some of them match, and otherwise to clear the filters. */
 export function NoMatchState({ rows, filter, onChange }: NoMatchStateProps): ReactElement {
   const { t } = useTranslation();
-  const count = filterRecordRows(rows, { ...filter, scope: 'everyone' }).length;
+  const config = useAppSelector(selectConfig);
+  const count = filterRecordRows(rows, { ...filter, scope: 'everyone' }, config).length;
 
   if (count > 0) {
     return (

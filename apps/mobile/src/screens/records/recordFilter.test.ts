@@ -14,6 +14,7 @@ import {
   seedInspection,
   startAnsweredRun,
 } from '../../../../../test/support/workFixtures';
+import { selectConfig } from '../../store';
 import { recordActions } from '../../store/slices/recordsSlice';
 import { DEFAULT_FILTER, filterRecordRows, type RecordFilter } from './recordFilter';
 import { selectRecordRows } from './recordRows';
@@ -21,7 +22,11 @@ import { selectRecordRows } from './recordRows';
 async function listRows(app: HeadlessApp, filter: Partial<RecordFilter> = {}) {
   await flushPromises();
   const rows = selectRecordRows(app.state, getDateFromToday(0));
-  return filterRecordRows(rows, { ...DEFAULT_FILTER, scope: 'everyone', ...filter });
+  return filterRecordRows(
+    rows,
+    { ...DEFAULT_FILTER, scope: 'everyone', ...filter },
+    selectConfig(app.state),
+  );
 }
 
 async function listKinds(app: HeadlessApp, filter: Partial<RecordFilter>) {
@@ -94,11 +99,11 @@ describe('search', () => {
     const context = buildUserContext(app.backend);
     const records = Array.from({ length: 5000 }, (_, index) => ({
       table: 'corrective_actions' as const,
-      record: buildAction(context, { title: `Sling #${index}` }),
+      record: buildAction(context, { title: `Sling S${index}` }),
     }));
     app.store.dispatch(recordActions.recordsReceived(records));
 
-    expect(await listRows(app, { searchText: '#4321' })).toMatchObject([
+    expect(await listRows(app, { searchText: 's4321' })).toMatchObject([
       { id: records[4321]!.record.id },
     ]);
   });

@@ -1,6 +1,6 @@
+import { matchesSearchPattern, parseSearchPattern, type TenantConfig } from '@toeboard/shared';
 import type { RecordKind } from '../../store';
 import type { FilterableRow, RecordStatus } from './recordRows';
-import { parseSearchWords } from './searchText';
 
 /** A null value matches every row. */
 export interface RecordFilter {
@@ -28,16 +28,13 @@ function hasStatus(row: FilterableRow, status: RecordStatus): boolean {
   return status === 'overdue' ? row.isOverdue : row.status === status;
 }
 
-function hasEveryWord(text: string, words: string[]): boolean {
-  return words.every((word) => text.includes(word));
-}
-
 export function filterRecordRows<Row extends FilterableRow>(
   rows: Row[],
   filter: RecordFilter,
+  config: TenantConfig | null,
 ): Row[] {
   const { scope, kind, status, isOverdueOnly, ownerId, severityLabel } = filter;
-  const words = parseSearchWords(filter.searchText);
+  const pattern = parseSearchPattern(filter.searchText, config);
   return rows.filter(
     (row) =>
       (scope === 'everyone' || row.isMine) &&
@@ -46,6 +43,6 @@ export function filterRecordRows<Row extends FilterableRow>(
       (!isOverdueOnly || row.isOverdue) &&
       (ownerId === null || row.ownerId === ownerId) &&
       (severityLabel === null || row.severityLabel === severityLabel) &&
-      (words.length === 0 || hasEveryWord(row.getSearchableText(), words)),
+      (pattern.length === 0 || matchesSearchPattern(row.listSearchTerms(), pattern)),
   );
 }

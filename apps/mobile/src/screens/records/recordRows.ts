@@ -1,10 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  getParticipantIds,
-  isActionOverdue,
-  isInspectionOverdue,
-  type TableRecord,
-} from '@toeboard/shared';
+import { getOwnerId, getParticipantIds, isRecordOverdue, type TableRecord } from '@toeboard/shared';
 import {
   findDraftKind,
   getInspectionStatus,
@@ -19,7 +14,7 @@ import {
   type RecordKind,
   type RootState,
 } from '../../store';
-import { getDraftSearchableText, getOwnerId, getRecordSearchableText } from './searchText';
+import { getRecordTerms, listDraftTerms } from './searchText';
 import { sortRecords } from './sortRecords';
 
 export type RecordStatus = TableRecord['record']['status'];
@@ -32,21 +27,14 @@ export interface FilterableRow {
   isOverdue: boolean;
   ownerId: string;
   severityLabel: string | null;
-  /** A function, so that the text is built only when the user searches. */
-  getSearchableText: () => string;
+  /** A function, so that the terms are built only when the user searches. */
+  listSearchTerms: () => string[];
 }
 
 type RowContent =
   { type: 'draft'; draft: ListedDraft } | { type: TableRecord['table']; tableRecord: TableRecord };
 
 export type RecordRow = { id: string } & FilterableRow & RowContent;
-
-function isRecordOverdue({ table, record }: TableRecord, today: string): boolean {
-  if (table === 'reports') return false;
-  return table === 'inspections'
-    ? isInspectionOverdue(record, today)
-    : isActionOverdue(record, today);
-}
 
 function selectToday(_state: RootState, today: string): string {
   return today;
@@ -69,14 +57,14 @@ const selectDraftRows = createSelector(
           draft.kind === 'inspection_run' && target !== undefined && isRecordOverdue(target, today),
         ownerId: user.id,
         severityLabel: null,
-        getSearchableText: () => getDraftSearchableText(draft, target, config),
+        listSearchTerms: () => listDraftTerms(draft, target, config),
       };
     }),
 );
 
 const selectSubmittedRows = createSelector(
-  [selectListedRecords, selectUser, selectConfig, selectToday],
-  (records, user, config, today) =>
+  [selectListedRecords, selectUser, selectToday],
+  (records, user, today) =>
     sortRecords(records, today).map((tableRecord): RecordRow => {
       const { table, record } = tableRecord;
       return {
@@ -89,7 +77,7 @@ const selectSubmittedRows = createSelector(
         isOverdue: isRecordOverdue(tableRecord, today),
         ownerId: getOwnerId(tableRecord),
         severityLabel: table === 'reports' ? record.severity_label : null,
-        getSearchableText: () => getRecordSearchableText(tableRecord, config),
+        listSearchTerms: () => getRecordTerms(tableRecord),
       };
     }),
 );
