@@ -5,6 +5,7 @@ export * from './storeHooks';
 export { useBottomInset } from './useBottomInset';
 export * from './useCurrentTime';
 export * from './useIsShortWindow';
+export * from './useLabelContext';
 export * from './usePullToRefresh';
 export * from './useQueueCommand';
 export * from './useQueuedFeedback';

@@ -2,14 +2,7 @@ import type { ActionStatus } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components';
-import type { Tone } from '../../theme';
-
-const TONE_BY_STATUS: Record<ActionStatus, Tone> = {
-  open: 'info',
-  done_pending_verification: 'warning',
-  closed: 'neutral',
-  reopened: 'accent',
-};
+import { TONE_BY_STATUS } from '../records/statusTones';
 
 export function ActionStatusChip({ status }: { status: ActionStatus }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks';
-import { selectUsersById } from '../../store';
+import { useLabelContext } from '../../hooks';
+import { getUserName } from '../../i18n/labelContext';
 
-/** A record can name a user who was added after the configuration was cached. */
 export function useUserNames(): (userId: string | null) => string {
-  const { t } = useTranslation();
-  const usersById = useAppSelector(selectUsersById);
-  return function getUserName(userId) {
-    return (userId && usersById.get(userId)?.name) || t('actions.unknownName');
-  };
+  const context = useLabelContext();
+  return (userId) => getUserName(context, userId);
 }

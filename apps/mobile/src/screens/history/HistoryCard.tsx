@@ -1,90 +1,42 @@
-import type { FieldChange, StatusEvent } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, SectionHeading, type IconAppearance } from '../../components';
-import { useAppSelector } from '../../hooks';
-import { joinDetails, useFormatters } from '../../i18n';
-import { selectUsersById } from '../../store';
-import { EditDetails, type DescribeField } from './EditDetails';
+import { useLabelContext } from '../../hooks';
+import { joinDetails } from '../../i18n';
+import { findUserName } from '../../i18n/labelContext';
+import { EditDetails } from './EditDetails';
 import { HistoryEntry } from './HistoryEntry';
-import { buildTimeline, type Edit, type RecordHistory } from './timeline';
-
-export interface EventDescription {
-  title: string;
-  /** Defaults to a green check mark. */
-  appearance?: IconAppearance;
-}
+import { listHistoryItems, type HistorySource } from './historyItems';
 
 export interface PendingEntry {
   title: string;
   details: string;
 }
 
-interface HistoryCardProps {
-  record: RecordHistory;
-  /** Returns undefined for a transition that this release does not know. */
-  describeEvent: (event: StatusEvent) => EventDescription | undefined;
-  describeField: DescribeField;
-  /** Replaces the title "Edited", unless it returns undefined. */
-  getEditTitle?: (changes: FieldChange[]) => string | undefined;
+interface HistoryCardProps extends HistorySource {
   /** The step that the record is waiting for. */
   pendingEntry?: PendingEntry | null;
 }
 
-const COMPLETED: IconAppearance = { icon: 'checkmark-circle', tone: 'success' };
-const EDITED: IconAppearance = { icon: 'create-outline', tone: 'neutral' };
 const PENDING: IconAppearance = { icon: 'radio-button-on', tone: 'warning' };
 
-/** Who changed a record, when and why, oldest first. */
-export function HistoryCard({
-  record,
-  describeEvent,
-  describeField,
-  getEditTitle,
-  pendingEntry,
-}: HistoryCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const usersById = useAppSelector(selectUsersById);
-
-  function formatActorAndTime({ actor_id, at }: StatusEvent | Edit): string {
-    return joinDetails([actor_id && usersById.get(actor_id)?.name, formatDateTime(at)]);
-  }
-
-  function renderEvent(event: StatusEvent): ReactElement {
-    const description = describeEvent(event);
-    return (
-      <HistoryEntry
-        key={event.id}
-        appearance={description?.appearance ?? COMPLETED}
-        title={description?.title ?? t('history.unknownEvent')}
-        details={formatActorAndTime(event)}
-      >
-        {event.reason !== null && <AppText selectable>{event.reason}</AppText>}
-      </HistoryEntry>
-    );
-  }
-
-  function renderEdit(edit: Edit): ReactElement {
-    return (
-      <HistoryEntry
-        key={edit.id}
-        appearance={EDITED}
-        title={getEditTitle?.(edit.changes) ?? t('history.edited')}
-        details={formatActorAndTime(edit)}
-      >
-        <EditDetails changes={edit.changes} describeField={describeField} />
-      </HistoryEntry>
-    );
-  }
-
+export function HistoryCard({ pendingEntry, ...source }: HistoryCardProps): ReactElement {
+  const context = useLabelContext();
+  const { t, formatDateTime } = context;
   return (
     <Card style={styles.card}>
       <SectionHeading title={t('history.title')} />
-      {buildTimeline(record).map((item) =>
-        'changes' in item ? renderEdit(item) : renderEvent(item),
-      )}
+      {listHistoryItems(t, source).map((item) => (
+        <HistoryEntry
+          key={item.id}
+          appearance={item.appearance}
+          title={item.title}
+          details={joinDetails([findUserName(context, item.actor_id), formatDateTime(item.at)])}
+        >
+          {item.reason !== null && <AppText selectable>{item.reason}</AppText>}
+          {item.changes.length > 0 && <EditDetails changes={item.changes} />}
+        </HistoryEntry>
+      ))}
       {pendingEntry && <HistoryEntry appearance={PENDING} {...pendingEntry} />}
     </Card>
   );

@@ -1,2 +1,2 @@
-export type { DescribeField, FieldDescription } from './EditDetails';
 export * from './HistoryCard';
+export type * from './historyItems';

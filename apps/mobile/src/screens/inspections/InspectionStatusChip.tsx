@@ -2,15 +2,7 @@ import type { InspectionStatus } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components';
-import type { Tone } from '../../theme';
-
-const TONE_BY_STATUS: Record<InspectionStatus, Tone> = {
-  planned: 'info',
-  in_progress: 'warning',
-  overdue: 'danger',
-  completed: 'success',
-  cancelled: 'neutral',
-};
+import { TONE_BY_STATUS } from '../records/statusTones';
 
 export function InspectionStatusChip({ status }: { status: InspectionStatus }): ReactElement {
   const { t } = useTranslation();

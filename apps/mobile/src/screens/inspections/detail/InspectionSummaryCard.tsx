@@ -1,40 +1,22 @@
 import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, FactColumns, Notice, type Fact } from '../../../components';
-import { useAppSelector, useToday } from '../../../hooks';
+import { Divider, FactColumns, Notice } from '../../../components';
+import { useAppSelector, useLabelContext, useToday } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import { getInspectionStatus, selectOpenRun } from '../../../store';
-import { useUserNames } from '../../actions/useUserNames';
 import { RecordSummaryCard } from '../../records/RecordSummaryCard';
 import { CardProgress } from '../CardProgress';
 import { InspectionStatusChip } from '../InspectionStatusChip';
 import { useInspectionNames } from '../useInspectionNames';
+import { listInspectionFacts } from './inspectionLabels';
 import { ResultTotals } from './ResultTotals';
-
-function useFacts({ assignee_id, scheduled_for, completed_at }: Inspection): Fact[] {
-  const { t } = useTranslation();
-  const { formatDayAndDate, formatDateTime } = useFormatters();
-  const assigneeName = useUserNames()(assignee_id);
-  if (completed_at !== null) {
-    return [
-      { label: t('inspections.detail.completedBy'), value: assigneeName },
-      { label: t('inspections.detail.completedAt'), value: formatDateTime(completed_at) },
-    ];
-  }
-  const assignee = { label: t('inspections.form.assignee'), value: assigneeName };
-  if (scheduled_for === null) return [assignee];
-  return [
-    assignee,
-    { label: t('inspections.form.dueDate'), value: formatDayAndDate(scheduled_for) },
-  ];
-}
 
 export function InspectionSummaryCard({ inspection }: { inspection: Inspection }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const facts = useFacts(inspection);
+  const facts = listInspectionFacts(useLabelContext(), inspection);
   const { checklistName, siteName } = useInspectionNames(inspection);
   const { id, kind, status, scheduled_for, answers, status_events } = inspection;
   const run = useAppSelector((state) => selectOpenRun(state, id));

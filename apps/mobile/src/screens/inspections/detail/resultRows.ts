@@ -18,7 +18,10 @@ export type ResultRow = { id: string } & (
 const GROUP_SIZE = 20;
 
 /** Without `checklist`, whose version can be newer than the cached configuration, texts are empty. */
-function listItemResults(inspection: Inspection, checklist: Checklist | undefined): ItemResult[] {
+export function listItemResults(
+  inspection: Inspection,
+  checklist: Checklist | undefined,
+): ItemResult[] {
   const items = checklist?.items ?? [];
   const indexesByItemId = new Map(items.map((item, index) => [item.id, index]));
   return inspection.answers

@@ -1,19 +1,13 @@
-import { getAnswer, isAnswered, type Report, type TemplateField } from '@toeboard/shared';
+import type { Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ListCard, Notice, SectionHeading } from '../../../components';
+import { useLabelContext } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { useTemplateFields } from '../useTemplateFields';
-import { useFormatAnswer } from './useFormatAnswer';
+import { listReportDetails, type ReportDetailRow } from './reportDetails';
 
-interface DetailRowProps {
-  label: string;
-  value: string | null;
-  placeholder: string;
-}
-
-function DetailRow({ label, value, placeholder }: DetailRowProps): ReactElement {
+function DetailRow({ label, value, placeholder }: ReportDetailRow): ReactElement {
   return (
     <View accessible>
       <AppText variant="caption" tone="neutral">
@@ -35,18 +29,11 @@ interface DetailsCardProps {
   onCorrect?: () => void;
 }
 
-/** Every field of the template version that the report was started on, then its location. */
 export function DetailsCard({ report, onCorrect }: DetailsCardProps): ReactElement {
-  const { t } = useTranslation();
-  const formatAnswer = useFormatAnswer();
+  const context = useLabelContext();
+  const { t } = context;
   const templateFields = useTemplateFields(report);
   const hasFields = templateFields !== undefined && templateFields.length > 0;
-  const { lat, lng } = report;
-
-  function getAnswerText(field: TemplateField): string | null {
-    const answer = getAnswer(report.answers, field.key);
-    return isAnswered(answer) ? formatAnswer(field, answer) : null;
-  }
 
   return (
     <ListCard>
@@ -67,19 +54,9 @@ export function DetailsCard({ report, onCorrect }: DetailsCardProps): ReactEleme
       {!templateFields && (
         <Notice tone="info" message={t('reportDetail.details.templateMissing')} />
       )}
-      {templateFields?.map((field) => (
-        <DetailRow
-          key={field.key}
-          label={field.label}
-          value={getAnswerText(field)}
-          placeholder={t('reportDetail.details.notAnswered')}
-        />
+      {listReportDetails(context, report).map((row, index) => (
+        <DetailRow key={index} {...row} />
       ))}
-      <DetailRow
-        label={t('reportDetail.details.location')}
-        value={lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
-        placeholder={t('reportDetail.details.noLocation')}
-      />
     </ListCard>
   );
 }

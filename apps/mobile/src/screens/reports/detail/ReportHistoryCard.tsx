@@ -1,41 +1,11 @@
-import {
-  classifyReportEdit,
-  isAwaitingApprovalBy,
-  type FieldChange,
-  type Report,
-  type StatusEvent,
-} from '@toeboard/shared';
+import { isAwaitingApprovalBy, type Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconAppearance } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useLabelContext } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { selectUser } from '../../../store';
-import { HistoryCard, type EventDescription, type PendingEntry } from '../../history';
-import { useDescribeReportField } from './useDescribeReportField';
-
-const KNOWN_TRANSITIONS = ['submit', 'resubmit', 'approve', 'reject', 'close'] as const;
-
-const REJECTED: IconAppearance = { icon: 'close-circle', tone: 'danger' };
-
-/** The server writes the submit event, so a report that it has not received has none yet. */
-function listEvents({ id, status, status_events, author_id, created_at }: Report): StatusEvent[] {
-  if (status_events.length > 0) return status_events;
-  return [
-    {
-      id,
-      record_type: 'reports',
-      record_id: id,
-      transition: 'submit',
-      from_status: null,
-      to_status: status,
-      actor_id: author_id,
-      reason: null,
-      at: created_at,
-      received_at: created_at,
-    },
-  ];
-}
+import { HistoryCard, type PendingEntry } from '../../history';
+import { describeReportHistory } from './reportHistory';
 
 function usePendingEntry(report: Report): PendingEntry | null {
   const { t } = useTranslation();
@@ -63,32 +33,6 @@ function usePendingEntry(report: Report): PendingEntry | null {
 }
 
 export function ReportHistoryCard({ report }: { report: Report }): ReactElement {
-  const { t } = useTranslation();
-  const describeField = useDescribeReportField(report);
-  const pendingEntry = usePendingEntry(report);
-
-  function describeEvent(event: StatusEvent): EventDescription | undefined {
-    const transition = KNOWN_TRANSITIONS.find((name) => name === event.transition);
-    if (!transition) return undefined;
-    return {
-      title: t(`reportDetail.history.${transition}`),
-      appearance: transition === 'reject' ? REJECTED : undefined,
-    };
-  }
-
-  function getEditTitle(changes: FieldChange[]): string | undefined {
-    const [edit, ...otherEdits] = new Set(changes.map(classifyReportEdit));
-    if (!edit || edit === 'content' || otherEdits.length > 0) return undefined;
-    return t(`reportDetail.history.edits.${edit}`);
-  }
-
-  return (
-    <HistoryCard
-      record={{ ...report, status_events: listEvents(report) }}
-      describeEvent={describeEvent}
-      describeField={describeField}
-      getEditTitle={getEditTitle}
-      pendingEntry={pendingEntry}
-    />
-  );
+  const source = describeReportHistory(useLabelContext(), report);
+  return <HistoryCard {...source} pendingEntry={usePendingEntry(report)} />;
 }

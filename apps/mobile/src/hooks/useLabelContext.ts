@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters, useTerms } from '../i18n';
+import type { LabelContext } from '../i18n/labelContext';
+import { selectConfig } from '../store';
+import { useAppSelector } from './storeHooks';
+
+export function useLabelContext(): LabelContext {
+  const { t } = useTranslation();
+  return { t, config: useAppSelector(selectConfig), ...useTerms(), ...useFormatters() };
+}
