@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { stringify as stringifyYaml } from 'yaml';
+import { startLoopbackServer } from '../../../../test/support/loopbackServer';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
-import { REPOSITORY_DIRECTORY } from '../../../../test/support/server/serverProcess';
+import { runAdmin, writeInputFile } from '../../../../test/support/server/adminProcess';
 import { createEmptyDatabase } from '../../../../test/support/server/testDatabase';
 import {
   buildTenantFile,
@@ -19,34 +17,30 @@ beforeAll(async () => {
   return server.stop;
 });
 
-function runAdmin(args: string[], { input = '', databaseUrl = server.databaseUrl } = {}) {
-  return new Promise<{ exitCode: number | null; stdout: string; stderr: string }>((resolve) => {
-    const child = execFile(
-      process.execPath,
-      ['--import', 'tsx', 'apps/server/src/admin/main.ts', ...args],
-      { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, DATABASE_URL: databaseUrl } },
-      (_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
-    );
-    child.stdin!.end(input);
-  });
-}
-
-async function applyFile(content: string | Buffer) {
-  const filePath = path.join(server.mediaDirectory, randomUUID());
-  await writeFile(filePath, content);
-  return runAdmin(['tenant', 'apply', filePath]);
+async function applyFile(content: string | Buffer, ...options: string[]) {
+  return runAdmin(server, ['tenant', 'apply', await writeInputFile(server, content), ...options]);
 }
 
 function buildCreateArguments(slug: string, email: string) {
   return `user create --tenant ${slug} --email ${email} --name Crew --role worker`.split(' ');
 }
 
+it('prints one line with the address when the connection handshake fails', async () => {
+  const { port, close } = await startLoopbackServer();
+  onTestFinished(close);
+  const databaseUrl = `postgres://owner@127.0.0.1:${port}/toeboard?sslmode=verify-full`;
+
+  const { stderr } = await runAdmin({ databaseUrl }, ['tenant', 'export', 'a']);
+
+  expect(stderr).toMatch(/^Cannot connect to PostgreSQL at owner@127.0.0.1.*\n$/);
+});
+
 describe('migrate', () => {
   it('prints the migrations that it applies', async () => {
     const { databaseUrl, drop } = await createEmptyDatabase();
     onTestFinished(drop);
 
-    const { exitCode, stdout } = await runAdmin(['migrate'], { databaseUrl });
+    const { exitCode, stdout } = await runAdmin({ databaseUrl }, ['migrate']);
 
     expect([exitCode, stdout]).toEqual([0, expect.stringContaining('Applied migration 0001')]);
   });
@@ -55,13 +49,22 @@ describe('migrate', () => {
     const { databaseUrl, drop } = await createEmptyDatabase();
     onTestFinished(drop);
 
-    const { stderr } = await runAdmin(buildCreateArguments('a', 'a@example.test'), { databaseUrl });
+    const { stderr } = await runAdmin({ databaseUrl }, buildCreateArguments('a', 'a@example.test'));
 
     expect(stderr).toContain('npm run admin -- migrate');
   });
 });
 
 describe('tenant apply', () => {
+  it('prints with --dry-run the changes that a later apply still makes', async () => {
+    const file = buildTenantFile();
+
+    const { stdout } = await applyFile(stringifyYaml(file), '--dry-run');
+
+    const changes = await server.applyTenant(file);
+    expect(stdout).toBe([...changes, 'Dry run: nothing was saved\n'].join('\n'));
+  });
+
   it('reads the same tenant from YAML, and from JSON with a byte-order mark and tabs', async () => {
     const file = buildTenantFile();
 
@@ -87,7 +90,10 @@ describe('user create', () => {
   it('prints a generated password that signs in', async () => {
     const { file } = await createTestTenant(server);
 
-    const { stdout } = await runAdmin(buildCreateArguments(file.slug, 'generated@example.test'));
+    const { stdout } = await runAdmin(
+      server,
+      buildCreateArguments(file.slug, 'generated@example.test'),
+    );
 
     const password = stdout.match(/Password.*: (\S+)/)![1]!;
     expect((await signIn(server, 'generated@example.test', password)).status).toBe(200);
@@ -98,7 +104,7 @@ describe('user create', () => {
     const password = randomUUID();
     const args = [...buildCreateArguments(file.slug, 'stdin@example.test'), '--password-stdin'];
 
-    const { stdout } = await runAdmin(args, { input: `${password}\r\n` });
+    const { stdout } = await runAdmin(server, args, `${password}\r\n`);
 
     expect(stdout).not.toContain(password);
     expect((await signIn(server, 'stdin@example.test', password)).status).toBe(200);
@@ -108,7 +114,10 @@ describe('user create', () => {
     const { worker } = await createTestTenant(server);
     const { file } = await createTestTenant(server);
 
-    const result = await runAdmin(buildCreateArguments(file.slug, worker.email.toUpperCase()));
+    const result = await runAdmin(
+      server,
+      buildCreateArguments(file.slug, worker.email.toUpperCase()),
+    );
 
     const stderr = `A user with the email ${worker.email} already exists\n`;
     expect(result).toEqual({ exitCode: 1, stdout: '', stderr });
@@ -135,13 +144,18 @@ describe('user disable and user enable', () => {
     const { worker } = await createTestTenant(server);
     await server.setUserActive(worker.email, wasActive);
 
-    await runAdmin(['user', command, '--email', worker.email]);
+    await runAdmin(server, ['user', command, '--email', worker.email]);
 
     expect((await signIn(server, worker.email, worker.password)).status).toBe(expectedStatus);
   });
 
   it('fail for an unknown email', async () => {
-    const { exitCode, stderr } = await runAdmin(['user', 'disable', '--email', 'x@example.test']);
+    const { exitCode, stderr } = await runAdmin(server, [
+      'user',
+      'disable',
+      '--email',
+      'x@example.test',
+    ]);
 
     expect([exitCode, stderr]).toEqual([1, 'No user has the email x@example.test\n']);
   });

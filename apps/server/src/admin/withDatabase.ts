@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { CommandError } from '../commandErrors';
-import { openDatabase, type Database } from '../db/database';
+import { describeConnectionError } from '../db/connectionErrors';
+import { checkConnection, openDatabase, type Database } from '../db/database';
 import { readDatabaseUrl } from '../settings';
 
 const UNDEFINED_TABLE = '42P01';
@@ -9,8 +10,12 @@ const UNDEFINED_TABLE = '42P01';
 export async function withDatabase<Result>(
   operation: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  const database = openDatabase(readDatabaseUrl(process.env));
+  const databaseUrl = readDatabaseUrl(process.env);
+  const database = openDatabase(databaseUrl);
   try {
+    await checkConnection(database).catch((error: Error) => {
+      throw new CommandError(describeConnectionError(databaseUrl, error), { cause: error });
+    });
     return await operation(database);
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE) {
