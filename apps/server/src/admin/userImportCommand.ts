@@ -43,7 +43,7 @@ async function runImport(filePath: string, { tenant }: { tenant: string }): Prom
   const result = await withDatabase((database) =>
     importUsers(database, tenant, rows, printProgress),
   );
-  process.stdout.write(formatPasswordFile(result.created));
+  if (result.created.length > 0) process.stdout.write(formatPasswordFile(result.created));
   printSummary(result);
 }
 
@@ -61,7 +61,7 @@ export function addUserImportCommand(userCommand: Command): void {
     .addHelpText(
       'after',
       '\nExample (--silent keeps the lines that npm prints out of the file):\n' +
-        '  npm run --silent admin -- user import --tenant SLUG users.csv > passwords.csv',
+        '  npm run --silent admin -- user import --tenant SLUG users.csv >> passwords.csv',
     )
     .action(runImport);
 }
