@@ -30,7 +30,7 @@ const idsQuerySchema = z.object({ ids: z.array(idSchema).max(LIMITS.idsPerReques
 
 export class RecordStore {
   private readonly entriesById = new Map<string, TableRecord>();
-  private readonly appliedRequestKeys = new Set<string>();
+  private readonly responsesByRequestKey = new Map<string, TableRecord>();
 
   constructor(
     private readonly media: MediaStore,
@@ -109,16 +109,19 @@ export class RecordStore {
     table: RecordTable,
     id: string,
     idempotencyKey: string | undefined,
-    { actor }: RuleContext,
+    { actor, config }: RuleContext,
     applyRule: (current: TableRecord | undefined) => TableRecord,
   ): TableRecord {
     const requestKey = `${actor.id}/${table}/${id}/${idempotencyKey}`;
     const current = this.entriesById.get(id);
-    if (current && this.appliedRequestKeys.has(requestKey)) return current;
+    const firstResponse = this.responsesByRequestKey.get(requestKey);
+    if (current && firstResponse) {
+      return canViewRecord(actor, config.tenant, current) ? current : firstResponse;
+    }
     const next = applyRule(current);
     assertUniqueAnswerIds(this.listRecords(), next);
     if (next.record !== current?.record) this.saveRecord(next);
-    if (idempotencyKey) this.appliedRequestKeys.add(requestKey);
+    if (idempotencyKey) this.responsesByRequestKey.set(requestKey, copyJson(next));
     return next;
   }
 

@@ -49,6 +49,19 @@ describe.each(BACKENDS)('idempotency on %s', (_name, setUpBackend) => {
     expect(await worker.upsertReport(id, buildReportInput(worker.config), key)).toEqual(report);
   });
 
+  it('repeats the first response to a user who can no longer see the record', async () => {
+    const { worker, addUser } = await createTestTenant(backend);
+    const supervisor = await addUser('supervisor');
+    const action = await supervisor.actions.create({ owner_id: worker.id });
+    const [completion, key] = [{ completion_note: 'Fitted' }, generateId()];
+    const firstResponse = await worker.actions.transition(action, 'complete', completion, key);
+    await supervisor.actions.update(action.id, { owner_id: supervisor.id, description: 'Private' });
+
+    const response = await worker.actions.transition(action, 'complete', completion, key);
+
+    expect(response).toEqual(firstResponse);
+  });
+
   it('accepts the key of a refused request again', async () => {
     const { worker } = await createTestTenant(backend);
     const [id, key] = [generateId(), generateId()];

@@ -98,7 +98,7 @@ export interface Tables {
   inspections: RecordRow<Omit<Inspection, 'answers'>>;
   inspection_answers: InspectionAnswer & { tenant_id: string };
   corrective_actions: RecordRow<CorrectiveAction>;
-  idempotency_keys: RecordLink & { user_id: string; key: string };
+  idempotency_keys: RecordLink & { user_id: string; key: string; record: JsonColumn };
   status_events: RecordLink & StatusEvent;
   field_changes: RecordLink &
     Omit<FieldChange, 'old_value' | 'new_value'> & { old_value: JsonColumn; new_value: JsonColumn };

@@ -108,16 +108,3 @@ export async function insertFieldChanges(
   }));
   await transaction.insertInto('field_changes').values(rows).execute();
 }
-
-/** Returns false when the user has already used the key on this record. */
-export async function insertIdempotencyKey(
-  transaction: Transaction,
-  row: Tables['idempotency_keys'],
-): Promise<boolean> {
-  const result = await transaction
-    .insertInto('idempotency_keys')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
-}

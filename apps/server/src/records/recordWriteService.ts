@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  canViewRecord,
+  createRecordNotFoundError,
   transitionRecord,
   upsertRecord,
   type RecordTable,
@@ -13,9 +15,13 @@ import type { Transaction } from '../db/database';
 import { lockRecord } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
+import {
+  findAppliedRequest,
+  insertAppliedRequest,
+  type IdempotencyKey,
+} from './idempotencyRepository';
 import { findActionSource, selectReportActions } from './linkRepository';
 import { findRecord } from './recordReadRepository';
-import { insertIdempotencyKey } from './recordWriteRepository';
 import { saveRecord } from './saveRecord';
 
 interface WriteTarget {
@@ -31,25 +37,17 @@ type WriteRule = (
   transaction: Transaction,
 ) => Promise<TableRecord>;
 
-/** Stores the request's key. Returns false when an earlier request stored it. */
-async function claimIdempotencyKey(
-  transaction: Transaction,
+function buildIdempotencyKey(
   { user }: Session,
-  { table, id, idempotencyKey }: WriteTarget,
-): Promise<boolean> {
-  if (idempotencyKey === undefined) return true;
-  return insertIdempotencyKey(transaction, {
-    tenant_id: user.tenant_id,
-    user_id: user.id,
-    record_type: table,
-    record_id: id,
-    key: idempotencyKey,
-  });
+  { table, id, idempotencyKey: key }: WriteTarget,
+): IdempotencyKey | undefined {
+  if (key === undefined) return undefined;
+  return { tenant_id: user.tenant_id, user_id: user.id, record_type: table, record_id: id, key };
 }
 
 /**
- * The path of every write to a record. It is one transaction, so a refusal also rolls back the
- * idempotency key, and a corrected request can use that key again.
+ * The path of every write to a record. The idempotency key is stored in the same transaction as the
+ * change, so a refused request leaves its key unused.
  */
 function writeRecord(
   { database }: Dependencies,
@@ -60,8 +58,14 @@ function writeRecord(
   return withTenantTransaction(database, session.user.tenant_id, async (transaction) => {
     await lockRecord(transaction, target.id);
     const current = await findRecord(transaction, target.table, target.id);
-    const isFirstAttempt = await claimIdempotencyKey(transaction, session, target);
-    if (current && !isFirstAttempt) return current.record;
+    const key = buildIdempotencyKey(session, target);
+    const appliedRequest = current && key && (await findAppliedRequest(transaction, key));
+    if (appliedRequest) {
+      if (canViewRecord(session.user, session.config.tenant, current)) return current.record;
+      // A retry must succeed, but must not reveal changes made since the user lost access.
+      if (appliedRequest.response) return appliedRequest.response.record;
+      throw createRecordNotFoundError(target.table, target.id);
+    }
 
     const context = {
       actor: session.user,
@@ -70,8 +74,10 @@ function writeRecord(
       generateId: randomUUID,
     };
     const next = await applyRule(current, context, transaction);
-    if (next.record === current?.record) return next.record;
-    return saveRecord(transaction, current, next);
+    const isChanged = next.record !== current?.record;
+    const record = isChanged ? await saveRecord(transaction, current, next) : next.record;
+    if (key) await insertAppliedRequest(transaction, key, record);
+    return record;
   });
 }
 

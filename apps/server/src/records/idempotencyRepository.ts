@@ -1,0 +1,34 @@
+import { tableRecordSchema, type TableRecord } from '@toeboard/shared';
+import type { Transaction } from '../db/database';
+import type { Tables } from '../db/tables';
+
+export type IdempotencyKey = Omit<Tables['idempotency_keys'], 'record'>;
+
+interface AppliedRequest {
+  /** The record in the request's response. Undefined if it does not match the current schema. */
+  response: TableRecord | undefined;
+}
+
+/** Returns undefined when the user has not used the key on this record. */
+export async function findAppliedRequest(
+  transaction: Transaction,
+  key: IdempotencyKey,
+): Promise<AppliedRequest | undefined> {
+  const row = await transaction
+    .selectFrom('idempotency_keys')
+    .select(['record_type as table', 'record'])
+    .where((expression) => expression.and(key))
+    .executeTakeFirst();
+  return row && { response: tableRecordSchema.safeParse(row).data };
+}
+
+export async function insertAppliedRequest(
+  transaction: Transaction,
+  key: IdempotencyKey,
+  record: TableRecord['record'],
+): Promise<void> {
+  await transaction
+    .insertInto('idempotency_keys')
+    .values({ ...key, record: JSON.stringify(record) })
+    .execute();
+}
