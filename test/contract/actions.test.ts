@@ -31,6 +31,15 @@ describe.each(BACKENDS)('corrective actions on %s', (_name, setUpBackend) => {
     expect(action).toMatchObject({ raised_by: supervisor.id, status: 'open' });
   });
 
+  it("stores only the completion's files as evidence", async () => {
+    const action = await worker.actions.create({ media: buildPhotos(1) });
+
+    await worker.actions.transition(action, 'complete', { ...COMPLETION, media: buildPhotos(1) });
+
+    const { media } = await worker.actions.get(action.id);
+    expect(media.map((item) => item.is_completion_evidence)).toEqual([false, true]);
+  });
+
   it("carries its report's site", async () => {
     const { id, site_id } = await worker.createReport();
     const otherSiteId = worker.config.sites[1]!.id;

@@ -1,4 +1,5 @@
 import type { ActionInput, ActionPatch, CorrectiveAction } from '../schemas/correctiveAction';
+import type { Media, MediaReference } from '../schemas/media';
 import type { Actor, ChangeContext } from './context';
 import {
   appendStatusEvent,
@@ -24,6 +25,17 @@ const SCALAR_FIELDS = [
 
 export function getActionMediaOwner(actionId: string, actor: Actor): MediaOwner {
   return { parent_type: 'action', parent_id: actionId, uploader_id: actor.id };
+}
+
+/** The action's media, followed by the new `references` as evidence of completion. */
+export function addCompletionMedia(
+  action: CorrectiveAction,
+  references: MediaReference[],
+  actor: Actor,
+): Media[] {
+  return addMedia(action.media, references, getActionMediaOwner(action.id, actor)).map((item) =>
+    action.media.includes(item) ? item : { ...item, is_completion_evidence: true },
+  );
 }
 
 export function buildRaisedAction(

@@ -36,7 +36,14 @@ describe('addMedia', () => {
     const reference = { id: 'a', kind: 'video', duration_ms: 2000 } as const;
 
     expect(addMedia([], [reference], OWNER)).toEqual([
-      { ...OWNER, ...reference, remote_key: null, size_bytes: null, upload_state: 'pending' },
+      {
+        ...OWNER,
+        ...reference,
+        is_completion_evidence: false,
+        remote_key: null,
+        size_bytes: null,
+        upload_state: 'pending',
+      },
     ]);
   });
 

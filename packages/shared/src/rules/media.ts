@@ -32,6 +32,7 @@ function createPendingMedia(reference: MediaReference, owner: MediaOwner): Media
     id: reference.id,
     kind: reference.kind,
     duration_ms: reference.duration_ms ?? null,
+    is_completion_evidence: false,
     remote_key: null,
     size_bytes: null,
     upload_state: 'pending',

@@ -12,10 +12,10 @@ import type {
   RecordTransition,
   ReportTransition,
 } from '../schemas/transition';
-import { getActionMediaOwner } from './actionChanges';
+import { addCompletionMedia } from './actionChanges';
 import type { Actor, RuleContext } from './context';
 import { validateInspectionCompletion } from './inspectionAnswers';
-import { addMedia, validateMediaCount } from './media';
+import { validateMediaCount } from './media';
 import { assertModule, MODULE_BY_TABLE } from './modules';
 import { applyTransition } from './transitionChanges';
 import {
@@ -77,8 +77,7 @@ function assertActionTransition(
     throw createValidationError({ reason: `is required to close from status ${action.status}` });
   }
   if (request.transition === 'complete' && request.media) {
-    const media = addMedia(action.media, request.media, getActionMediaOwner(action.id, actor));
-    assertNoFieldErrors(validateMediaCount(media));
+    assertNoFieldErrors(validateMediaCount(addCompletionMedia(action, request.media, actor)));
   }
 }
 

@@ -10,7 +10,7 @@ import type {
   RecordTransition,
   ReportTransition,
 } from '../schemas/transition';
-import { getActionMediaOwner } from './actionChanges';
+import { addCompletionMedia } from './actionChanges';
 import type { ChangeContext, HistoryContext } from './context';
 import { appendStatusEvent, getNextUpdatedAt } from './history';
 import { addMedia } from './media';
@@ -50,7 +50,7 @@ function transitionAction(
         status: 'done_pending_verification',
         completion_note: request.completion_note,
         completed_by: actor.id,
-        media: addMedia(action.media, request.media ?? [], getActionMediaOwner(action.id, actor)),
+        media: addCompletionMedia(action, request.media ?? [], actor),
       };
     case 'close':
       return { ...action, status: 'closed', closed_at: request.transitioned_at ?? now };

@@ -31,6 +31,8 @@ export const mediaSchema = z.object({
   kind: mediaKindSchema,
   duration_ms: z.int().nullable(),
   uploader_id: idSchema,
+  /** True for a file that was added when its action was marked done. */
+  is_completion_evidence: z.boolean().default(false),
   remote_key: z.string().nullable(),
   size_bytes: z.int().nullable(),
   upload_state: z.enum(['pending', 'uploaded', 'failed']),

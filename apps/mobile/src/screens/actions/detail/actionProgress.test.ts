@@ -28,10 +28,10 @@ describe('partitionActionMedia', () => {
     });
   });
 
-  it('counts no photo as evidence when the raiser did the work', () => {
+  it('separates the evidence when the raiser did the work', () => {
     expect(partitionActionMedia(buildCompletedAction(context.actor))).toMatchObject({
-      generalMedia: [hazardPhoto, repairPhoto],
-      completionMedia: [],
+      generalMedia: [hazardPhoto],
+      completionMedia: [repairPhoto],
     });
   });
 });

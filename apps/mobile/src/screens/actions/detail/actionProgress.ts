@@ -11,18 +11,9 @@ export function findCurrentCompletion(action: CorrectiveAction): StatusEvent | u
   return event?.transition === 'complete' ? event : undefined;
 }
 
-/**
- * A file records its uploader but not its step. The raiser's files therefore never count as evidence
- * of completion, even if the raiser did the work: one of them may show the original hazard.
- */
-export function partitionActionMedia(action: CorrectiveAction): ActionMedia {
-  const completerIds = action.status_events
-    .filter(
-      ({ transition, actor_id }) => transition === 'complete' && actor_id !== action.raised_by,
-    )
-    .map(({ actor_id }) => actor_id);
+export function partitionActionMedia({ media }: CorrectiveAction): ActionMedia {
   return {
-    generalMedia: action.media.filter(({ uploader_id }) => !completerIds.includes(uploader_id)),
-    completionMedia: action.media.filter(({ uploader_id }) => completerIds.includes(uploader_id)),
+    generalMedia: media.filter((item) => !item.is_completion_evidence),
+    completionMedia: media.filter((item) => item.is_completion_evidence),
   };
 }
