@@ -1,7 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Checklist } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { ScreenFooter } from '../../../components';
 import { useBottomInset } from '../../../hooks';
@@ -18,7 +24,16 @@ const FOCUSED_NOTE_OFFSET = 120;
 
 function ChecklistScrollView(props: ScrollViewProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_NOTE_OFFSET * fontScale} />;
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      bottomOffset={FOCUSED_NOTE_OFFSET * fontScale}
+      // The default restores the earlier offset, which moves the buttons between two answers.
+      disableScrollOnKeyboardHide
+      // A note must lose focus before its row is recycled, or Android can focus another item's note.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+    />
+  );
 }
 
 interface RunChecklistProps {

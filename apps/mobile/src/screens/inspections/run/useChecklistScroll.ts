@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ChecklistItem } from '@toeboard/shared';
 import { useCallback, useRef, type RefObject } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useAppStore } from '../../../hooks';
 import { selectIncompleteItemIndexes, selectRunChecklist } from '../../../store';
 
@@ -28,6 +29,12 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
   const currentIndexRef = useRef(-1);
   const isAdvancePendingRef = useRef(false);
 
+  async function scrollToItem(index: number): Promise<void> {
+    // Near the end of the list, a closing keyboard sets the offset on every frame.
+    await KeyboardController.dismiss();
+    await listRef.current?.scrollToIndex({ index, animated: true });
+  }
+
   function restorePosition(): void {
     const [index = 0] = selectIncompleteItemIndexes(store.getState(), runId);
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
@@ -38,8 +45,7 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
     const index = indexes.find((candidate) => candidate > currentIndexRef.current) ?? indexes[0];
     if (index === undefined) return;
     currentIndexRef.current = index;
-    Keyboard.dismiss();
-    void listRef.current?.scrollToIndex({ index, animated: true });
+    void scrollToItem(index);
     const item = selectRunChecklist(store.getState(), runId)?.items[index];
     if (item) AccessibilityInfo.announceForAccessibility(item.text);
   }
@@ -58,7 +64,7 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
     if (!list || index + 1 < list.computeVisibleIndices().endIndex) return;
     const needsNote = selectIncompleteItemIndexes(store.getState(), runId).includes(index);
     const topIndex = needsNote || canShowWithNextRow(list, index) ? index : index + 1;
-    void list.scrollToIndex({ index: topIndex, animated: true });
+    void scrollToItem(topIndex);
   }
 
   return { listRef, restorePosition, scrollToNextIncomplete, markAnswered, advanceAfterAnswer };
