@@ -51,14 +51,21 @@ export function RunChecklist({
   submission,
 }: RunChecklistProps): ReactElement {
   const bottomInset = useBottomInset();
-  const { listRef, restorePosition, scrollToNextIncomplete, markAnswered, advanceAfterAnswer } =
-    useChecklistScroll(runId);
+  const {
+    listRef,
+    isAutoScrolling,
+    restorePosition,
+    scrollToNextIncomplete,
+    markAnswered,
+    advanceAfterAnswer,
+  } = useChecklistScroll(runId);
+  // A tap on moving rows can answer the wrong item, and one after Finish would not be queued.
+  const isLocked = isAutoScrolling || submission.isSubmitting;
   return (
     <>
       <RunProgressHeader runId={runId} siteId={siteId} />
       <RunNotices runId={runId} />
-      {/* An answer changed after Finish would miss the queued inspection. */}
-      <View style={[styles.list, submission.isSubmitting && styles.locked]}>
+      <View style={[styles.list, isLocked && styles.locked]}>
         <FlashList
           ref={listRef}
           role="list"

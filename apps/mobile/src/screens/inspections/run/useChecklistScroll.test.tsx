@@ -1,4 +1,4 @@
-import { fireEventAsync, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { Keyboard, ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { pressButton } from '../../../../../../test/support/jest';
@@ -11,7 +11,11 @@ import { createDelay } from '../../../../../../test/support/jest/mediaForm';
 
 // Jest has no keyboard and no scroll offset, so these tests observe the calls to the native modules.
 
+/** FlashList resolves an animated `scrollToIndex` after this time. */
+const SCROLL_DURATION_MS = 300;
+
 beforeEach(() => jest.mocked(ScrollView.prototype.scrollTo).mockClear());
+afterEach(() => jest.useRealTimers());
 
 it('scrolls to the next item only once the keyboard has closed', async () => {
   await openRun(40);
@@ -24,6 +28,19 @@ it('scrolls to the next item only once the keyboard has closed', async () => {
   await keyboardDelay.resolve();
 
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalled());
+});
+
+it('ignores a tap on a result until an automatic scroll has ended', async () => {
+  await openRun();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await pressButton(/Go to next$/);
+
+  await pressResults('Pass');
+  expect(getResultButton(1, 'Pass')).not.toBeChecked();
+
+  await act(() => jest.advanceTimersByTimeAsync(SCROLL_DURATION_MS));
+  await pressResults('Pass');
+  expect(getResultButton(1, 'Pass')).toBeChecked();
 });
 
 it('closes the keyboard when the list is dragged', async () => {

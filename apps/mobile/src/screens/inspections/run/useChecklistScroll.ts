@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ChecklistItem } from '@toeboard/shared';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useAppStore } from '../../../hooks';
@@ -8,6 +8,8 @@ import { selectIncompleteItemIndexes, selectRunChecklist } from '../../../store'
 
 interface ChecklistScroll {
   listRef: RefObject<FlashListRef<ChecklistItem> | null>;
+  /** True while the list scrolls by itself. */
+  isAutoScrolling: boolean;
   /** Shows the first incomplete item of a resumed run. */
   restorePosition: () => void;
   /** Scrolls to the incomplete item after the last one answered or shown, wrapping at the end. */
@@ -28,11 +30,14 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
   const listRef = useRef<FlashListRef<ChecklistItem>>(null);
   const currentIndexRef = useRef(-1);
   const isAdvancePendingRef = useRef(false);
+  const [isAutoScrolling, setIsAutoScrolling] = useState(false);
 
   async function scrollToItem(index: number): Promise<void> {
     // Near the end of the list, a closing keyboard sets the offset on every frame.
     await KeyboardController.dismiss();
+    setIsAutoScrolling(true);
     await listRef.current?.scrollToIndex({ index, animated: true });
+    setIsAutoScrolling(false);
   }
 
   function restorePosition(): void {
@@ -67,5 +72,12 @@ export function useChecklistScroll(runId: string): ChecklistScroll {
     void scrollToItem(topIndex);
   }
 
-  return { listRef, restorePosition, scrollToNextIncomplete, markAnswered, advanceAfterAnswer };
+  return {
+    listRef,
+    isAutoScrolling,
+    restorePosition,
+    scrollToNextIncomplete,
+    markAnswered,
+    advanceAfterAnswer,
+  };
 }
