@@ -17,13 +17,14 @@ const LOST_RACE_CODES = ['record_conflict', 'forbidden', 'not_found'];
 /** Sends a refused run as ad hoc, and discards any other refused change. */
 function resolveRefusal(simulation: Simulation, store: AppStore, recordId: string): void {
   const { ledger, statistics } = simulation;
-  const writes = selectRecordQueueItems(store.getState(), recordId).filter(isWriteItem);
+  const items = selectRecordQueueItems(store.getState(), recordId);
+  const writes = items.filter(isWriteItem);
   const refusedItem = writes.find(isItemRefused);
   const code = refusedItem?.last_error?.code ?? '';
   const isCreation = refusedItem?.op === 'upsert' && refusedItem.draft_id === recordId;
   assert(
     refusedItem && LOST_RACE_CODES.includes(code) && !isCreation,
-    `record ${recordId} failed without losing a race: ${JSON.stringify(writes)}`,
+    `record ${recordId} failed without losing a race: ${JSON.stringify(items)}`,
   );
 
   const refusedRun = selectRefusedRun(store.getState(), recordId);

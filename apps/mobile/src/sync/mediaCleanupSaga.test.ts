@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
-import { flushPromises, startSignedInApp } from '../../../../test/support/runtime';
+import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import {
   deleteDraft,
+  discardRecordItems,
   selectIsStorageNearlyFull,
   selectLocalMediaFile,
   selectReport,
@@ -74,5 +75,27 @@ it('keeps unreferenced files while a stored row is unreadable', async () => {
   const [draftKey] = app.phone.durableStore.rows.keys();
   app.phone.durableStore.rows.set(draftKey, '{');
   await app.restartApp();
+  expect(app.phone.files.documents.size).toBe(1);
+});
+
+it('keeps the file of a report when two discards fail during one cleanup', async () => {
+  const app = await startSignedInApp({ isOnline: false });
+  const reportId = await app.submitReport({ media: ['photo'] });
+  const { durableStore } = app.phone;
+  const slowDraftWrite = createDeferred();
+  durableStore.injectDelay('multiSet', slowDraftWrite.promise);
+  await app.createDraft();
+  durableStore.injectFailure('multiRemove');
+  const discardSlowly = () => {
+    durableStore.injectDelay('multiRemove', flushPromises());
+    return expect(app.store.dispatch(discardRecordItems(reportId))).rejects.toThrow();
+  };
+
+  await discardSlowly();
+  await flushPromises();
+  const secondDiscard = discardSlowly();
+  slowDraftWrite.resolve();
+  await secondDiscard;
+
   expect(app.phone.files.documents.size).toBe(1);
 });

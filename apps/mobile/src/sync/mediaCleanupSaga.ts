@@ -30,17 +30,20 @@ async function checkFreeSpace({ files, store }: SyncContext): Promise<void> {
   );
 }
 
-async function deleteUnneededFiles({ files, store, persistence }: SyncContext): Promise<void> {
-  const candidates = findDeletableFiles(store.getState());
-  if (candidates.length === 0) return;
+async function deleteUnneededFiles(context: SyncContext): Promise<void> {
+  const { files, store, persistence } = context;
+  const flushedState = store.getState();
+  if (findDeletableFiles(flushedState).length === 0) return;
   // A stored draft or queue item that still refers to a file would return after a restart.
   const writeResults = await Promise.all(DURABLE_SLICE_NAMES.map(persistence.flushSlice));
   if (writeResults.some((result) => result !== 'complete')) return;
 
-  // A command that failed during the writes has restored its references.
-  const deletableFiles = findDeletableFiles(store.getState()).filter((file) =>
-    candidates.includes(file),
-  );
+  // A change made during the writes is not stored yet, and its command may still undo it.
+  const state = store.getState();
+  if (DURABLE_SLICE_NAMES.some((name) => state[name].entities !== flushedState[name].entities)) {
+    return deleteUnneededFiles(context);
+  }
+  const deletableFiles = findDeletableFiles(state);
   store.dispatch(localMediaActions.filesRemoved(deletableFiles));
   for (const { relativePath } of deletableFiles) await files.deleteFile(relativePath);
 }
