@@ -125,6 +125,7 @@ describe('user create', () => {
 
   it.each([
     ['email:', { email: 'crew' }],
+    ['must be an e-mail address', { email: 'o’crew@example.test' }],
     ['name:', { name: 'x'.repeat(121) }],
     ['password:', { password: 'x'.repeat(7) }],
     ['No tenant has the slug unknown', { tenantSlug: 'unknown' }],

@@ -22,6 +22,7 @@ it.each([
   ['extra columns', 'id;name;notes;email;role\n7;Crew One;days, nights;one@example.test;worker'],
   ['spaces', ' name , email , role \n "Crew\u00a0 One" , one@example.test\u200b , worker '],
   ['a line break in a cell', `${HEADER}\n"Crew\nOne",one@example.test,worker`],
+  ['full-width letters', `${HEADER}\nCrew One,ｏｎｅ＠example.test,ｗｏｒｋｅｒ`],
   ['empty rows', `\n${HEADER}\n,,\n\n${ROW}\n , ,\n`],
   ['a title row', `Staff list; March\n\n${HEADER}\n${ROW}`],
   ['a repeated header', `${HEADER}\n${HEADER}\n${ROW}`],

@@ -108,8 +108,9 @@ export function parseUserFile(fileText: string): UserFileRow[] {
       rows.push({
         rowNumber: index + 1,
         name: normaliseCell(cells[header.name]),
-        email: normaliseCell(cells[header.email]),
-        role: normaliseCell(cells[header.role]),
+        // NFKC turns the full-width letters of an East Asian keyboard into ASCII.
+        email: normaliseCell(cells[header.email]).normalize('NFKC'),
+        role: normaliseCell(cells[header.role]).normalize('NFKC'),
         hasExtraCells: cells.slice(header.width).some((cell) => cell !== ''),
       });
     }

@@ -25,7 +25,7 @@ const MAX_NAME_LENGTH = 120;
 const MAX_EMAIL_LENGTH = 254;
 
 /** Any script, but no invisible character or pasted punctuation, which its owner would not type. */
-const EMAIL_PATTERN = /^[^\s\p{C}@"<>(),:;]+@[^\s\p{C}@"<>(),:;]+$/u;
+const EMAIL_PATTERN = /^[^\s\p{C}@"‘’“”<>(),:;]+@[^\s\p{C}@"‘’“”<>(),:;]+$/u;
 
 export const userFieldsSchema = z.object({
   name: createRequiredTextSchema(1, MAX_NAME_LENGTH),
