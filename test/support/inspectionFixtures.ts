@@ -19,7 +19,9 @@ import {
 } from '../../apps/mobile/src/store';
 import { CONSTRUCTION_TENANT, DEMO_USERS, type TenantFile, type UserInput } from '../../dev/demo';
 import type { FakeBackend } from '../../dev/fake-backend';
+import type { FakePhone } from '../../dev/fakes/runtime';
 import { generateId } from './builders/ids';
+import { buildUserContext } from './jest/recordFixtures';
 
 export const CHECKLIST_NAME = 'Hoist check';
 export const FAIL_NOTE = 'Hook latch is broken';
@@ -38,14 +40,9 @@ export function applyChecklist(
   backend.applyTenant({ ...CONSTRUCTION_TENANT, checklists, ...overrides });
 }
 
-function buildContext(backend: FakeBackend, user: UserInput) {
-  const config = backend.getTenantConfig(user.tenantSlug);
-  return { actor: backend.getUser(user.email), config, now: new Date().toISOString(), generateId };
-}
-
 /** Stores an inspection of the checklist from `applyChecklist`, due today for the demo worker. */
 export function seedInspection(backend: FakeBackend, overrides: Partial<InspectionInput> = {}) {
-  const context = buildContext(backend, DEMO_USERS.supervisor);
+  const context = buildUserContext(backend, DEMO_USERS.supervisor);
   const input: InspectionInput = {
     kind: 'scheduled',
     checklist_id: context.config.checklists.find(({ key }) => key === 'hoist')!.id,
@@ -67,7 +64,9 @@ function seedTransition(
   user: UserInput,
 ) {
   const current = { table: 'inspections', record } as const;
-  backend.seedRecord(transitionRecord(record.id, current, request, buildContext(backend, user)));
+  backend.seedRecord(
+    transitionRecord(record.id, current, request, buildUserContext(backend, user)),
+  );
 }
 
 /** Completes `inspection` as the demo worker on another phone. */
@@ -110,7 +109,7 @@ export function seedConflict(backend: FakeBackend, inspection: Inspection, confl
         supervisor,
       );
     case 'reassigned': {
-      const context = buildContext(backend, supervisor);
+      const context = buildUserContext(backend, supervisor);
       const assignee_id = backend.getUser(DEMO_USERS.office.email).id;
       const record = updateInspection(inspection, { assignee_id }, context);
       return backend.seedRecord({ table: 'inspections', record });
@@ -124,6 +123,13 @@ export function listServerInspections(backend: FakeBackend, kind: Inspection['ki
     .flatMap(({ table, record }) =>
       table === 'inspections' && record.kind === kind ? [record] : [],
     );
+}
+
+/** Leaves the stored cache as if the write of the record's row had failed. */
+export function deleteCachedRecord({ cacheStore }: FakePhone, recordId: string) {
+  for (const key of cacheStore.rows.keys()) {
+    if (key.endsWith(`records/${recordId}`)) cacheStore.rows.delete(key);
+  }
 }
 
 /** Answers the run's first items. Each failed item gets `FAIL_NOTE`. */

@@ -1,4 +1,11 @@
-import { addDays, getLocalDate, type CorrectiveAction, type Inspection } from '@toeboard/shared';
+import {
+  addDays,
+  createAction,
+  getLocalDate,
+  type ActionPatch,
+  type CorrectiveAction,
+  type Inspection,
+} from '@toeboard/shared';
 import {
   answerChecklistItem,
   startInspectionRun,
@@ -6,8 +13,10 @@ import {
 } from '../../apps/mobile/src/store';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../dev/demo';
 import type { FakeBackend } from '../../dev/fake-backend';
-import { buildAction, buildInspection } from './builders';
+import { buildInspection, generateId } from './builders';
 import { buildUserContext } from './jest/recordFixtures';
+
+export const ACTION_TITLE = 'Fit toe board on level 3';
 
 export function getDateFromToday(dayCount: number) {
   return addDays(getLocalDate(Date.now()), dayCount);
@@ -24,11 +33,15 @@ export function getScaffoldChecklist(backend: FakeBackend) {
 
 /** Stores an action that the demo supervisor raised for the demo worker, due today. */
 export function seedAction(backend: FakeBackend, overrides: Partial<CorrectiveAction> = {}) {
-  const record = buildAction(buildUserContext(backend), {
-    raised_by: getUserId(backend, 'supervisor'),
+  const input: ActionPatch = {
+    source_type: 'none',
+    title: ACTION_TITLE,
+    description: 'East edge is open above the walkway.',
+    owner_id: getUserId(backend, 'worker'),
     due_date: getDateFromToday(0),
-    ...overrides,
-  });
+  };
+  const context = buildUserContext(backend, DEMO_USERS.supervisor);
+  const record = { ...createAction(generateId(), input, context), ...overrides };
   backend.seedRecord({ table: 'corrective_actions', record });
   return record;
 }

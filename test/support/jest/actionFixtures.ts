@@ -1,46 +1,16 @@
 import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  addDays,
-  applyTransition,
-  createAction,
-  getLocalDate,
-  type ActionPatch,
-  type ActionTransition,
-  type CorrectiveAction,
-} from '@toeboard/shared';
+import { applyTransition, type ActionTransition, type CorrectiveAction } from '@toeboard/shared';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../apps/mobile/src/components';
 import { requestSync } from '../../../apps/mobile/src/store';
-import { DEMO_USERS, type UserInput } from '../../../dev/demo';
+import type { UserInput } from '../../../dev/demo';
 import type { FakeBackend } from '../../../dev/fake-backend';
-import { generateId } from '../builders';
+import { ACTION_TITLE } from '../workFixtures';
 import { openTab, pressButton } from './interactions';
 import { buildUserContext } from './recordFixtures';
 import { renderApp, type RenderedApp } from './renderApp';
 
-export const ACTION_TITLE = 'Fit toe board on level 3';
-
 const table = 'corrective_actions';
-
-export function getRelativeDate(dayCount: number) {
-  return addDays(getLocalDate(Date.now()), dayCount);
-}
-
-/** Stores an open action that the supervisor raised for the worker. */
-export function seedAction(backend: FakeBackend, overrides: Partial<CorrectiveAction> = {}) {
-  const input: ActionPatch = {
-    source_type: 'none',
-    title: ACTION_TITLE,
-    description: 'East edge is open above the walkway.',
-    owner_id: backend.getUser(DEMO_USERS.worker.email).id,
-    due_date: getRelativeDate(1),
-  };
-  const context = buildUserContext(backend, DEMO_USERS.supervisor);
-  backend.seedRecord({
-    table,
-    record: { ...createAction(generateId(), input, context), ...overrides },
-  });
-}
 
 /** The backend's only action. */
 export function findServerAction(backend: FakeBackend) {

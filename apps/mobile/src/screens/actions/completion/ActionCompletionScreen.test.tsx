@@ -8,12 +8,12 @@ import {
   findServerAction,
   openAction,
   refreshApp,
-  seedAction,
   seedEdit,
   seedTransition,
   typeText,
   waitForDoubleTapGuard,
 } from '../../../../../../test/support/jest/actionFixtures';
+import { seedAction } from '../../../../../../test/support/workFixtures';
 
 const { worker, supervisor, office } = DEMO_USERS;
 const NOTE = 'New board fitted';

@@ -5,14 +5,13 @@ import { buildInspection, generateId } from '../../../../../../test/support/buil
 import { pressButton } from '../../../../../../test/support/jest';
 import {
   findServerAction,
-  getRelativeDate,
   openAction,
   refreshApp,
-  seedAction,
   seedTransition,
   typeText,
 } from '../../../../../../test/support/jest/actionFixtures';
 import { buildUserContext, seedReport } from '../../../../../../test/support/jest/recordFixtures';
+import { getDateFromToday, seedAction } from '../../../../../../test/support/workFixtures';
 
 const { worker, supervisor, office } = DEMO_USERS;
 
@@ -34,7 +33,7 @@ function seedActionFromReport() {
 
 describe('an open action', () => {
   it('says in words how overdue it is', async () => {
-    seedAction(backend, { due_date: getRelativeDate(-2) });
+    seedAction(backend, { due_date: getDateFromToday(-2) });
     await openAction(backend, worker);
     expect(screen.getByText('2 days overdue')).toBeOnTheScreen();
   });

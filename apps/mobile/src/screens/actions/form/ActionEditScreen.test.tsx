@@ -4,14 +4,13 @@ import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { pressButton, selectOption } from '../../../../../../test/support/jest';
 import {
   findServerAction,
-  getRelativeDate,
   openAction,
   refreshApp,
-  seedAction,
   seedEdit,
   seedTransition,
   typeText,
 } from '../../../../../../test/support/jest/actionFixtures';
+import { getDateFromToday, seedAction } from '../../../../../../test/support/workFixtures';
 
 async function openEditForm(overrides = {}) {
   const backend = createDemoBackend();
@@ -23,7 +22,7 @@ async function openEditForm(overrides = {}) {
 
 describe('editing an action', () => {
   it('reassigns an overdue action without a new due date', async () => {
-    const app = await openEditForm({ due_date: getRelativeDate(-3) });
+    const app = await openEditForm({ due_date: getDateFromToday(-3) });
     selectOption('Owner', 'Demo Office');
     await pressButton('Save changes');
     await app.waitForSync();
@@ -39,7 +38,7 @@ describe('editing an action', () => {
     await app.waitForSync();
     expect(findServerAction(app.backend)).toMatchObject({
       title: 'Fit two toe boards',
-      due_date: getRelativeDate(7),
+      due_date: getDateFromToday(7),
     });
   });
 

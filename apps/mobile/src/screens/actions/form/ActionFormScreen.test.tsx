@@ -3,13 +3,9 @@ import dayjs from 'dayjs';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { openTab, pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
-import {
-  ACTION_TITLE,
-  findServerAction,
-  getRelativeDate,
-  typeText,
-} from '../../../../../../test/support/jest/actionFixtures';
+import { findServerAction, typeText } from '../../../../../../test/support/jest/actionFixtures';
 import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
+import { ACTION_TITLE, getDateFromToday } from '../../../../../../test/support/workFixtures';
 
 async function openReport(backend) {
   const report = seedReport(backend, {}, DEMO_USERS.supervisor);
@@ -46,7 +42,7 @@ describe('raising an action from a report', () => {
     expect(findServerAction(app.backend)).toMatchObject({
       source_id: report.id,
       site_id: report.site_id,
-      due_date: getRelativeDate(1),
+      due_date: getDateFromToday(1),
     });
   });
 
