@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import type { Module, Tenant } from '../schemas';
-import { hasModule } from './modules';
+import { getCloseOutRole, hasModule } from './modules';
 
 it.each<[Module[], Tenant['role_modules'], boolean]>([
   [['reports'], {}, true],
@@ -13,5 +13,17 @@ it.each<[Module[], Tenant['role_modules'], boolean]>([
   'with modules %j and role_modules %j, a worker has reports: %s',
   (modules, roleModules, isEnabled) => {
     expect(hasModule({ modules, role_modules: roleModules }, 'worker', 'reports')).toBe(isEnabled);
+  },
+);
+
+it.each<[Module[], Tenant['role_modules'], string]>([
+  [['reports', 'actions'], {}, 'office'],
+  [['reports', 'actions'], { office: ['reports'] }, 'supervisor'],
+  [['reports', 'actions'], { office: ['reports'], supervisor: ['actions'] }, 'office'],
+  [['reports'], {}, 'office'],
+])(
+  'with modules %j and role_modules %j, the close-out role for office is %s',
+  (modules, roleModules, expectedRole) => {
+    expect(getCloseOutRole({ modules, role_modules: roleModules }, 'office')).toBe(expectedRole);
   },
 );

@@ -17,6 +17,17 @@ export function hasModule(tenant: ModuleSettings, role: Role, module: Module): b
   return tenant.modules.includes(module) && roleModules.includes(module);
 }
 
+/**
+ * The role that closes reports on behalf of `role`. One that cannot see actions cannot tell whether
+ * a report is ready, so it leaves that to a reviewer role that can, if there is one.
+ */
+export function getCloseOutRole(tenant: ModuleSettings, role: Role): Role {
+  const candidates: Role[] = [role, 'supervisor', 'office'];
+  const hasBothModules = (candidate: Role): boolean =>
+    hasModule(tenant, candidate, 'reports') && hasModule(tenant, candidate, 'actions');
+  return candidates.find(hasBothModules) ?? role;
+}
+
 export function assertModule(tenant: ModuleSettings, role: Role, module: Module): void {
   if (hasModule(tenant, role, module)) return;
   throw createApiError('module_disabled', `module ${module} is not enabled for role ${role}`);

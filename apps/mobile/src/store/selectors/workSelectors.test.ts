@@ -108,6 +108,17 @@ describe('selectReportsToClose', () => {
       expect(selectReportsToClose(app.state)).toHaveLength(expectedCount);
     },
   );
+
+  it('is empty when only the other reviewer role can see actions', async () => {
+    const app = await startSupervisorApp();
+    seedReport(app.backend, { status: 'approved' });
+
+    app.backend.applyTenant({ ...CONSTRUCTION_TENANT, role_modules: { supervisor: ['reports'] } });
+    app.store.dispatch(requestSync());
+    await flushPromises();
+
+    expect(selectReportsToClose(app.state)).toEqual([]);
+  });
 });
 
 describe('after the role loses the reports module', () => {

@@ -4,6 +4,7 @@ import {
   canTransition,
   canViewRecord,
   countOpenActions,
+  getCloseOutRole,
   REPORT_TRANSITIONS,
   type RecordBase,
   type TableRecord,
@@ -77,10 +78,14 @@ export const selectActionsToVerify = createSelector([selectActions, selectUser],
     .sort(compareWaitStartTimes),
 );
 
+export const selectCloseOutRole = createSelector([selectConfig, selectUser], (config, { role }) =>
+  config ? getCloseOutRole(config.tenant, role) : role,
+);
+
 export const selectReportsToClose = createSelector(
-  [selectReports, selectActionsBySourceId, selectUser],
-  (reports, actionsBySourceId, user) =>
-    reports
+  [selectReports, selectActionsBySourceId, selectUser, selectCloseOutRole],
+  (reports, actionsBySourceId, user, closeOutRole) =>
+    (closeOutRole === user.role ? reports : [])
       .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.close))
       .filter(({ record }) => countOpenActions(actionsBySourceId.get(record.id) ?? []) === 0)
       .sort(compareWaitStartTimes),

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOpenActions, type Report } from '@toeboard/shared';
+import type { Report } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components';
-import { useAppDispatch, useAppSelector, useQueueCommand } from '../../../hooks';
-import { useTerms } from '../../../i18n';
-import { enqueueTransition, selectLinkedActions, startReportEditDraft } from '../../../store';
+import { useAppDispatch, useQueueCommand } from '../../../hooks';
+import { enqueueTransition, startReportEditDraft } from '../../../store';
+import { useCloseDisabledReason } from './useCloseDisabledReason';
 import type { ReportPermissions } from './useReportPermissions';
 
 interface ReportFooterProps {
@@ -22,18 +22,10 @@ export function hasFooterButtons(permissions: ReportPermissions): boolean {
 export function ReportFooter({ report, permissions, onReject }: ReportFooterProps): ReactElement {
   const { id, status_version } = report;
   const { t } = useTranslation();
-  const { getInlineTerm } = useTerms();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runCommand, isRunning } = useQueueCommand();
-  const openActionCount = useAppSelector((state) =>
-    countOpenActions(selectLinkedActions(state, id)),
-  );
-  const openActionsMessage = t('reportDetail.footer.openActions', {
-    count: openActionCount,
-    action: getInlineTerm('action'),
-    actions: getInlineTerm('actions'),
-  });
+  const closeDisabledReason = useCloseDisabledReason(id);
 
   function runTransition(transition: 'approve' | 'close'): void {
     const command = enqueueTransition(id, { table: 'reports', transition, status_version });
@@ -63,7 +55,7 @@ export function ReportFooter({ report, permissions, onReject }: ReportFooterProp
           icon="checkmark-done"
           label={t('reportDetail.footer.close')}
           isLoading={isRunning}
-          disabledReason={openActionCount > 0 ? openActionsMessage : undefined}
+          disabledReason={closeDisabledReason}
           onPress={() => runTransition('close')}
         />
       )}

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { DEMO_USERS } from '../../../../../../dev/demo';
+import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../../../dev/demo';
 import { pressButton } from '../../../../../../test/support/jest';
-import {
-  seedAction,
-  waitForDoubleTapGuard,
-} from '../../../../../../test/support/jest/actionFixtures';
+import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
 import { enterText } from '../../../../../../test/support/jest/reportForm';
 import {
   createReviewBackend,
@@ -13,6 +10,7 @@ import {
   receiveTransition,
   rejectReport,
 } from '../../../../../../test/support/jest/reviewFixtures';
+import { seedAction } from '../../../../../../test/support/workFixtures';
 import { selectQueueItems } from '../../../store';
 
 const { supervisor } = DEMO_USERS;
@@ -102,6 +100,18 @@ describe('approving and closing', () => {
 
     expect(screen.getByRole('button', { name: 'Close report' })).toBeDisabled();
     expect(screen.getByText('2 actions are still open')).toBeOnTheScreen();
+  });
+
+  it('disables Close report for a role that cannot see actions', async () => {
+    const backend = createReviewBackend(['approve']);
+    backend.applyTenant({ ...CONSTRUCTION_TENANT, role_modules: { supervisor: ['reports'] } });
+
+    await openReport(supervisor, backend);
+
+    expect(screen.getByRole('button', { name: 'Close report' })).toBeDisabled();
+    expect(
+      screen.getByText('The safety office checks its actions and closes it'),
+    ).toBeOnTheScreen();
   });
 });
 
