@@ -5,6 +5,7 @@ import { Notice } from '../../components';
 import { DiscardDialog } from './DiscardDialog';
 import { summarizeChanges } from './queuedChanges';
 import { UnsentContent } from './UnsentContent';
+import { useOpenActionsText } from './useOpenActionsText';
 import { useQueuedRecord } from './useQueuedRecord';
 
 /** Says that another user's change came first, and keeps this user's text readable until discarded. */
@@ -12,12 +13,15 @@ export function ConflictNotice({ recordId }: { recordId: string }): ReactElement
   const { t } = useTranslation();
   const record = useQueuedRecord(recordId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const text = useOpenActionsText(recordId) ?? {
+    title: t('sync.error.conflict'),
+    message: t('forms.conflict.message', { changes: summarizeChanges(t, record.items) }),
+  };
   return (
     <View>
       <Notice
         tone="danger"
-        title={t('sync.error.conflict')}
-        message={t('forms.conflict.message', { changes: summarizeChanges(t, record.items) })}
+        {...text}
         action={{ label: t('forms.conflict.discard'), onPress: () => setIsDialogOpen(true) }}
       >
         <UnsentContent record={record} />

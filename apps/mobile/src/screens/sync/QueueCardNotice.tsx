@@ -7,6 +7,7 @@ import { selectRefusedRun } from '../../store';
 import { isItemFailed, isItemInConflict } from '../../sync/retryPolicy';
 import { describeSyncErrors } from './describeSyncErrors';
 import { selectBlockingRecordId } from './queueCardSelectors';
+import { useOpenActionsText } from './useOpenActionsText';
 import type { QueuedRecord } from './useQueuedRecord';
 
 /** Says why a record is not being sent. Renders nothing while it only awaits its turn. */
@@ -17,6 +18,7 @@ export function QueueCardNotice({ record }: { record: QueuedRecord }): ReactElem
   const { id, items, answerLabels } = record;
   const blockingRecordId = useAppSelector((state) => selectBlockingRecordId(state, id));
   const runConflict = useAppSelector((state) => selectRefusedRun(state, id)?.conflict);
+  const openActionsText = useOpenActionsText(id);
   const errorText = describeSyncErrors(t, items, answerLabels);
 
   if (errorText === null) {
@@ -36,6 +38,7 @@ export function QueueCardNotice({ record }: { record: QueuedRecord }): ReactElem
       />
     );
   }
+  if (openActionsText) return <Notice tone="danger" {...openActionsText} />;
   if (items.some(isItemInConflict)) {
     return <Notice tone="danger" title={errorText} message={t('sync.card.notApplied')} />;
   }

@@ -85,6 +85,14 @@ export function selectHasConflict(state: RootState, recordId: string): boolean {
   );
 }
 
+/** A `close` that has the report's current `status_version` can conflict only with open actions. */
+export function selectIsCloseBlockedByActions(state: RootState, recordId: string): boolean {
+  const item = selectRecordQueueItems(state, recordId).find(isItemInConflict);
+  if (item?.op !== 'transition' || item.table !== 'reports') return false;
+  const serverVersion = selectServerCopy(state, recordId)?.record.status_version;
+  return item.payload.transition === 'close' && item.payload.status_version === serverVersion;
+}
+
 export function selectCanRetry(state: RootState, recordId: string): boolean {
   if (selectRecordActiveItem(state, recordId) || selectHasConflict(state, recordId)) return false;
   const hasFailedItem = selectRecordQueueItems(state, recordId).some(isItemFailed);
