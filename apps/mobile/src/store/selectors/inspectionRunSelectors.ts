@@ -20,7 +20,6 @@ import {
 } from './draftSelectors';
 import { selectInspection } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
-import { selectIsCacheIncomplete } from './storageSelectors';
 
 /** Why a run can no longer complete the inspection that it was started on. */
 export type RunConflict = 'reassigned' | 'cancelled' | 'completed';
@@ -147,7 +146,9 @@ export function selectRunConflict(state: RootState, runId: string): RunConflict 
   // Between queueing a run and deleting its draft, the inspection is completed by this very run.
   if (selectIsDraftSubmitted(state, runId)) return null;
   const inspection = selectInspection(state, run.record_id);
-  if (!inspection && selectIsCacheIncomplete(state)) return null;
+  // The cache can lose a row without a trace, so only a refresh proves that the server withdrew it.
+  // Until then the run is sent as planned, and the server refuses it if it has to.
+  if (!inspection && state.refresh.lastOutcome !== 'succeeded') return null;
   const canComplete =
     inspection && canTransition(selectUser(state), inspection, INSPECTION_TRANSITIONS.complete);
   return canComplete ? null : classifyRunConflict(inspection);

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
-import { selectUnfinishedRun } from '../../../store';
+import { selectQueuedRunResult, selectUnfinishedRun } from '../../../store';
 import { RunCard } from '../RunCard';
+import { InspectionSummaryCard } from './InspectionSummaryCard';
 
 /** For an inspection that is not cached: the user's run of it, or else an explanation. */
 export function MissingInspection({ inspectionId }: { inspectionId: string }): ReactElement {
@@ -13,7 +14,9 @@ export function MissingInspection({ inspectionId }: { inspectionId: string }): R
   const { getInlineTerm } = useTerms();
   const navigation = useNavigation();
   const run = useAppSelector((state) => selectUnfinishedRun(state, inspectionId));
+  const queuedResult = useAppSelector((state) => selectQueuedRunResult(state, inspectionId));
   if (run) return <RunCard run={run} />;
+  if (queuedResult) return <InspectionSummaryCard inspection={queuedResult} />;
   return (
     <EmptyState
       icon="clipboard-outline"

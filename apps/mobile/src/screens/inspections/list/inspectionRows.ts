@@ -1,11 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Inspection } from '@toeboard/shared';
+import { shallowEqual } from 'react-redux';
 import {
   getDueGroup,
-  isAdHocRun,
   selectCompletedInspections,
   selectPlannedInspections,
   selectRefusedRuns,
+  selectRunConflict,
   selectUnfinishedRuns,
   selectUser,
   type DueGroup,
@@ -48,23 +49,40 @@ function buildRefusedRunRow(refusedRun: RefusedRun): InspectionRow {
   return { type: 'refused_run', id: refusedRun.completionItem.id, refusedRun };
 }
 
+const selectConflictingRuns = lruMemoize(
+  (state: RootState) =>
+    selectUnfinishedRuns(state).filter((run) => selectRunConflict(state, run.id) !== null),
+  { resultEqualityCheck: shallowEqual },
+);
+
 export const selectInspectionRows = createSelector(
   [
     selectPlannedInspections,
     selectCompletedInspections,
     selectUnfinishedRuns,
+    selectConflictingRuns,
     selectRefusedRuns,
     selectUser,
     (_state: RootState, scope: ListScope) => scope,
     (_state: RootState, _scope: ListScope, today: string) => today,
   ],
-  (plannedInspections, completedInspections, runs, refusedRuns, user, scope, today) => {
+  (
+    plannedInspections,
+    completedInspections,
+    runs,
+    conflictingRuns,
+    refusedRuns,
+    user,
+    scope,
+    today,
+  ) => {
     const isOwn = (inspection: Inspection): boolean => inspection.assignee_id === user.id;
     const isInScope = (inspection: Inspection): boolean =>
       scope === 'everyone' || isOwn(inspection);
     const ownPlannedIds = new Set(plannedInspections.filter(isOwn).map(({ id }) => id));
-    const orphanedRuns = runs.filter(
-      (run) => !isAdHocRun(run) && !ownPlannedIds.has(run.record_id),
+    // A planned inspection's card shows its run, so only the other runs need a row.
+    const standaloneRuns = runs.filter(
+      (run) => !conflictingRuns.includes(run) && !ownPlannedIds.has(run.record_id),
     );
 
     function buildDueSection(group: DueGroup): InspectionRow[] {
@@ -77,9 +95,9 @@ export const selectInspectionRows = createSelector(
     return [
       ...buildSection('attention', [
         ...refusedRuns.map(buildRefusedRunRow),
-        ...orphanedRuns.map(buildRunRow),
+        ...conflictingRuns.map(buildRunRow),
       ]),
-      ...buildSection('unfinished', runs.filter(isAdHocRun).map(buildRunRow)),
+      ...buildSection('unfinished', standaloneRuns.map(buildRunRow)),
       ...DUE_GROUPS.flatMap(buildDueSection),
       ...buildSection(
         'completed',

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  deleteCachedRecord,
   FAIL_NOTE,
   listServerInspections,
 } from '../../../../../../test/support/inspectionFixtures';
@@ -120,6 +121,30 @@ describe('Finish', () => {
     await app.waitForSync();
 
     expect(listServerInspections(app.backend, 'ad_hoc')).toMatchObject([{ status: 'completed' }]);
+  });
+});
+
+describe('after an offline restart without the cached inspection', () => {
+  beforeEach(async () => {
+    const { app, inspection } = await openRun();
+    await app.setAirplaneMode(true);
+    await pressResults('Pass', 'Pass', 'Pass');
+    deleteCachedRecord(app.phone, inspection.id);
+    await app.restartApp();
+    await openTab('Inspections');
+  });
+
+  it('lists the run as unfinished', () => {
+    expect(screen.getByText('Unfinished')).toBeOnTheScreen();
+  });
+
+  it('finishes the run and shows its queued totals', async () => {
+    await pressInspectionCard();
+
+    await pressFinish();
+
+    expect(await screen.findByLabelText('Passed: 3')).toBeOnTheScreen();
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
   });
 });
 
