@@ -9,6 +9,7 @@ import {
   seedInspection,
   startAnsweredRun,
 } from '../../../../../test/support/inspectionFixtures';
+import { DAY_MS } from '../../../../../test/support/runtime';
 import { raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import {
   getFirstAnswerId,
@@ -130,6 +131,20 @@ describe('selectUnactionedFailures', () => {
     );
 
     expect(selectUnactionedFailures(app.state, TODAY)).toEqual([{ inspection, itemCount: 1 }]);
+  });
+
+  it('lists a run that synced 20 days after it was finished', async () => {
+    const { app, inspection } = await startAppWithInspection();
+    await app.setOnline(false);
+    const runId = await app.store.dispatch(startAnsweredRun(inspection));
+    await app.store.dispatch(finishInspectionRun(runId));
+
+    await app.advanceTime(20 * DAY_MS);
+    await app.setOnline(true);
+
+    expect(selectUnactionedFailures(app.state, addDays(TODAY, 20))).toMatchObject([
+      { itemCount: 1 },
+    ]);
   });
 
   it('omits an inspection that was completed more than 14 days ago', async () => {

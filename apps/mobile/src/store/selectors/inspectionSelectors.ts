@@ -13,6 +13,7 @@ import { selectRefusedRuns } from './inspectionRefusalSelectors';
 import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
 import { selectRecords } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
+import { getWaitStartTime } from './workSelectors';
 
 const DUE_SOON_DAY_COUNT = 7;
 const RECENT_FAILURE_DAY_COUNT = 14;
@@ -97,7 +98,10 @@ export const selectDueInspections = createSelector(
     ),
 );
 
-/** The inspections of the last 14 days with a failed item that has no action. */
+/**
+ * The inspections received in the last 14 days with a failed item that has no action. `completed_at`
+ * would hide a run that synced late, or one from a phone whose clock is behind.
+ */
 export const selectUnactionedFailures = createSelector(
   [selectInspections, selectRecords, (_state: RootState, today: string) => today],
   (inspections, records, today): UnactionedFailure[] => {
@@ -108,7 +112,7 @@ export const selectUnactionedFailures = createSelector(
       ),
     );
     return inspections
-      .filter(({ completed_at }) => completed_at !== null && completed_at >= cutoff)
+      .filter((inspection) => getWaitStartTime(inspection) >= cutoff)
       .map((inspection) => ({
         inspection,
         itemCount: inspection.answers.filter(
