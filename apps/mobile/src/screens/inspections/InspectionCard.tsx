@@ -31,10 +31,11 @@ export function InspectionCard({ inspection }: { inspection: Inspection }): Reac
   const failedCount = countResults(inspection.answers).fail;
 
   function formatRelevantDate(): string {
-    const finishedAt = inspection.completed_at ?? inspection.cancelled_at;
-    if (finishedAt !== null) return formatTimeOrDate(finishedAt);
-    if (inspection.scheduled_for === null) return t('inspections.adHoc');
-    return t('inspections.due', { date: formatDate(inspection.scheduled_for, { isInline: true }) });
+    const { completed_at, scheduled_for } = inspection;
+    if (completed_at !== null) return formatTimeOrDate(completed_at);
+    if (scheduled_for === null) return t('inspections.adHoc');
+    const date = formatDate(scheduled_for, { isInline: true });
+    return t(status === 'cancelled' ? 'inspections.wasDue' : 'inspections.due', { date });
   }
 
   return (
