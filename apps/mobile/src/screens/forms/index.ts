@@ -2,6 +2,7 @@ export * from './DeleteDraftButton';
 export * from './DraftFormFooter';
 export * from './DraftFormScreen';
 export * from './DraftSaveStatus';
+export * from './EditFormScreen';
 export * from './MissingDraftScreen';
 export * from './SaveFailureNotice';
 export * from './UnsavedChangesDialog';
