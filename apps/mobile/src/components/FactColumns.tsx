@@ -32,6 +32,6 @@ export function FactColumns({ facts }: { facts: Fact[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
   column: { flexGrow: 1, flexShrink: 1 },
 });
