@@ -7,6 +7,7 @@ import type {
   Unsubscribe,
 } from '../../../apps/mobile/src/store/dependencies';
 import { systemClock } from '../../../apps/mobile/src/store/systemClock';
+import { FakeFileSharing } from './FakeFileSharing';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeSecureStore } from './FakeSecureStore';
@@ -28,6 +29,7 @@ export class FakePhone {
   readonly durableStore = new FakeKeyValueStore();
   readonly cacheStore = new FakeKeyValueStore();
   readonly files = new FakeFileStore();
+  readonly sharing = new FakeFileSharing();
   readonly loggedErrors: unknown[] = [];
   isWakeLockHeld = false;
   imageCacheClearCount = 0;
@@ -108,6 +110,7 @@ export class FakePhone {
           this.imageCacheClearCount += 1;
         },
       },
+      sharing: this.sharing,
       clock,
       generateId,
       generateRandom: () => 0.5,

@@ -3,6 +3,7 @@ import { systemClock } from '../../../apps/mobile/src/store/systemClock';
 import { bindToConnectivity } from '../network/bindToConnectivity';
 import { browserConnectivity } from '../network/browserConnectivity';
 import { createPreviewBackend } from '../network/createPreviewBackend';
+import { browserFileSharing } from './browserFileSharing';
 import { browserLifecycle } from './browserLifecycle';
 import { browserSecureStore } from './browserSecureStore';
 import { createIndexedDbStore } from './createIndexedDbStore';
@@ -20,6 +21,7 @@ export async function loadPreviewDependencies(): Promise<RuntimeDependencies> {
     // A tab keeps uploading while the display sleeps, and expo-image keeps no cache in a browser.
     wakeLock: { acquire: () => undefined, release: () => undefined },
     imageCache: { clear: async () => undefined },
+    sharing: browserFileSharing,
     clock: systemClock,
     generateId: () => crypto.randomUUID(),
     generateRandom: Math.random,

@@ -10,6 +10,7 @@ import { InspectionsPage } from './InspectionsPage';
 import { MediaViewerPage } from './MediaViewerPage';
 import { PageObject } from './PageObject';
 import { ProfilePage } from './ProfilePage';
+import { RecordsPage } from './RecordsPage';
 import { ReportDetailPage } from './ReportDetailPage';
 import { ReportFormPage, type GalleryFiles } from './ReportFormPage';
 import { SignInPage } from './SignInPage';
@@ -19,6 +20,7 @@ export class Phone extends PageObject {
   readonly errorLog = new BrowserErrorLog(this.page);
   readonly signInForm = new SignInPage(this.page);
   readonly dashboard = new DashboardPage(this.page);
+  readonly records = new RecordsPage(this.page);
   readonly reportDetail = new ReportDetailPage(this.page);
   readonly reportForm = new ReportFormPage(this.page);
   readonly action = new ActionPage(this.page);

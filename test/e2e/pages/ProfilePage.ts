@@ -7,4 +7,12 @@ export class ProfilePage extends PageObject {
   });
   readonly confirmSignOutButton = this.getButton('Delete and sign out');
   readonly cancelSignOutButton = this.getButton('Stay signed in');
+
+  async changePassword(currentPassword: string, newPassword: string): Promise<void> {
+    await this.getButton('Change password').click();
+    await this.page.getByLabel('Current password').fill(currentPassword);
+    await this.page.getByLabel('New password', { exact: true }).fill(newPassword);
+    await this.page.getByLabel('Repeat new password').fill(newPassword);
+    await this.getButton('Save new password').click();
+  }
 }

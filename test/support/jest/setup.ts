@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -28,3 +29,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // With a cold cache, the first render compiles React Native's lazily imported components.
 configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack Query notifies its components from a timer, outside any act() call of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));

@@ -10,12 +10,15 @@ interface ChoiceButtonsProps<Value> extends FormFieldProps {
   value: Value | null;
   /** Also called for the selected option, so that an optional field can clear itself. */
   onChange: (value: Value) => void;
+  /** Wraps a long label instead of widening its button. */
+  hasEqualWidths?: boolean;
 }
 
 export function ChoiceButtons<Value extends string | boolean>({
   options,
   value,
   onChange,
+  hasEqualWidths = false,
   ...fieldProps
 }: ChoiceButtonsProps<Value>): ReactElement {
   const styles = useStyles();
@@ -36,6 +39,7 @@ export function ChoiceButtons<Value extends string | boolean>({
               style={[
                 styles.option,
                 { minWidth },
+                hasEqualWidths && { flexBasis: minWidth },
                 fieldProps.error !== undefined && styles.invalidOption,
                 isSelected && styles.selectedOption,
               ]}

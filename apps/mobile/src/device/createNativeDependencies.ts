@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { RuntimeDependencies } from '../store/dependencies';
 import { systemClock } from '../store/systemClock';
 import { createConnectivity } from './network/createConnectivity';
+import { fileSharing } from './sharing/fileSharing';
 import { cacheStore } from './storage/cacheStore';
 import { createDurableStore } from './storage/createDurableStore';
 import { fileStore } from './storage/fileStore';
@@ -24,6 +25,7 @@ export function createNativeDependencies(apiUrl: string): RuntimeDependencies {
     lifecycle: appLifecycle,
     wakeLock,
     imageCache,
+    sharing: fileSharing,
     clock: systemClock,
     generateId: randomUUID,
     generateRandom: Math.random,

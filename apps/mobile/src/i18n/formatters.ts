@@ -13,6 +13,8 @@ interface DateOptions {
 export interface Formatters {
   /** "Today", "7 Jan", or "7 Jan 2025" in another year. */
   formatDate: (value: DateValue, options?: DateOptions) => string;
+  /** As `formatDate`, but never the name of a day. */
+  formatCalendarDate: (value: DateValue) => string;
   /** "Tomorrow, 9 Jan" for a day that has a name, and otherwise as `formatDate`. */
   formatDayAndDate: (value: DateValue) => string;
   /** "Today, 09:12" or "7 Jan, 14:05". */
@@ -71,6 +73,7 @@ export function createFormatters(t: TFunction, currentTimeMs: number): Formatter
 
   return {
     formatDate,
+    formatCalendarDate,
     formatDayAndDate,
     formatDateTime: (value, options) =>
       t('common.dateTime', { date: formatDate(value, options), time: formatTime(value) }),

@@ -10,8 +10,9 @@ export interface LabelContext
   config: TenantConfig | null;
 }
 
-export function findSiteName({ config }: LabelContext, siteId: string): string | undefined {
-  return config?.sites.find(({ id }) => id === siteId)?.name;
+export function getSiteName({ t, config }: LabelContext, siteId: string): string {
+  const site = config?.sites.find(({ id }) => id === siteId);
+  return site?.name ?? t('reportDetail.history.unknownSite');
 }
 
 export function findUserName({ config }: LabelContext, userId: string | null): string | undefined {

@@ -4,9 +4,12 @@ import { ActionCompletionScreen } from '../screens/actions/completion/ActionComp
 import { ActionDetailScreen } from '../screens/actions/detail/ActionDetailScreen';
 import { ActionEditScreen } from '../screens/actions/form/ActionEditScreen';
 import { ActionFormScreen } from '../screens/actions/form/ActionFormScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { InspectionDetailScreen } from '../screens/inspections/detail/InspectionDetailScreen';
 import { InspectionRunScreen } from '../screens/inspections/run/InspectionRunScreen';
+import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
 import { RecordListScreen } from '../screens/records/RecordListScreen';
+import { RecordLoader } from '../screens/records/RecordLoader';
 import { ReportDetailScreen } from '../screens/reports/detail/ReportDetailScreen';
 import {
   CameraScreen,
@@ -32,15 +35,35 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="ReportForm" component={ReportFormScreen} />
       <Stack.Screen name="RecordList" component={RecordListScreen} />
-      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen
+        name="ReportDetail"
+        component={ReportDetailScreen}
+        layout={({ route, children }) => (
+          <RecordLoader recordId={route.params.reportId}>{children}</RecordLoader>
+        )}
+      />
       <Stack.Screen name="ReportAnswers" component={ReportAnswersScreen} />
       <Stack.Screen name="ReportMedia" component={ReportMediaScreen} />
       <Stack.Screen name="ActionForm" component={ActionFormScreen} />
-      <Stack.Screen name="ActionDetail" component={ActionDetailScreen} />
+      <Stack.Screen
+        name="ActionDetail"
+        component={ActionDetailScreen}
+        layout={({ route, children }) => (
+          <RecordLoader recordId={route.params.actionId}>{children}</RecordLoader>
+        )}
+      />
       <Stack.Screen name="ActionEdit" component={ActionEditScreen} />
       <Stack.Screen name="ActionCompletion" component={ActionCompletionScreen} />
-      <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+      <Stack.Screen
+        name="InspectionDetail"
+        component={InspectionDetailScreen}
+        layout={({ route, children }) => (
+          <RecordLoader recordId={route.params.inspectionId}>{children}</RecordLoader>
+        )}
+      />
       <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}
       <Stack.Group screenOptions={{ animation: 'fade', fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Camera" component={CameraScreen} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../hooks';
 import { I18nProvider } from '../providers/I18nProvider';
+import { QueryProvider } from '../providers/QueryProvider';
 import { ToastProvider } from '../providers/ToastProvider';
 import { selectConfig } from '../store';
 import { RootStack } from './RootStack';
@@ -17,9 +18,11 @@ export function SignedInRoot(): ReactElement {
   return (
     <I18nProvider terminology={terminology}>
       <ToastProvider>
-        <NavigationContainer theme={navigationTheme}>
-          <RootStack />
-        </NavigationContainer>
+        <QueryProvider>
+          <NavigationContainer theme={navigationTheme}>
+            <RootStack />
+          </NavigationContainer>
+        </QueryProvider>
       </ToastProvider>
     </I18nProvider>
   );

@@ -26,6 +26,8 @@ export type RootStackParamList = {
   ActionCompletion: { draftId: string };
   InspectionDetail: { inspectionId: string };
   InspectionRun: { draftId: string };
+  Insights: undefined;
+  ChangePassword: undefined;
   Camera: { draftId: string };
   DraftMediaViewer: { draftId: string; initialIndex: number };
   RecordMediaViewer: { media: Media[]; initialIndex: number };

@@ -12,11 +12,12 @@ export async function removeUserData(
   userId: string,
   dependencies: RuntimeDependencies,
 ): Promise<void> {
-  const { durableStore, cacheStore, files, imageCache } = dependencies;
+  const { durableStore, cacheStore, files, imageCache, sharing } = dependencies;
   await removeUserRows(durableStore, userId);
   await removeUserRows(cacheStore, userId);
   for (const { relativePath } of await files.listFiles(getMediaDirectory(userId))) {
     await files.deleteFile(relativePath);
   }
+  await sharing.deleteSharedFiles();
   await imageCache.clear();
 }

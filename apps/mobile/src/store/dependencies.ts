@@ -60,6 +60,24 @@ export interface ImageCache {
   clear: () => Promise<void>;
 }
 
+export interface PhotoSource {
+  uri: string;
+  headers?: Record<string, string>;
+  /** Identifies a remote photo in the image cache. */
+  cacheKey?: string;
+}
+
+/** Writes files for the system's share sheet. A share also resolves when the user cancels it. */
+export interface FileSharing {
+  /** Resolves to a JPEG data URI of the photo, reduced to at most `longEdgePixels`. */
+  encodePhoto: (source: PhotoSource, longEdgePixels: number) => Promise<string>;
+  /** Shares nothing if `signal` aborts while the PDF is rendered. */
+  sharePdf: (fileName: string, html: string, signal: AbortSignal) => Promise<void>;
+  /** Writes `text` as UTF-8. */
+  shareCsv: (fileName: string, text: string) => Promise<void>;
+  deleteSharedFiles: () => Promise<void>;
+}
+
 export interface Clock {
   getTimeMs: () => number;
   /** Returns a function that cancels the timer. */
@@ -79,6 +97,7 @@ export interface RuntimeDependencies {
   lifecycle: AppLifecycle;
   wakeLock: WakeLock;
   imageCache: ImageCache;
+  sharing: FileSharing;
   clock: Clock;
   /** Returns a random UUID in lower case. */
   generateId: () => string;

@@ -7,6 +7,7 @@ import { draftsReducer } from './slices/draftsSlice';
 import { drainReducer } from './slices/drainSlice';
 import { localMediaReducer } from './slices/localMediaSlice';
 import { metadataReducer } from './slices/metadataSlice';
+import { openRecordsReducer } from './slices/openRecordsSlice';
 import { queueReducer } from './slices/queueSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { refreshReducer } from './slices/refreshSlice';
@@ -23,6 +24,7 @@ export interface RootState {
   connection: ReturnType<typeof connectionReducer>;
   drain: ReturnType<typeof drainReducer>;
   refresh: ReturnType<typeof refreshReducer>;
+  openRecords: ReturnType<typeof openRecordsReducer>;
   localMedia: ReturnType<typeof localMediaReducer>;
   storage: ReturnType<typeof storageReducer>;
 }
@@ -38,6 +40,7 @@ export function createRootReducer(user: User, { persistSlice }: Persistence): Re
     connection: connectionReducer,
     drain: drainReducer,
     refresh: refreshReducer,
+    openRecords: openRecordsReducer,
     localMedia: localMediaReducer,
     storage: storageReducer,
   });

@@ -5,10 +5,14 @@ import { SessionEndedError } from './tokenManager';
 
 const EXPECTED_ERROR_CLASSES = [ApiError, TransportError, SessionEndedError, MissingFileError];
 
+export function isExpectedError(error: unknown): boolean {
+  return EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass);
+}
+
 /** Failed calls are routine in the field, so only other errors reach the log. */
 export function logUnexpectedError(
   { logError }: Pick<RuntimeDependencies, 'logError'>,
   error: unknown,
 ): void {
-  if (!EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass)) logError(error);
+  if (!isExpectedError(error)) logError(error);
 }

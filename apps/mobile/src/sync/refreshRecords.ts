@@ -1,5 +1,6 @@
 import { LIMITS, listPageRecords } from '@toeboard/shared';
 import type { Draft } from '../store/drafts';
+import { selectIsRecordPinned } from '../store/selectors/openRecordSelectors';
 import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
 import { recordActions } from '../store/slices/recordsSlice';
 import type { AppStore, SyncContext } from '../store/types';
@@ -61,13 +62,17 @@ async function compareWithManifest(context: SyncContext): Promise<string[]> {
   const { entries } = responseCache.manifest.body;
   const cachedRecords = store.getState().records.entities;
   const listedIds = new Set(entries.map(({ id }) => id));
+  const unlistedIds = Object.keys(cachedRecords).filter((id) => !listedIds.has(id));
+  // An old record that is on screen is reloaded, which drops it only if the user lost access.
+  const pinnedIds = unlistedIds.filter((id) => selectIsRecordPinned(store.getState(), id));
   dropRecords(
     store,
-    Object.keys(cachedRecords).filter((id) => !listedIds.has(id)),
+    unlistedIds.filter((id) => !pinnedIds.includes(id)),
   );
-  return entries
+  const changedIds = entries
     .filter(({ id, updated_at }) => cachedRecords[id]?.record.updated_at !== updated_at)
     .map(({ id }) => id);
+  return [...changedIds, ...pinnedIds];
 }
 
 /** Makes the cache equal to the user's working set on the server. */

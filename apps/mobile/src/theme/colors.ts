@@ -39,6 +39,7 @@ const lightColors = {
   onPrimary: '#ffffff',
   header: '#0958d9',
   onHeaderSecondary: '#d6e8ff',
+  headerControl: 'rgba(255, 255, 255, 0.14)',
   badge: '#cf1322',
   scrim: 'rgba(0, 0, 0, 0.56)',
 };

@@ -1,10 +1,14 @@
 import { LIMITS } from '@toeboard/shared';
+import type { SharedRefType } from 'expo';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { Size } from './MediaDevices';
 
 const JPEG_QUALITY = 0.8;
 
-async function renderImage(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+export async function renderImage(
+  source: string | SharedRefType<'image'>,
+  size?: Size,
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (size) context.resize(size);

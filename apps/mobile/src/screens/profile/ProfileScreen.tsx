@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, ListCard, Screen, ScreenHeader } from '../../components';
+import { AppText, IconDisc, ListCard, ListRow, Screen, ScreenHeader } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useFormatters, useTerms } from '../../i18n';
+import type { TabScreenProps } from '../../navigation/types';
 import { selectConfig, selectMetadata, selectUser } from '../../store';
 import { ProfileRow } from './ProfileRow';
 import { SignOutButton } from './SignOutButton';
 import { UserCard } from './UserCard';
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { getTerm } = useTerms();
   const { formatDateTime } = useFormatters();
@@ -33,6 +34,13 @@ export function ProfileScreen(): ReactElement {
           icon="cloud-download"
           label={t('profile.configRefreshed')}
           value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          title={t('profile.password.title')}
+          leading={<IconDisc icon="key" tone="info" />}
+          onPress={() => navigation.navigate('ChangePassword')}
         />
       </ListCard>
       <AppText variant="caption" tone="neutral" style={styles.signOutHint}>

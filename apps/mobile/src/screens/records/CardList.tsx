@@ -16,6 +16,8 @@ interface CardListProps<Row> {
   renderRow: (row: Row) => ReactElement;
   header: ReactElement;
   emptyState: ReactElement;
+  footer?: ReactElement;
+  onEndReached?: () => void;
   ref?: Ref<FlashListRef<Row>>;
 }
 
@@ -28,6 +30,8 @@ export function CardList<Row extends CardListRow>({
   renderRow,
   header,
   emptyState,
+  footer,
+  onEndReached,
   ref,
 }: CardListProps<Row>): ReactElement {
   const refreshControl = usePullToRefresh();
@@ -47,6 +51,8 @@ export function CardList<Row extends CardListRow>({
         </View>
       }
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}

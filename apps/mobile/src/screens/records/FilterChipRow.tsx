@@ -19,6 +19,6 @@ export function FilterChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, ScreenHeader } from '../../components';
 import { spacing } from '../../theme';
+import { SHARE_ICON } from '../sharing/shareIcon';
 import { SearchField } from './SearchField';
 
 interface MyRecordsHeaderProps {
   searchText: string;
   onChangeSearchText: (searchText: string) => void;
+  onShare: () => void;
 }
 
 export function MyRecordsHeader({
   searchText,
   onChangeSearchText,
+  onShare,
 }: MyRecordsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -26,12 +29,15 @@ export function MyRecordsHeader({
     <ScreenHeader
       title={t('records.title')}
       trailing={
-        <IconButton
-          icon={isSearchOpen ? 'close' : 'search'}
-          label={t(isSearchOpen ? 'records.search.close' : 'common.search')}
-          onPress={toggleSearch}
-          style={styles.searchButton}
-        />
+        <>
+          <IconButton icon={SHARE_ICON} label={t('sharing.csv.share')} onPress={onShare} />
+          <IconButton
+            icon={isSearchOpen ? 'close' : 'search'}
+            label={t(isSearchOpen ? 'records.search.close' : 'common.search')}
+            onPress={toggleSearch}
+            style={styles.searchButton}
+          />
+        </>
       }
     >
       {isSearchOpen && <SearchField value={searchText} onChangeText={onChangeSearchText} />}

@@ -1,8 +1,9 @@
+import { isReviewer } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectConfig } from '../../store';
+import { selectConfig, selectUser } from '../../store';
 import { DEFAULT_FILTER, filterRecordRows, type RecordFilter } from './recordFilter';
 import type { RecordRow } from './recordRows';
 
@@ -18,7 +19,12 @@ export function NoMatchState({ rows, filter, onChange }: NoMatchStateProps): Rea
   const config = useAppSelector(selectConfig);
   const count = filterRecordRows(rows, { ...filter, scope: 'everyone' }, config).length;
 
-  if (count > 0) {
+  const canSeeEveryone = useAppSelector((state) => isReviewer(selectUser(state).role));
+  // The server was asked only for the user's own records, so it may hold older ones of others.
+  const canWidenSearch =
+    canSeeEveryone && filter.scope === 'mine' && filter.searchText.trim() !== '';
+
+  if (count > 0 || canWidenSearch) {
     return (
       <EmptyState
         icon="people"

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FilterChip, FilterSelect } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectHasModule, selectUser, type RecordKind, type RootState } from '../../store';
+import { PeriodFilter } from '../filters/PeriodFilter';
+import { SiteFilter } from '../filters/SiteFilter';
 import { FilterChipRow } from './FilterChipRow';
-import type { RecordFilter } from './recordFilter';
+import { hasReviewerFilters, type RecordFilter } from './recordFilter';
 import { useFilterOptions } from './useFilterOptions';
 
 interface RecordFilterBarProps {
@@ -64,6 +66,8 @@ function ReviewerFilters({ filter, onChange }: RecordFilterBarProps): ReactEleme
   const hasDueDates = useAppSelector(selectHasDueDates);
   return (
     <FilterChipRow>
+      <PeriodFilter period={filter.period} onChange={(period) => onChange({ period })} />
+      <SiteFilter siteId={filter.siteId} onChange={(siteId) => onChange({ siteId })} />
       {hasDueDates && (
         <FilterChip
           role="checkbox"
@@ -72,13 +76,6 @@ function ReviewerFilters({ filter, onChange }: RecordFilterBarProps): ReactEleme
           onPress={() => onChange({ isOverdueOnly: !filter.isOverdueOnly })}
         />
       )}
-      <FilterSelect
-        label={t('records.filter.owner')}
-        clearLabel={t('records.filter.anyOwner')}
-        options={ownerOptions}
-        value={filter.ownerId}
-        onChange={(ownerId) => onChange({ ownerId })}
-      />
       {severityOptions.length > 0 && (
         <FilterSelect
           label={t('records.filter.severity')}
@@ -88,19 +85,24 @@ function ReviewerFilters({ filter, onChange }: RecordFilterBarProps): ReactEleme
           onChange={(severityLabel) => onChange({ severityLabel })}
         />
       )}
+      <FilterSelect
+        label={t('records.filter.owner')}
+        clearLabel={t('records.filter.anyOwner')}
+        options={ownerOptions}
+        value={filter.ownerId}
+        onChange={(ownerId) => onChange({ ownerId })}
+      />
     </FilterChipRow>
   );
 }
 
 export function RecordFilterBar(props: RecordFilterBarProps): ReactElement {
-  const { scope, isOverdueOnly, ownerId, severityLabel } = props.filter;
   // A filter that is in use stays visible after a switch back to Mine.
-  const hasReviewerFilters =
-    scope === 'everyone' || isOverdueOnly || ownerId !== null || severityLabel !== null;
+  const hasSecondRow = props.filter.scope === 'everyone' || hasReviewerFilters(props.filter);
   return (
     <>
       <MainFilters {...props} />
-      {hasReviewerFilters && <ReviewerFilters {...props} />}
+      {hasSecondRow && <ReviewerFilters {...props} />}
     </>
   );
 }

@@ -141,3 +141,21 @@ describe('an unfinished run', () => {
     },
   );
 });
+
+it('filters by site', async () => {
+  const app = await startSignedInApp();
+  const siteId = selectConfig(app.state)!.sites[1]!.id;
+  seedReport(app.backend);
+  seedAction(app.backend, { site_id: siteId });
+
+  expect(await listKinds(app, { siteId })).toEqual(['action']);
+});
+
+it("filters by the day that a report happened in the tenant's time zone", async () => {
+  const app = await startSignedInApp();
+  seedReport(app.backend, { occurred_at: '2026-07-01T22:30:00.000Z' });
+  seedReport(app.backend, { occurred_at: '2026-07-01T23:30:00.000Z', type: 'incident' });
+  const period = { start_date: '2026-07-02', end_date: '2026-07-02' };
+
+  expect(await listKinds(app, { period })).toEqual(['incident']);
+});

@@ -1,5 +1,11 @@
-import { matchesSearchPattern, parseSearchPattern, type TenantConfig } from '@toeboard/shared';
+import {
+  matchesSearchPattern,
+  parseSearchPattern,
+  type Period,
+  type TenantConfig,
+} from '@toeboard/shared';
 import type { RecordKind } from '../../store';
+import { ALL_TIME, isDateInPeriod, isSamePeriod } from '../filters/periods';
 import type { FilterableRow, RecordStatus } from './recordRows';
 
 /** A null value matches every row. */
@@ -10,6 +16,8 @@ export interface RecordFilter {
   isOverdueOnly: boolean;
   ownerId: string | null;
   severityLabel: string | null;
+  siteId: string | null;
+  period: Period;
   searchText: string;
 }
 
@@ -20,8 +28,25 @@ export const DEFAULT_FILTER: RecordFilter = {
   isOverdueOnly: false,
   ownerId: null,
   severityLabel: null,
+  siteId: null,
+  period: ALL_TIME,
   searchText: '',
 };
+
+export function hasReviewerFilters(filter: RecordFilter): boolean {
+  const { isOverdueOnly, ownerId, severityLabel, siteId, period } = filter;
+  return (
+    isOverdueOnly ||
+    [ownerId, severityLabel, siteId].some((value) => value !== null) ||
+    !isSamePeriod(period, ALL_TIME)
+  );
+}
+
+/** True when anything but the scope is set. */
+export function hasSearchCriteria(filter: RecordFilter): boolean {
+  const { kind, status, searchText } = filter;
+  return kind !== null || status !== null || searchText.trim() !== '' || hasReviewerFilters(filter);
+}
 
 /** Users see Overdue as a status of actions too, beside the stored one. */
 function hasStatus(row: FilterableRow, status: RecordStatus): boolean {
@@ -33,7 +58,8 @@ export function filterRecordRows<Row extends FilterableRow>(
   filter: RecordFilter,
   config: TenantConfig | null,
 ): Row[] {
-  const { scope, kind, status, isOverdueOnly, ownerId, severityLabel } = filter;
+  const { scope, kind, status, isOverdueOnly, ownerId, severityLabel, siteId, period } = filter;
+  const timeZone = config?.tenant.time_zone ?? 'UTC';
   const pattern = parseSearchPattern(filter.searchText, config);
   return rows.filter(
     (row) =>
@@ -43,6 +69,8 @@ export function filterRecordRows<Row extends FilterableRow>(
       (!isOverdueOnly || row.isOverdue) &&
       (ownerId === null || row.ownerId === ownerId) &&
       (severityLabel === null || row.severityLabel === severityLabel) &&
+      (siteId === null || row.siteId === siteId) &&
+      (isSamePeriod(period, ALL_TIME) || isDateInPeriod(row.getDate(timeZone), period)) &&
       (pattern.length === 0 || matchesSearchPattern(row.listSearchTerms(), pattern)),
   );
 }

@@ -1,5 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { getOwnerId, getParticipantIds, isRecordOverdue, type TableRecord } from '@toeboard/shared';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  getDateInTimeZone,
+  getOwnerId,
+  getParticipantIds,
+  getRecordDate,
+  isRecordOverdue,
+  type TableRecord,
+} from '@toeboard/shared';
 import {
   findDraftKind,
   getInspectionStatus,
@@ -27,14 +34,25 @@ export interface FilterableRow {
   isOverdue: boolean;
   ownerId: string;
   severityLabel: string | null;
+  siteId: string | null;
+  /** The date that decides which period the row is in. */
+  getDate: (timeZone: string) => string;
   /** A function, so that the terms are built only when the user searches. */
   listSearchTerms: () => string[];
 }
 
-type RowContent =
+export type RowContent =
   { type: 'draft'; draft: ListedDraft } | { type: TableRecord['table']; tableRecord: TableRecord };
 
 export type RecordRow = { id: string } & FilterableRow & RowContent;
+
+/** Hermes formats a date slowly, and a period filter reads every row's on each keystroke. */
+const getRecordDateMemoized = weakMapMemoize(getRecordDate);
+
+function findDraftSiteId(draft: ListedDraft, target: TableRecord | undefined): string | null {
+  const fields = 'values' in draft ? draft.values : draft;
+  return ('site_id' in fields ? fields.site_id : target?.record.site_id) ?? null;
+}
 
 function selectToday(_state: RootState, today: string): string {
   return today;
@@ -57,6 +75,8 @@ const selectDraftRows = createSelector(
           draft.kind === 'inspection_run' && target !== undefined && isRecordOverdue(target, today),
         ownerId: user.id,
         severityLabel: null,
+        siteId: findDraftSiteId(draft, target),
+        getDate: (timeZone) => getDateInTimeZone(draft.updated_at, timeZone),
         listSearchTerms: () => listDraftTerms(draft, target, config),
       };
     }),
@@ -77,6 +97,8 @@ const selectSubmittedRows = createSelector(
         isOverdue: isRecordOverdue(tableRecord, today),
         ownerId: getOwnerId(tableRecord),
         severityLabel: table === 'reports' ? record.severity_label : null,
+        siteId: record.site_id,
+        getDate: (timeZone) => getRecordDateMemoized(tableRecord, timeZone),
         listSearchTerms: () => getRecordTerms(tableRecord),
       };
     }),

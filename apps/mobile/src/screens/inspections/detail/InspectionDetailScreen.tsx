@@ -7,6 +7,7 @@ import { useAppSelector, usePullToRefresh } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { selectInspection, selectRefusedRun } from '../../../store';
+import { SharePdfButton } from '../../sharing/SharePdfButton';
 import { CancelSheet } from '../sheets/CancelSheet';
 import { EditScheduleSheet, type EditOperation } from '../sheets/EditScheduleSheet';
 import { ChecklistPreviewCard } from './ChecklistPreviewCard';
@@ -84,6 +85,7 @@ export function InspectionDetailScreen({
     inspection: getTerm('inspection'),
     reference: formatReference(inspectionId),
   });
+  const shareButton = result && !refusedResult && <SharePdfButton recordId={inspectionId} />;
   const footer = (
     <DoubleTapGuard contentKey={sheet?.operation ?? ''}>
       <InspectionButtons inspectionId={inspectionId} operations={operations} onEdit={openSheet} />
@@ -93,7 +95,7 @@ export function InspectionDetailScreen({
   return (
     <>
       <Screen
-        header={<ScreenHeader title={title} onBack={navigation.goBack} />}
+        header={<ScreenHeader title={title} onBack={navigation.goBack} trailing={shareButton} />}
         footer={operations.runOperation || operations.canEdit ? footer : undefined}
         isScrollable={result === undefined}
         refreshControl={refreshControl}

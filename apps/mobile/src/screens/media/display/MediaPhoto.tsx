@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isUnprocessedPhoto } from '../../../store';
 import { useMediaLocation, type MediaItem } from './mediaItem';
+import { createPhotoSource } from './mediaRequest';
 import { UnavailableMedia, type MediaDisplaySize } from './UnavailableMedia';
 import { useRemoteMedia } from './useRemoteMedia';
 
@@ -52,12 +53,10 @@ function RemotePhoto({ mediaId, ...props }: PhotoProps & { mediaId: string }): R
   const variant: MediaVariant = displaySize === 'page' ? 'original' : 'thumbnail';
   const { request, failure, reportError, retryLoad } = useRemoteMedia(mediaId, variant);
 
-  const source = useMemo(() => {
-    if (!request) return null;
-    const { url, accessToken } = request;
-    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
-    return { uri: url, headers, cacheKey: `${mediaId}-${variant}` };
-  }, [request, mediaId, variant]);
+  const source = useMemo(
+    () => request && createPhotoSource(request, mediaId, variant),
+    [request, mediaId, variant],
+  );
 
   if (failure) {
     return <UnavailableMedia reason={failure} displaySize={displaySize} onRetry={retryLoad} />;

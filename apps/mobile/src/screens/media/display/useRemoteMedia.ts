@@ -2,18 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { MediaVariant } from '@toeboard/shared';
 import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks';
-import {
-  getRemoteMediaRequest,
-  selectIsForeground,
-  selectIsOffline,
-  type AppThunk,
-} from '../../../store';
-
-export interface MediaRequest {
-  url: string;
-  /** Null when no token could be obtained. The image cache can still serve a photo. */
-  accessToken: string | null;
-}
+import { selectIsForeground, selectIsOffline } from '../../../store';
+import { createMediaRequest, type MediaRequest } from './mediaRequest';
 
 type LoadState =
   | { status: 'authorizing'; rejectedToken?: string }
@@ -27,18 +17,6 @@ interface RemoteMedia {
   /** The first error refreshes the token and produces a new `request`. The second sets `failure`. */
   reportError: () => void;
   retryLoad: () => void;
-}
-
-function createMediaRequest(
-  mediaId: string,
-  variant: MediaVariant,
-  rejectedToken?: string,
-): AppThunk<Promise<MediaRequest>> {
-  return (dispatch, _getState, { backend }) =>
-    dispatch(getRemoteMediaRequest(mediaId, variant, rejectedToken)).catch(() => ({
-      url: backend.getMediaUrl(mediaId, variant),
-      accessToken: null,
-    }));
 }
 
 function getStateAfterError(state: LoadState): LoadState {

@@ -4,7 +4,8 @@ import type { VideoPlayerProps, VideoSource } from '../../../device/media/MediaD
 import { useDevice } from '../../../hooks';
 import { useMediaLocation, type MediaItem } from '../display/mediaItem';
 import { UnavailableMedia } from '../display/UnavailableMedia';
-import { useRemoteMedia, type MediaRequest } from '../display/useRemoteMedia';
+import type { MediaRequest } from '../display/mediaRequest';
+import { useRemoteMedia } from '../display/useRemoteMedia';
 import { VideoPosterImage } from '../display/VideoPosterImage';
 import { PageSpinner } from './PageSpinner';
 

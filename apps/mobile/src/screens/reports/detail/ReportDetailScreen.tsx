@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { selectReport } from '../../../store';
+import { SharePdfButton } from '../../sharing/SharePdfButton';
 import { MissingReportState } from '../MissingReportState';
 import { ReportDetail } from './ReportDetail';
 
@@ -21,7 +22,13 @@ export function ReportDetailScreen({
     type: report ? getTerm(report.type) : t('reportDetail.report'),
     reference: formatReference(reportId),
   });
-  const header = <ScreenHeader title={title} onBack={navigation.goBack} />;
+  const header = (
+    <ScreenHeader
+      title={title}
+      onBack={navigation.goBack}
+      trailing={<SharePdfButton recordId={reportId} />}
+    />
+  );
 
   if (report) return <ReportDetail key={reportId} report={report} header={header} />;
   return (

@@ -6,7 +6,7 @@ import {
   type StatusEvent,
 } from '@toeboard/shared';
 import type { IconAppearance } from '../../../components';
-import { findSiteName, type LabelContext } from '../../../i18n/labelContext';
+import { getSiteName, type LabelContext } from '../../../i18n/labelContext';
 import type {
   DescribeField,
   EventDescription,
@@ -53,8 +53,7 @@ function createFieldDescriber(context: LabelContext, report: Report): DescribeFi
     },
     site_id: {
       label: getTerm('site'),
-      formatValue: (id) =>
-        findSiteName(context, String(id)) ?? t('reportDetail.history.unknownSite'),
+      formatValue: (id) => getSiteName(context, String(id)),
     },
     lat: { label: t('reports.location.lat'), formatValue: formatDegrees },
     lng: { label: t('reports.location.lng'), formatValue: formatDegrees },

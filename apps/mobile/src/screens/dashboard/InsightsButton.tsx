@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppPressable, AppText, Icon } from '../../components';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+
+/** Sits in the Dashboard's header, where it takes no room from the user's own work. */
+export function InsightsButton(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <AppPressable onPress={() => navigation.navigate('Insights')} style={styles.button}>
+      <Icon name="stats-chart" size={22} color={colors.onPrimary} />
+      <AppText variant="chip" maxFontSizeMultiplier={1.3} style={styles.label}>
+        {t('insights.title')}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.headerControl,
+  },
+  label: { color: colors.onPrimary },
+}));

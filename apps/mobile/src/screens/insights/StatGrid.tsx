@@ -1,0 +1,81 @@
+import type {
+  ActionInsights,
+  Insights,
+  InspectionInsights,
+  ReportInsights,
+} from '@toeboard/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RECORD_APPEARANCE } from '../../components';
+import { useLabelContext } from '../../hooks';
+import type { LabelContext } from '../../i18n/labelContext';
+import { spacing } from '../../theme';
+import { calculateOnTimePercentage, countDueInspections } from './insightTotals';
+import { StatCard, type Statistic } from './StatCard';
+
+function describeReports({ t }: LabelContext, reports: ReportInsights): Statistic {
+  return {
+    icon: 'document-text',
+    tone: 'info',
+    label: t('insights.stats.reports'),
+    value: String(reports.total_count),
+    caption: t('insights.stats.inPeriod'),
+  };
+}
+
+function describeInspections(
+  { t, getTerm }: LabelContext,
+  inspections: InspectionInsights,
+): Statistic {
+  const percentage = calculateOnTimePercentage(inspections);
+  const counts = {
+    onTimeCount: inspections.on_time_count,
+    dueCount: countDueInspections(inspections),
+  };
+  return {
+    ...RECORD_APPEARANCE.inspection,
+    label: t('insights.stats.onTime', { inspections: getTerm('inspections') }),
+    value: percentage === null ? '–' : `${percentage}%`,
+    caption: percentage === null ? t('insights.stats.noneDue') : t('insights.stats.ofDue', counts),
+  };
+}
+
+/** Includes the actions raised before the period, so that a short period hides no open work. */
+function describeActions({ t, getInlineTerm }: LabelContext, actions: ActionInsights): Statistic[] {
+  const terms = { actions: getInlineTerm('actions') };
+  const overdueCount = actions.overdue_count + actions.earlier_overdue_count;
+  return [
+    {
+      ...RECORD_APPEARANCE.action,
+      label: t('insights.stats.open', terms),
+      value: String(actions.open_count + actions.earlier_open_count),
+      caption: t('insights.stats.earlier', { count: actions.earlier_open_count }),
+    },
+    {
+      icon: 'alarm',
+      tone: overdueCount > 0 ? 'danger' : 'neutral',
+      label: t('insights.stats.overdue', terms),
+      value: String(overdueCount),
+      caption: t('insights.stats.earlier', { count: actions.earlier_overdue_count }),
+    },
+  ];
+}
+
+export function StatGrid({ insights }: { insights: Insights }): ReactElement {
+  const context = useLabelContext();
+  const { reports, actions, inspections } = insights;
+  return (
+    <View style={styles.grid}>
+      {reports && <StatCard {...describeReports(context, reports)} />}
+      {inspections && <StatCard {...describeInspections(context, inspections)} />}
+      {actions &&
+        describeActions(context, actions).map((statistic) => (
+          <StatCard key={statistic.label} {...statistic} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

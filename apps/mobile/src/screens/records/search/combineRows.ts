@@ -1,0 +1,42 @@
+import type { TableRecord } from '@toeboard/shared';
+import type { RecordRow, RowContent } from '../recordRows';
+
+export type ListRow = { id: string } & (RowContent | { type: 'older_heading' });
+
+interface RowSources {
+  /** Every draft and cached record, with queued changes applied. */
+  cachedRows: RecordRow[];
+  /** The rows of `cachedRows` that match the filter. */
+  matchingRows: RecordRow[];
+  serverRecords: TableRecord[];
+  onDemandIds: string[];
+}
+
+const OLDER_HEADING: ListRow = { id: 'older_heading', type: 'older_heading' };
+
+/**
+ * The phone's matches, then those that only the server has. Where both have a record, the phone's
+ * copy decides whether it matches, because it includes unsent changes.
+ */
+export function combineRows({
+  cachedRows,
+  matchingRows,
+  serverRecords,
+  onDemandIds,
+}: RowSources): ListRow[] {
+  const cachedIds = new Set(
+    cachedRows.map((row) => (row.type === 'draft' ? row.draft.record_id : row.id)),
+  );
+  const matchingRowsById = new Map(matchingRows.map((row) => [row.id, row]));
+
+  const olderRows = serverRecords.flatMap((tableRecord): ListRow | [] => {
+    const { id } = tableRecord.record;
+    if (!cachedIds.has(id)) return { id, type: tableRecord.table, tableRecord };
+    // Opening an older record caches it, which must not move its row.
+    return (onDemandIds.includes(id) && matchingRowsById.get(id)) || [];
+  });
+
+  const olderIds = new Set(olderRows.map(({ id }) => id));
+  const recentRows = matchingRows.filter(({ id }) => !olderIds.has(id));
+  return olderRows.length > 0 ? [...recentRows, OLDER_HEADING, ...olderRows] : recentRows;
+}

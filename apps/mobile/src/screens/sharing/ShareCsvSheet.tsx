@@ -1,0 +1,113 @@
+import { getExportSource, type ExportTable } from '@toeboard/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  BottomSheet,
+  IconDisc,
+  ListRow,
+  LoadingState,
+  Notice,
+  RECORD_APPEARANCE,
+  type IconAppearance,
+} from '../../components';
+import { useAppDispatch, useAppSelector, useRetryAdvice } from '../../hooks';
+import { useTerms } from '../../i18n';
+import { selectIsOffline } from '../../store';
+import { isExpectedError } from '../../sync/logUnexpectedError';
+import type { RecordFilter } from '../records/recordFilter';
+import { useServerSearch } from '../records/search/useServerSearch';
+import { shareCsvExport } from './shareCsvExport';
+import { useShareTask } from './useShareTask';
+
+interface ExportOption extends IconAppearance {
+  table: ExportTable;
+  label: string;
+}
+
+function useExportOptions(): ExportOption[] {
+  const { t } = useTranslation();
+  const { getTerm } = useTerms();
+  const answersLabel = t('sharing.csv.answers', { inspection: getTerm('inspection') });
+  return [
+    { table: 'reports', label: t('sharing.csv.reports'), icon: 'document-text', tone: 'info' },
+    { table: 'corrective_actions', label: getTerm('actions'), ...RECORD_APPEARANCE.action },
+    { table: 'inspections', label: getTerm('inspections'), ...RECORD_APPEARANCE.inspection },
+    { table: 'inspection_answers', label: answersLabel, icon: 'list', tone: 'success' },
+  ];
+}
+
+interface ShareCsvSheetProps {
+  filter: RecordFilter;
+  onClose: () => void;
+}
+
+/** Stays open under the share sheet, which iOS cannot present while a modal is closing. */
+export function ShareCsvSheet({ filter, onClose }: ShareCsvSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const advice = useRetryAdvice();
+  const isOffline = useAppSelector(selectIsOffline);
+  const search = useServerSearch(filter);
+  const options = useExportOptions().filter(({ table }) =>
+    search.tables.includes(getExportSource(table)),
+  );
+  const [failure, setFailure] = useState<'download' | 'storage' | null>(null);
+  const { isRunning, runTask } = useShareTask((error) =>
+    setFailure(isExpectedError(error) ? 'download' : 'storage'),
+  );
+
+  function shareFile({ table, label }: ExportOption): void {
+    setFailure(null);
+    runTask(async (signal) => {
+      await dispatch(shareCsvExport({ table, label, filter: search.filter }, signal));
+      onClose();
+    });
+  }
+
+  function renderContent(): ReactElement {
+    if (isRunning) return <LoadingState message={t('sharing.csv.preparing')} />;
+    if (isOffline || options.length === 0) {
+      const reason = isOffline ? 'offline' : 'nothing';
+      return (
+        <Notice
+          tone="warning"
+          icon={isOffline ? 'cloud-offline' : 'funnel'}
+          title={t(`sharing.csv.${reason}Title`)}
+          message={t(`sharing.csv.${reason}Message`)}
+        />
+      );
+    }
+    return (
+      <>
+        {failure && (
+          <Notice
+            tone="danger"
+            icon="alert-circle"
+            title={t('sharing.csv.failed')}
+            message={failure === 'download' ? advice : t('sharing.checkStorage')}
+          />
+        )}
+        {options.length > 1 && <AppText>{t('sharing.csv.choose')}</AppText>}
+        {options.map((option) => (
+          <ListRow
+            key={option.table}
+            title={option.label}
+            subtitle={t(`sharing.csv.contents.${option.table}`)}
+            leading={<IconDisc icon={option.icon} tone={option.tone} />}
+            onPress={() => shareFile(option)}
+          />
+        ))}
+        <AppText variant="caption" tone="neutral">
+          {t('sharing.csv.message')}
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <BottomSheet isVisible title={t('sharing.csv.share')} onClose={onClose}>
+      {renderContent()}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  getDateInTimeZone,
+  type CorrectiveAction,
+  type TenantConfig,
+  type User,
+} from '@toeboard/shared';
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+import type { LabelContext } from '../../../i18n/labelContext';
+import { createTerms } from '../../../i18n/terms';
+import type { EmbeddedPhoto } from './embedPhotos';
+
+export interface DocumentContext extends LabelContext {
+  config: TenantConfig;
+  /** Who creates the document. */
+  user: User;
+  createdAt: string;
+  /** The date of `createdAt` in the tenant's time zone. */
+  today: string;
+  actions: CorrectiveAction[];
+  photosById: Map<string, EmbeddedPhoto>;
+  /** What a reader must know about the completeness of this copy. */
+  warnings: string[];
+  footnote: string | null;
+}
+
+/** A document is read later and elsewhere, so dates are absolute and in the tenant's zone. */
+export function createDocumentLabels(t: TFunction, config: TenantConfig): LabelContext {
+  const timeZone = config.tenant.time_zone;
+  const timeFormat = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+  const formatDate: LabelContext['formatDate'] = (date) => dayjs(date).format('D MMM YYYY');
+  return {
+    t,
+    config,
+    ...createTerms(t),
+    formatDate,
+    formatDayAndDate: formatDate,
+    formatDateTime: (value) => {
+      const instant = new Date(value);
+      return t('common.dateTime', {
+        date: formatDate(getDateInTimeZone(instant.toISOString(), timeZone)),
+        time: timeFormat.format(instant),
+      });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+import type { IconName } from '../../components';
+
+export const SHARE_ICON: IconName =
+  Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
