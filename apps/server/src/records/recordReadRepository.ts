@@ -35,8 +35,13 @@ export async function selectRecords<Table extends RecordTable>(
     where id = any(${ids})
     order by id
   `.execute(transaction);
+  // pg's result stays reachable until a major garbage collection. Emptying it lets the rows be
+  // collected sooner, which lowers the peak memory of a long export.
+  const detachedRows = rows.splice(0);
   // Parsing drops the columns that the API does not expose, and normalises timestamps.
-  return rows.map(({ record }) => tableRecordSchema.parse({ table, record }) as TableRecord<Table>);
+  return detachedRows.map(
+    ({ record }) => tableRecordSchema.parse({ table, record }) as TableRecord<Table>,
+  );
 }
 
 export async function findRecord<Table extends RecordTable>(

@@ -27,9 +27,9 @@ interface ExportRequest {
 
 /** An inspection holds up to 500 answers. */
 const BATCH_SIZE: Record<RecordTable, number> = {
-  reports: 200,
-  inspections: 50,
-  corrective_actions: 200,
+  reports: 100,
+  inspections: 20,
+  corrective_actions: 100,
 };
 
 /** The quote is never closed, so a CSV parser refuses the file. */
