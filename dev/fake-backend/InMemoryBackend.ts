@@ -133,19 +133,19 @@ export class InMemoryBackend implements BackendClient {
     options: RequestOptions,
   ): Promise<SearchPage> {
     return this.sendUserRequest('searchRecords', options, (context) =>
-      searchRecords(this.records.listVisibleRecords(context), table, query, context),
+      searchRecords(this.records.listRecords(), table, query, context),
     );
   }
 
   getInsights(query: InsightsQuery, options: RequestOptions): Promise<Insights> {
     return this.sendUserRequest('getInsights', options, (context) =>
-      getInsights(this.records.listVisibleRecords(context), query, context),
+      getInsights(this.records.listRecords(), query, context),
     );
   }
 
   exportCsv(table: ExportTable, filter: SearchFilter, options: RequestOptions): Promise<string> {
     return this.sendUserRequest('exportCsv', options, (context) =>
-      exportCsv(this.records.listVisibleRecords(context), table, filter, context),
+      exportCsv(this.records.listRecords(), table, filter, context),
     );
   }
 

@@ -125,7 +125,7 @@ export class RecordStore {
     return next;
   }
 
-  listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {
+  private listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {
     return this.listRecords().filter((entry) => canViewRecord(actor, config.tenant, entry));
   }
 

@@ -17,7 +17,7 @@ function formatLine(cells: string[]): string {
 
 /** Media addresses are relative, because the fake has no address of its own. */
 export function exportCsv(
-  visibleRecords: TableRecord[],
+  allRecords: TableRecord[],
   table: ExportTable,
   filter: SearchFilter,
   context: RuleContext,
@@ -25,7 +25,7 @@ export function exportCsv(
   const { config, now } = context;
   const today = getDateInTimeZone(now, config.tenant.time_zone);
   const layout = createExportLayout(table, { config, today, baseUrl: '' });
-  const rows = filterRecords(visibleRecords, getExportSource(table), filter, context)
+  const rows = filterRecords(allRecords, getExportSource(table), filter, context)
     .sort((first, second) => second.record.received_at.localeCompare(first.record.received_at))
     .flatMap(layout.buildRows);
   return BYTE_ORDER_MARK + [layout.headers, ...rows].map(formatLine).join('');

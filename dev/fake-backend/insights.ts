@@ -86,7 +86,7 @@ function getInspectionInsights({ config, listRecords }: Scope): InspectionInsigh
 }
 
 export function getInsights(
-  visibleRecords: TableRecord[],
+  allRecords: TableRecord[],
   query: InsightsQuery,
   context: RuleContext,
 ): Insights {
@@ -98,7 +98,7 @@ export function getInsights(
     query,
     listRecords: <Table extends RecordTable>(table: Table, overrides?: SearchFilter) => {
       const filter = { ...query, ...overrides };
-      return filterRecords(visibleRecords, table, filter, context) as TableRecord<Table>[];
+      return filterRecords(allRecords, table, filter, context) as TableRecord<Table>[];
     },
   };
   return {

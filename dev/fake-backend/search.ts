@@ -1,5 +1,6 @@
 import {
   assertModule,
+  canViewRecord,
   createValidationError,
   getDateInTimeZone,
   getOwnerId,
@@ -21,6 +22,7 @@ import {
   type SearchQuery,
   type TableRecord,
 } from '@toeboard/shared';
+import { isRaisedFrom } from './workingSet';
 
 const SORT_KEY = /^\d{4}-\S+Z\/[0-9a-f-]{36}$/;
 
@@ -63,13 +65,18 @@ function matchesFields(entry: TableRecord, filter: SearchFilter, context: RuleCo
   );
 }
 
+function areLinked(first: TableRecord, second: TableRecord | undefined): boolean {
+  if (first.record.tenant_id !== second?.record.tenant_id) return false;
+  return isRaisedFrom(first, second) || isRaisedFrom(second, first);
+}
+
 function getSortKey(entry: TableRecord): string {
   return `${new Date(getRecordTime(entry)).toISOString()}/${entry.record.id}`;
 }
 
-/** The records of `table` among `visibleRecords` that match `input`, newest first. */
+/** The records of `table` that the caller may see and that match `input`, newest first. */
 export function filterRecords(
-  visibleRecords: TableRecord[],
+  allRecords: TableRecord[],
   table: RecordTable,
   input: SearchFilter,
   context: RuleContext,
@@ -77,14 +84,17 @@ export function filterRecords(
   const filter = parseFilter(input);
   assertModule(context.config.tenant, context.actor.role, MODULE_BY_TABLE[table]);
   const pattern = parseSearchPattern(filter.search_text ?? '', context.config);
-  return visibleRecords
+  const linkedEntry = allRecords.find(({ record }) => record.id === filter.linked_record_id);
+  return allRecords
+    .filter((entry) => canViewRecord(context.actor, context.config.tenant, entry))
+    .filter((entry) => !filter.linked_record_id || areLinked(entry, linkedEntry))
     .filter((entry) => entry.table === table && matchesFields(entry, filter, context))
     .filter((entry) => matchesSearchPattern(listRecordTerms(entry), pattern))
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 
 export function searchRecords(
-  visibleRecords: TableRecord[],
+  allRecords: TableRecord[],
   table: RecordTable,
   { cursor, ...filter }: SearchQuery,
   context: RuleContext,
@@ -92,7 +102,7 @@ export function searchRecords(
   if (cursor !== undefined && !SORT_KEY.test(cursor)) {
     throw createValidationError({ cursor: 'must be the next_cursor of an earlier response' });
   }
-  const entries = filterRecords(visibleRecords, table, filter, context).filter(
+  const entries = filterRecords(allRecords, table, filter, context).filter(
     (entry) => cursor === undefined || getSortKey(entry) <= cursor,
   );
   const nextEntry = entries[SEARCH_PAGE_SIZE];

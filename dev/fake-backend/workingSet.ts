@@ -9,7 +9,7 @@ import {
 
 const RETENTION_MS = WORKING_SET.finishedRetentionDays * 24 * 60 * 60 * 1000;
 
-function isRaisedFrom(action: TableRecord, source: TableRecord): boolean {
+export function isRaisedFrom(action: TableRecord, source: TableRecord): boolean {
   if (action.table !== 'corrective_actions') return false;
   const candidates = source.table === 'inspections' ? source.record.answers : [source.record];
   return candidates.some(({ id }) => id === action.record.source_id);

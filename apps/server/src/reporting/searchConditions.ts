@@ -72,6 +72,29 @@ function buildReportConditions({ table, filter }: Search): Sql[] {
   return table === 'reports' || conditions.length === 0 ? conditions : [sql`false`];
 }
 
+function buildLinkConditions({ table, filter, actor }: Search): Sql[] {
+  const linkedId = filter.linked_record_id;
+  if (linkedId === undefined) return [];
+  const isInTenant = sql`tenant_id = ${actor.tenant_id}`;
+  const selectSourceId = (sourceType: string): Sql => sql`(
+    select source_id from corrective_actions
+    where ${isInTenant} and id = ${linkedId} and source_type = ${sourceType}
+  )`;
+  const conditionByTable: Record<RecordTable, Sql> = {
+    reports: sql`id = ${selectSourceId('report')}`,
+    inspections: sql`id = (
+      select inspection_id from inspection_answers where id = ${selectSourceId('inspection_answer')}
+    )`,
+    corrective_actions: sql`(
+      source_type = 'report' and source_id = ${linkedId}
+      or source_type = 'inspection_answer' and source_id = any(array(
+        select id from inspection_answers where ${isInTenant} and inspection_id = ${linkedId}
+      ))
+    )`,
+  };
+  return [conditionByTable[table]];
+}
+
 function buildTextConditions({ filter, config }: Search): Sql[] {
   const pattern = parseSearchPattern(filter.search_text ?? '', config);
   if (pattern.length === 0) return [];
@@ -93,6 +116,7 @@ export function buildSearchCondition(search: Search): Sql {
     ...compareFlag(buildOverdueCondition(table, today), filter.is_overdue),
     ...buildStatusConditions(search),
     ...buildReportConditions(search),
+    ...buildLinkConditions(search),
     ...buildTextConditions(search),
   ];
   return sql.join(conditions, sql` and `);

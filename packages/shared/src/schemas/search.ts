@@ -34,6 +34,8 @@ export const searchFilterSchema = periodSchema.safeExtend({
   type: reportTypeSchema.optional(),
   site_id: idSchema.optional(),
   owner_id: idSchema.optional(),
+  /** Selects the actions raised from a report or an inspection, or the source of an action. */
+  linked_record_id: idSchema.optional(),
   is_mine: flagSchema.optional(),
   is_overdue: flagSchema.optional(),
   min_risk_score: riskScoreSchema.optional(),
