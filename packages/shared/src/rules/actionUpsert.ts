@@ -26,7 +26,10 @@ export interface UpsertContext extends RuleContext {
 
 const FIXED_FIELDS = ['source_type', 'source_id'] as const;
 
-const MODULE_BY_SOURCE_TYPE = { report: 'reports', inspection_answer: 'inspections' } as const;
+export const MODULE_BY_SOURCE_TYPE = {
+  report: 'reports',
+  inspection_answer: 'inspections',
+} as const;
 
 /** An answer arrives only when its run is finished, so an unknown one counts as the actor's own. */
 export function canRaiseAction(

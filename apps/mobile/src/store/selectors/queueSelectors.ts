@@ -73,12 +73,25 @@ export function selectSyncState(state: RootState, recordId: string): SyncState {
   return items.some(isItemFailed) ? 'failed' : 'queued';
 }
 
-/** True for a report that the server refused to create. */
-export function selectCanEditAsDraft(state: RootState, recordId: string): boolean {
-  if (recordId in state.records.entities) return false;
+/** The upsert of a record that the server refused to create. */
+export function selectRefusedCreation(state: RootState, recordId: string): QueueItem | undefined {
+  if (recordId in state.records.entities) return undefined;
   return selectRecordQueueItems(state, recordId)
     .filter((item) => item.draft_id === recordId)
-    .some((item) => item.op === 'upsert' && item.table === 'reports' && isItemRefused(item));
+    .find((item) => item.op === 'upsert' && isItemRefused(item));
+}
+
+/** True for a report that the server refused to create. */
+export function selectCanEditAsDraft(state: RootState, recordId: string): boolean {
+  return selectRefusedCreation(state, recordId)?.table === 'reports';
+}
+
+/** A draft cannot hold the note and photos of a queued transition, so such an action stays queued. */
+export function selectCanEditActionAsDraft(state: RootState, recordId: string): boolean {
+  return (
+    selectRefusedCreation(state, recordId)?.table === 'corrective_actions' &&
+    selectRecordQueueItems(state, recordId).every((item) => item.op !== 'transition')
+  );
 }
 
 /** Further changes to such a record would wait behind the refused one, so screens offer none. */
