@@ -7,6 +7,7 @@ import {
   getParticipantIds,
   getRecordDate,
   getRecordTime,
+  isRaisedFrom,
   isRecordOverdue,
   listRecordTerms,
   matchesSearchPattern,
@@ -22,7 +23,6 @@ import {
   type SearchQuery,
   type TableRecord,
 } from '@toeboard/shared';
-import { isRaisedFrom } from './workingSet';
 
 const SORT_KEY = /^\d{4}-\S+Z\/[0-9a-f-]{36}$/;
 

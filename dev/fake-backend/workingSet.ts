@@ -1,6 +1,7 @@
 import {
   getFinishedAt,
   getParticipantIds,
+  isRaisedFrom,
   WORKING_SET,
   type RuleContext,
   type TableRecord,
@@ -8,12 +9,6 @@ import {
 } from '@toeboard/shared';
 
 const RETENTION_MS = WORKING_SET.finishedRetentionDays * 24 * 60 * 60 * 1000;
-
-export function isRaisedFrom(action: TableRecord, source: TableRecord): boolean {
-  if (action.table !== 'corrective_actions') return false;
-  const candidates = source.table === 'inspections' ? source.record.answers : [source.record];
-  return candidates.some(({ id }) => id === action.record.source_id);
-}
 
 /** Selects the records of `visibleRecords` that the caller's phone caches. */
 export function selectWorkingSet(

@@ -87,10 +87,11 @@ archiveTest(
   },
 );
 
-test('scrolling reaches the oldest of three pages of records', async ({ server, openPhone }) => {
+test('scrolling pages past the cached records to the oldest one', async ({ server, openPhone }) => {
   const { worker, addUser } = await createTestTenant(server);
   const columns = buildFinishedColumns('reports', 100);
-  await seedRecords(server, 'reports', worker, 120, {
+  await seedRecords(server, 'reports', worker, 110, { occurred_at: getTimestampDaysAgo(50) });
+  await seedRecords(server, 'reports', worker, 60, {
     ...columns,
     occurred_at: getTimestampDaysAgo(100),
   });

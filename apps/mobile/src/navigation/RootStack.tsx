@@ -39,7 +39,9 @@ export function RootStack(): ReactElement {
         name="ReportDetail"
         component={ReportDetailScreen}
         layout={({ route, children }) => (
-          <RecordLoader recordId={route.params.reportId}>{children}</RecordLoader>
+          <RecordLoader key={route.params.reportId} recordId={route.params.reportId}>
+            {children}
+          </RecordLoader>
         )}
       />
       <Stack.Screen name="ReportAnswers" component={ReportAnswersScreen} />
@@ -49,7 +51,9 @@ export function RootStack(): ReactElement {
         name="ActionDetail"
         component={ActionDetailScreen}
         layout={({ route, children }) => (
-          <RecordLoader recordId={route.params.actionId}>{children}</RecordLoader>
+          <RecordLoader key={route.params.actionId} recordId={route.params.actionId}>
+            {children}
+          </RecordLoader>
         )}
       />
       <Stack.Screen name="ActionEdit" component={ActionEditScreen} />
@@ -58,7 +62,9 @@ export function RootStack(): ReactElement {
         name="InspectionDetail"
         component={InspectionDetailScreen}
         layout={({ route, children }) => (
-          <RecordLoader recordId={route.params.inspectionId}>{children}</RecordLoader>
+          <RecordLoader key={route.params.inspectionId} recordId={route.params.inspectionId}>
+            {children}
+          </RecordLoader>
         )}
       />
       <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />

@@ -14,3 +14,10 @@ export function getFinishedAt({ record }: TableRecord): string | null {
   if (!FINISHED_STATUSES.includes(record.status)) return null;
   return record.status_events.at(-1)?.received_at ?? record.updated_at;
 }
+
+/** True when `action` was raised from `source` or, for an inspection, from one of its answers. */
+export function isRaisedFrom(action: TableRecord, source: TableRecord): boolean {
+  if (action.table !== 'corrective_actions') return false;
+  const candidates = source.table === 'inspections' ? source.record.answers : [source.record];
+  return candidates.some(({ id }) => id === action.record.source_id);
+}

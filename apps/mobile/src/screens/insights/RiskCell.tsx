@@ -12,7 +12,7 @@ interface RiskCellProps {
 }
 
 /** The smallest fill, as a percentage of the cell, that still holds its number. */
-const MIN_FILL_PERCENTAGE = 50;
+const MIN_FILL_PERCENTAGE = 60;
 
 /** A tint of the band's colour. A solid fill grows with the number of reports. */
 export function RiskCell({ cell, maxCount }: RiskCellProps): ReactElement {
@@ -36,7 +36,7 @@ export function RiskCell({ cell, maxCount }: RiskCellProps): ReactElement {
       {tint}
       <View style={[styles.fill, { minWidth: size, height: size, backgroundColor: background }]}>
         <AppText
-          variant="bodyStrong"
+          variant={maxCount < 100 ? 'bodyStrong' : 'chip'}
           maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
           style={{ color: foreground }}
         >

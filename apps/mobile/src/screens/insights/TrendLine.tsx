@@ -16,8 +16,6 @@ import { MIN_SCALE_COUNT } from './ChartCard';
 
 interface TrendLineProps {
   counts: number[];
-  /** The count at the top of the plot. Lines that share it can be compared. */
-  maxCount: number;
   tone: Tone;
 }
 
@@ -25,23 +23,24 @@ const HEIGHT = 72;
 const PLOT_TOP = 22;
 const PLOT_BOTTOM = HEIGHT - 6;
 const PLOT_INSET = 12;
-/** With less space between points, only the highest one is labelled. */
-const MIN_LABEL_SPACING = 20;
+const LABEL_WIDTH_PER_DIGIT = 10;
 
-export function TrendLine({ counts, maxCount, tone }: TrendLineProps): ReactElement {
+export function TrendLine({ counts, tone }: TrendLineProps): ReactElement {
   const { colors, tones } = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   const color = tones[tone].foreground;
+  const maxCount = Math.max(...counts);
   const pointSpacing = (width - 2 * PLOT_INSET) / Math.max(counts.length - 1, 1);
   const points = counts.map((count, index) => ({
     count,
     x: counts.length === 1 ? width / 2 : PLOT_INSET + index * pointSpacing,
     y: PLOT_BOTTOM - (count / Math.max(maxCount, MIN_SCALE_COUNT)) * (PLOT_BOTTOM - PLOT_TOP),
   }));
-  const peakIndex = counts.lastIndexOf(Math.max(...counts));
+  const peakIndex = counts.lastIndexOf(maxCount);
+  const canLabelEveryPoint = pointSpacing >= String(maxCount).length * LABEL_WIDTH_PER_DIGIT;
   const labelledPoints = points.filter(
-    ({ count }, index) => count > 0 && (pointSpacing >= MIN_LABEL_SPACING || index === peakIndex),
+    ({ count }, index) => count > 0 && (canLabelEveryPoint || index === peakIndex),
   );
   const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
   const area = `${points[0]?.x},${PLOT_BOTTOM} ${line} ${points.at(-1)?.x},${PLOT_BOTTOM}`;

@@ -10,11 +10,10 @@ import { sumCounts } from './insightTotals';
 import { TrendLine } from './TrendLine';
 import type { WeeklySeries } from './weeklySeries';
 
-/** Each type has its own labelled line on a common scale, so none is identified by colour alone. */
+/** Each type has its own line and scale, so that many observations do not flatten a few incidents. */
 export function WeeklyReportsCard({
   weekStarts,
   series,
-  maxCount,
   endsWithCurrentWeek,
 }: WeeklySeries): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +40,7 @@ export function WeeklyReportsCard({
           </AppText>
           <AppText variant="heading">{totalCount}</AppText>
         </View>
-        <TrendLine counts={counts} maxCount={maxCount} tone={RECORD_APPEARANCE[type].tone} />
+        <TrendLine counts={counts} tone={RECORD_APPEARANCE[type].tone} />
       </View>
     );
   }

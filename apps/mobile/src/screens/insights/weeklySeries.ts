@@ -15,7 +15,6 @@ export interface WeeklySeries {
   weekStarts: string[];
   /** Each `counts` has one entry for each of `weekStarts`. */
   series: { type: ReportType; counts: number[] }[];
-  maxCount: number;
   endsWithCurrentWeek: boolean;
 }
 
@@ -41,7 +40,6 @@ export function buildWeeklySeries(
   return {
     weekStarts,
     series,
-    maxCount: Math.max(...series.flatMap(({ counts }) => counts)),
     endsWithCurrentWeek: lastWeekStart === getWeekStart(today),
   };
 }

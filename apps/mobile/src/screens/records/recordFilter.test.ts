@@ -124,6 +124,14 @@ describe('order', () => {
 
     expect(await listRows(app)).toMatchObject(expectedRecords.map(({ id }) => ({ id })));
   });
+
+  it('places a cancelled future inspection after the planned ones', async () => {
+    const app = await startSignedInApp();
+    seedInspection(app.backend, { status: 'cancelled', scheduled_for: getDateFromToday(1) });
+    seedInspection(app.backend, { scheduled_for: getDateFromToday(2) });
+
+    expect((await listRows(app)).map((row) => row.status)).toEqual(['planned', 'cancelled']);
+  });
 });
 
 describe('an unfinished run', () => {

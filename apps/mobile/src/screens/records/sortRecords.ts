@@ -15,19 +15,21 @@ function compareOldestFirst(first: TableRecord, second: TableRecord): number {
 function isFutureInspection({ table, record }: TableRecord, today: string): boolean {
   return (
     table === 'inspections' &&
-    record.status === 'planned' &&
+    record.status !== 'completed' &&
     (record.scheduled_for ?? today) > today
   );
 }
 
-/** Newest first, then the inspections planned after `today`, which would otherwise fill the screen. */
+/** Newest first, then the inspections dated after `today`, which would otherwise fill the screen. */
 export function sortRecords(records: TableRecord[], today: string): TableRecord[] {
+  const futureInspections = records
+    .filter((tableRecord) => isFutureInspection(tableRecord, today))
+    .sort(compareOldestFirst);
   return [
     ...records
       .filter((tableRecord) => !isFutureInspection(tableRecord, today))
       .sort((first, second) => compareOldestFirst(second, first)),
-    ...records
-      .filter((tableRecord) => isFutureInspection(tableRecord, today))
-      .sort(compareOldestFirst),
+    ...futureInspections.filter(({ record }) => record.status !== 'cancelled'),
+    ...futureInspections.filter(({ record }) => record.status === 'cancelled'),
   ];
 }

@@ -1,16 +1,10 @@
-import { getFinishedAt, type TableRecord } from '@toeboard/shared';
+import { getFinishedAt, isRaisedFrom, type TableRecord } from '@toeboard/shared';
 import type { RootState } from '../rootReducer';
 import { selectRecordQueueItems } from './queueSelectors';
 import { selectRecord } from './recordSelectors';
 
 export function selectOnDemandRecordIds(state: RootState): string[] {
   return state.openRecords.onDemandIds;
-}
-
-function isRaisedFrom(action: TableRecord, source: TableRecord): boolean {
-  if (action.table !== 'corrective_actions') return false;
-  const candidates = source.table === 'inspections' ? source.record.answers : [source.record];
-  return candidates.some(({ id }) => id === action.record.source_id);
 }
 
 /** True for a cached record that a detail screen shows, as its subject or as a link. */
