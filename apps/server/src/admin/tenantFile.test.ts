@@ -41,6 +41,7 @@ it.each([
   ['slug: must be', { slug: 'Example Ltd' }],
   ['name: is required', { name: undefined }],
   ['time_zone: must be', { time_zone: 'Europe/Leeds' }],
+  ['time_zone: must be a time zone such as Europe/London', { time_zone: 'BST' }],
   ['Unrecognized key: "checklist"', { checklist: [] }],
   ['modules[1]:', { modules: ['reports', 'permits'] }],
   ['role_modules', { role_modules: { visitor: [] } }],

@@ -68,8 +68,8 @@ export function checkScheduleKeys(file: ScheduleSections, context: z.RefinementC
 export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    // A bare offset is refused: PostgreSQL reads its sign the other way round.
-    return !/^[+-]/.test(timeZone);
+    // Intl and PostgreSQL disagree on the sign of a bare offset, and on abbreviations such as BST.
+    return timeZone === 'UTC' || timeZone.includes('/');
   } catch {
     return false;
   }
