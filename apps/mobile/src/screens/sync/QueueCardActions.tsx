@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectCanEditAsDraft, selectCanSendAsAdHoc } from '../../store';
+import {
+  selectCanEditActionAsDraft,
+  selectCanEditAsDraft,
+  selectCanSendAsAdHoc,
+} from '../../store';
 import { spacing } from '../../theme';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { QueueButton } from './QueueButton';
@@ -36,7 +40,9 @@ export function QueueCardActions({
   const { retryRecord, sendFirst, editAsDraft, convertToAdHoc } = useQueueActions(recordId);
   const canRetry = useAppSelector((state) => selectCanRetry(state, recordId));
   const canSendFirst = useAppSelector((state) => selectCanSendFirst(state, recordId));
-  const canEditAsDraft = useAppSelector((state) => selectCanEditAsDraft(state, recordId));
+  const canEditAsDraft = useAppSelector(
+    (state) => selectCanEditAsDraft(state, recordId) || selectCanEditActionAsDraft(state, recordId),
+  );
   const canSendAsAdHoc = useAppSelector((state) => selectCanSendAsAdHoc(state, recordId));
   const hasConflict = useAppSelector((state) => selectHasConflict(state, recordId));
   const hasActions = useAppSelector((state) => selectDependentActionCount(state, recordId) > 0);

@@ -2,7 +2,14 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { buildMediaBytes } from '../../../../../test/support/builders';
-import { enqueueReport, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
+import {
+  enqueueReport,
+  openTab,
+  pressButton,
+  renderApp,
+  type RenderedApp,
+} from '../../../../../test/support/jest';
+import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   getDateFromToday,
   getScaffoldChecklist,
@@ -119,23 +126,41 @@ describe('a refused Finish', () => {
   });
 });
 
+async function raiseActionFromReport(app: RenderedApp, sourceId: string, siteId: string) {
+  const draftId = await app.dispatch(startActionDraft({ sourceType: 'report', sourceId, siteId }));
+  await app.dispatch(
+    updateDraftValues(draftId, 'new_action', {
+      title: ACTION_TITLE,
+      owner_id: getUserId(app.backend, 'worker'),
+      due_date: getDateFromToday(1),
+    }),
+  );
+  await app.dispatch(submitActionDraft(draftId));
+}
+
+describe('a new action whose link is refused', () => {
+  it('opens as a draft with its text, and says that the link is removed', async () => {
+    const backend = createDemoBackend();
+    const report = seedReport(backend);
+    const app = await renderApp({ backend, user: DEMO_USERS.worker });
+    await raiseActionFromReport(app, report.id, report.site_id);
+    await app.waitForSync();
+    await openTab('Sync');
+
+    await pressButton(`Edit as draft: ${ACTION_TITLE}`);
+
+    expect(await screen.findByDisplayValue(ACTION_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(/will be raised on its own/)).toBeOnTheScreen();
+  });
+});
+
 describe('a refused report with a queued action', () => {
   async function renderRefusedReportWithAction() {
     const app = await renderApp({ user: DEMO_USERS.supervisor });
     app.backend.injectFault('upsertRecord', { type: 'status', status: 400 });
     const sourceId = await enqueueReport(app, 'Loose board');
     const siteId = selectReport(app.getStore().getState(), sourceId)!.site_id;
-    const draftId = await app.dispatch(
-      startActionDraft({ sourceType: 'report', sourceId, siteId }),
-    );
-    await app.dispatch(
-      updateDraftValues(draftId, 'new_action', {
-        title: ACTION_TITLE,
-        owner_id: getUserId(app.backend, 'worker'),
-        due_date: getDateFromToday(1),
-      }),
-    );
-    await app.dispatch(submitActionDraft(draftId));
+    await raiseActionFromReport(app, sourceId, siteId);
     await openTab('Sync');
     return app;
   }

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppStore, useDevice, useQueueCommand, useToast } from '../../hooks';
 import {
+  editActionAsDraft,
   editReportAsDraft,
   logError,
   retryRecordItems,
+  selectAction,
   selectCanSync,
   selectDraft,
   sendAsAdHoc,
@@ -28,6 +30,17 @@ export function useQueueActions(recordId: string): QueueActions {
   const { runCommand } = useQueueCommand();
   const syncNow = useSyncNow();
 
+  async function openReportDraft(): Promise<void> {
+    await dispatch(editReportAsDraft(recordId));
+    navigation.navigate('ReportForm', { draftId: recordId });
+  }
+
+  async function openActionDraft(): Promise<void> {
+    const { isUnlinked } = await dispatch(editActionAsDraft(recordId));
+    navigation.navigate('ActionForm', { draftId: recordId });
+    if (isUnlinked) showToast({ variant: 'info', message: t('sync.actions.unlinked') });
+  }
+
   return {
     retryRecord() {
       dispatch(retryRecordItems(recordId));
@@ -49,8 +62,7 @@ export function useQueueActions(recordId: string): QueueActions {
       // The draft exists already when this is the second tap of a double tap.
       if (selectDraft(getState(), recordId)) return;
       try {
-        await dispatch(editReportAsDraft(recordId));
-        navigation.navigate('ReportForm', { draftId: recordId });
+        await (selectAction(getState(), recordId) ? openActionDraft() : openReportDraft());
       } catch (error) {
         dispatch(logError(error));
         showToast({ variant: 'error', message: t('sync.actions.editFailed') });
