@@ -172,6 +172,16 @@ describe('the history in Report detail', () => {
     expect(getGroup(expectedTitle)).toHaveTextContent(expectedDetails, { exact: false });
   });
 
+  it('explains the approval of a report whose chain is empty', async () => {
+    const backend = createDemoBackend();
+    const approval_chains = { ...CONSTRUCTION_TENANT.approval_chains, near_miss: [] };
+    backend.applyTenant({ ...CONSTRUCTION_TENANT, approval_chains });
+
+    await renderReport({}, backend);
+
+    expect(screen.getByText('Submitted, no approval needed')).toBeOnTheScreen();
+  });
+
   it('tells the approver that the report is waiting for them', async () => {
     const backend = createDemoBackend();
     seedReport(backend, { title: TITLE });

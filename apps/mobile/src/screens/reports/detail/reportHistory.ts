@@ -75,8 +75,10 @@ export function describeReportHistory(context: LabelContext, report: Report): Hi
   function describeEvent(event: StatusEvent): EventDescription | undefined {
     const transition = KNOWN_TRANSITIONS.find((name) => name === event.transition);
     if (!transition) return undefined;
+    const title = t(`reportDetail.history.${transition}`);
+    const isChainEmpty = event.to_status === 'approved' && transition !== 'approve';
     return {
-      title: t(`reportDetail.history.${transition}`),
+      title: isChainEmpty ? t('reportDetail.history.withoutApproval', { title }) : title,
       appearance: transition === 'reject' ? REJECTED : undefined,
     };
   }
