@@ -131,6 +131,17 @@ describe('a conflict', () => {
     expect(findServerRecord(app, actionId).status).toBe('open');
   });
 
+  it('delivers an action that was queued behind a conflicting approval', async () => {
+    const { app, reportId } = await startSupervisorAppWithReport();
+    app.phone.setNetworkOnline(false);
+    await sendTransition(app, reportId, 'approve');
+    const actionId = await raiseAction(app, reportId);
+    await sendTransition(await app.startOtherApp(DEMO_USERS.supervisor), reportId, 'approve');
+    await app.setOnline(true);
+    expect(app.queueItems).toMatchObject([{ last_error: { code: 'record_conflict' } }]);
+    expect(findServerRecord(app, actionId).source_id).toBe(reportId);
+  });
+
   it('does not hold back the photo of an accepted write after Send first', async () => {
     const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
     const reportId = await app.submitReport();
