@@ -29,6 +29,7 @@ import {
   trackMediaProcessing,
   updateAnswerNote,
 } from '..';
+import { removeEmptyDrafts } from './draftCommands';
 
 describe('startInspectionRun', () => {
   it('starts on the latest checklist version, not the scheduled one', async () => {
@@ -54,6 +55,42 @@ describe('startInspectionRun', () => {
     app.store.dispatch(startInspectionRun(inspection));
 
     expect(selectDrafts(app.state)).toEqual([]);
+  });
+});
+
+describe('starting again after the row of a run became unreadable', () => {
+  async function corruptRunRow() {
+    const { app, inspection } = await startAppWithInspection();
+    const runId = await app.store.dispatch(startAnsweredRun(inspection, ['pass', 'pass', 'na']));
+    const { rows } = app.phone.durableStore;
+    rows.set(
+      [...rows.keys()].find((key) => key.endsWith(runId))!,
+      '{',
+    );
+    await app.restartApp();
+    return { app, inspection };
+  }
+
+  it('keeps the earlier answers when empty drafts are removed', async () => {
+    const { app, inspection } = await corruptRunRow();
+    const runId = app.store.dispatch(startInspectionRun(inspection));
+
+    app.store.dispatch(removeEmptyDrafts());
+
+    expect(selectRunProgress(app.state, runId).answeredCount).toBe(3);
+  });
+
+  it('counts no answer to an item that the checklist has since dropped', async () => {
+    const { app, inspection } = await corruptRunRow();
+    applyChecklist(app.backend, 2);
+    await refreshApp(app);
+
+    const runId = app.store.dispatch(startInspectionRun(inspection));
+
+    expect(selectRunProgress(app.state, runId)).toMatchObject({
+      answeredCount: 2,
+      isComplete: true,
+    });
   });
 });
 

@@ -9,6 +9,7 @@ import type { QueueOperation } from '../../sync/queueItem';
 import { buildTransitionOperation, buildUpsertOperation } from '../../sync/queueOperations';
 import { buildAdHocInput, buildDraftBase, isAdHocRun, type InspectionRunDraft } from '../drafts';
 import type { RootState } from '../rootReducer';
+import { selectRecordDraft } from '../selectors/draftSelectors';
 import {
   selectRun,
   selectRunAnswers,
@@ -33,14 +34,18 @@ function createRun({ checklist_id, site_id }: RunTarget, inspectionId?: string):
   return (dispatch, getState, { generateId, getTimestamp }) => {
     const { version } = requireLatestChecklist(getState(), checklist_id);
     const runId = generateId();
+    const recordId = inspectionId ?? runId;
+    // Answers outlive a run whose row is unreadable. An empty run would be deleted along with them.
+    const earlierAnswer = selectRecordDraft(getState(), recordId, 'inspection_answer');
     dispatch(removeEmptyDrafts());
     dispatch(
       draftActions.draftSaved({
-        ...buildDraftBase(runId, inspectionId ?? runId, getTimestamp()),
+        ...buildDraftBase(runId, recordId, getTimestamp()),
         kind: 'inspection_run',
         checklist_id,
         checklist_version: version,
         site_id,
+        started_at: earlierAnswer?.updated_at,
       }),
     );
     return runId;

@@ -107,10 +107,11 @@ function isNoteInvalid(answer: InspectionAnswerDraft['values']): boolean {
 export const selectRunProgress = createSelector(
   [selectRunChecklist, selectRunAnswers],
   (checklist, answersByItemId): RunProgress => {
-    const answers = [...answersByItemId.values()].map(({ values }) => values);
+    const itemIds = checklist?.items.map(({ id }) => id) ?? [...answersByItemId.keys()];
+    const answers = itemIds.flatMap((itemId) => answersByItemId.get(itemId)?.values ?? []);
     const invalidNoteCount = answers.filter(isNoteInvalid).length;
     return {
-      itemCount: checklist?.items.length ?? answers.length,
+      itemCount: itemIds.length,
       answeredCount: answers.length,
       invalidNoteCount,
       resultCounts: countResults(answers),
