@@ -10,6 +10,8 @@ export const inspectionRunDraftSchema = draftBaseSchema.extend({
   site_id: z.string(),
   /** The time of the first answer. Until then the run is an empty draft. */
   started_at: z.string().optional(),
+  /** True from when the server stops listing the inspection for this user until it lists it again. */
+  is_inspection_unlisted: z.boolean().optional(),
 });
 export type InspectionRunDraft = z.infer<typeof inspectionRunDraftSchema>;
 

@@ -5,8 +5,11 @@ import {
   seedConflict,
   startAnsweredRun,
 } from '../../../../../test/support/inspectionFixtures';
-import { startAppWithInspection } from '../../../../../test/support/runtime/inspectionFlows';
-import { finishInspectionRun, selectCanSendAsAdHoc, selectRunConflict } from '..';
+import {
+  refreshApp,
+  startAppWithInspection,
+} from '../../../../../test/support/runtime/inspectionFlows';
+import { finishInspectionRun, flushDrafts, selectCanSendAsAdHoc, selectRunConflict } from '..';
 
 describe('a run whose cached inspection is lost in an offline restart', () => {
   async function startUncachedRun() {
@@ -52,5 +55,38 @@ describe('a run whose cached inspection is lost in an offline restart', () => {
     await app.setOnline(true);
 
     expect(selectCanSendAsAdHoc(app.state, inspection.id)).toBe(true);
+  });
+});
+
+describe('a run whose reassignment the server has confirmed', () => {
+  async function startReassignedRun() {
+    const { app, inspection } = await startAppWithInspection();
+    const runId = await app.store.dispatch(startAnsweredRun(inspection));
+    seedConflict(app.backend, inspection, 'reassigned');
+    await refreshApp(app);
+    await app.store.dispatch(flushDrafts());
+    return { app, inspection, runId };
+  }
+
+  it('stays reassigned after an offline restart', async () => {
+    const { app, runId } = await startReassignedRun();
+    await app.setOnline(false);
+
+    await app.restartApp();
+
+    expect(selectRunConflict(app.state, runId)).toBe('reassigned');
+  });
+
+  it('has no conflict once it is assigned back, even if the cached inspection is lost', async () => {
+    const { app, inspection, runId } = await startReassignedRun();
+    app.backend.seedRecord({ table: 'inspections', record: inspection });
+    await refreshApp(app);
+    await app.store.dispatch(flushDrafts());
+    await app.setOnline(false);
+    deleteCachedRecord(app.phone, inspection.id);
+
+    await app.restartApp();
+
+    expect(selectRunConflict(app.state, runId)).toBeNull();
   });
 });

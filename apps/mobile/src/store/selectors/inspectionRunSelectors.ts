@@ -149,7 +149,9 @@ export function selectRunConflict(state: RootState, runId: string): RunConflict 
   const inspection = selectInspection(state, run.record_id);
   // The cache can lose a row without a trace, so only a refresh proves that the server withdrew it.
   // Until then the run is sent as planned, and the server refuses it if it has to.
-  if (!inspection && state.refresh.lastOutcome !== 'succeeded') return null;
+  const isAbsenceConfirmed =
+    run.is_inspection_unlisted || state.refresh.lastOutcome === 'succeeded';
+  if (!inspection && !isAbsenceConfirmed) return null;
   const canComplete =
     inspection && canTransition(selectUser(state), inspection, INSPECTION_TRANSITIONS.complete);
   return canComplete ? null : classifyRunConflict(inspection);

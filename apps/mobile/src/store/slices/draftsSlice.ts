@@ -1,8 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { EntityState } from '../../storage/entityStorage';
-import type { Draft } from '../drafts';
+import type { Draft, InspectionRunDraft } from '../drafts';
+import { recordActions } from './recordsSlice';
 
 const initialState: EntityState<Draft> = { entities: {} };
+
+function listRuns(state: EntityState<Draft>, inspectionIds: string[]): InspectionRunDraft[] {
+  return Object.values(state.entities)
+    .filter((draft) => draft.kind === 'inspection_run')
+    .filter((run) => inspectionIds.includes(run.record_id));
+}
 
 export const { reducer: draftsReducer, actions: draftActions } = createSlice({
   name: 'drafts',
@@ -27,5 +34,14 @@ export const { reducer: draftsReducer, actions: draftActions } = createSlice({
     draftsRemoved(state, action: PayloadAction<string[]>) {
       for (const draftId of action.payload) delete state.entities[draftId];
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(recordActions.recordsDropped, (state, { payload: recordIds }) => {
+      for (const run of listRuns(state, recordIds)) run.is_inspection_unlisted = true;
+    });
+    builder.addCase(recordActions.recordsReceived, (state, { payload: records }) => {
+      const recordIds = records.map(({ record }) => record.id);
+      for (const run of listRuns(state, recordIds)) delete run.is_inspection_unlisted;
+    });
   },
 });
