@@ -9,7 +9,7 @@ import {
   selectRunConflict,
   updateAnswerNote,
 } from '../../../apps/mobile/src/store';
-import type { SessionContext } from './Command';
+import { startRecordTask, type SessionContext } from './Command';
 import { attachMedia, listDraftUploads } from './media';
 import { catchStorageFailure, recordWrites, repeatCommand } from './outcomes';
 import { raiseAction } from './raiseAction';
@@ -64,7 +64,15 @@ async function finishRun(context: SessionContext, runId: string, tapCount: numbe
   const recordId = selectRun(store.getState(), runId)!.record_id;
   const effect = { type: 'transition', transition: 'complete', statusVersion: 0, answers } as const;
   const details = { recordId, effect, uploads: listDraftUploads(context, runId) };
-  const isQueued = await recordWrites(context, [details], repeatCommand(command, tapCount));
+  const finish = recordWrites(context, [details], repeatCommand(command, tapCount));
+  // The conversion moves the run to record `runId`, which also takes one command at a time.
+  if (conflict)
+    startRecordTask(
+      context,
+      runId,
+      finish.then(() => undefined),
+    );
+  const isQueued = await finish;
   if (isQueued && conflict) simulation.statistics.countOutcome(`ad hoc before Finish: ${conflict}`);
 }
 
