@@ -1,4 +1,4 @@
-import { getFinishedAt, isRaisedFrom, type TableRecord } from '@toeboard/shared';
+import { getFinishedAt, isRaisedFrom } from '@toeboard/shared';
 import type { RootState } from '../rootReducer';
 import { selectRecordQueueItems } from './queueSelectors';
 import { selectRecord } from './recordSelectors';

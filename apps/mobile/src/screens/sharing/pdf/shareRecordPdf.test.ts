@@ -43,6 +43,7 @@ function buildPhoto(overrides: Partial<Media> = {}): Media {
     parent_type: 'report',
     kind: 'photo',
     upload_state: 'uploaded',
+    is_completion_evidence: false,
     ...overrides,
   };
 }
