@@ -41,6 +41,12 @@ describe('applying a tenant file', () => {
     ]);
   });
 
+  it('refuses a time zone that Node has and PostgreSQL lacks', async () => {
+    await expect(createTenant({ time_zone: 'Canada/East-Saskatchewan' })).rejects.toThrow(
+      'time_zone: PostgreSQL has no time zone Canada/East-Saskatchewan',
+    );
+  });
+
   it('changes nothing the second time', async () => {
     const file = await createTenant({
       sites: [QUAY],

@@ -6,6 +6,7 @@ import { lockTenant } from '../db/locks';
 import { selectTenantSchedules } from '../db/owner/scheduleRepository';
 import { findTenantId } from '../db/owner/tenantRepository';
 import { expandSchedule } from '../schedules/scheduleService';
+import { assertTimeZoneSupported } from './assertTimeZoneSupported';
 import { applySchedules } from './scheduleChanges';
 import {
   applyApprovalChains,
@@ -22,6 +23,7 @@ async function saveTenantFile(
   transaction: Transaction,
   file: ParsedTenantFile,
 ): Promise<{ tenantId: string; changes: string[] }> {
+  await assertTimeZoneSupported(transaction, file.time_zone);
   await lockTenant(transaction, file.slug);
   const existingId = await findTenantId(transaction, file.slug);
   const changes: string[] = [];
