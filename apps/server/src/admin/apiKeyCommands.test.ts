@@ -47,6 +47,12 @@ it('revokes a key', async () => {
   expect(await getConfigStatus(key)).toBe(401);
 });
 
+it('refuses a name with a control character', async () => {
+  await expect(createApiKey(server.database, SLUG, 'Ware\nhouse')).rejects.toThrow(
+    'name: must not contain a control character',
+  );
+});
+
 it('names a malformed id', async () => {
   const result = await runAdmin(server, ['api-key', 'revoke', '--tenant', SLUG, '--id', '7']);
 

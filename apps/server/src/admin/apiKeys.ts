@@ -1,4 +1,4 @@
-import { createRequiredTextSchema, idSchema } from '@toeboard/shared';
+import { idSchema } from '@toeboard/shared';
 import { z } from 'zod';
 import { generateApiKey, hashApiKey } from '../auth/apiKeys';
 import { CommandError, parseCommandInput } from '../commandErrors';
@@ -10,10 +10,11 @@ import {
   type ApiKey,
 } from '../db/owner/apiKeyRepository';
 import { getTenantId } from './getTenantId';
+import { createNameSchema } from './nameSchema';
 
 const MAX_NAME_LENGTH = 120;
 
-const nameOptionSchema = z.object({ name: createRequiredTextSchema(1, MAX_NAME_LENGTH) });
+const nameOptionSchema = z.object({ name: createNameSchema(MAX_NAME_LENGTH) });
 const idOptionSchema = z.object({ id: idSchema });
 
 /** Returns the only copy of the key. The database keeps its hash. */

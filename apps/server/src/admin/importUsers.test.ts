@@ -70,6 +70,14 @@ describe('importUsers', () => {
     );
   });
 
+  it('refuses a name with a terminal escape sequence, and quotes it as text', async () => {
+    const { file } = await createTestTenant(server);
+
+    await expect(
+      importRows(file.slug, [`Crew\u001b[2K,${generateEmail()},office`]),
+    ).rejects.toThrow('row 2: name "Crew\\u001b[2K": must not contain a control character');
+  });
+
   it('creates nobody when one row is invalid', async () => {
     const { file } = await createTestTenant(server);
 

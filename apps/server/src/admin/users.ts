@@ -1,5 +1,4 @@
 import {
-  createRequiredTextSchema,
   credentialsSchema,
   newPasswordSchema,
   roleSchema,
@@ -19,6 +18,7 @@ import {
   type UserUpdate,
 } from '../db/owner/userRepository';
 import { getTenantId } from './getTenantId';
+import { createNameSchema } from './nameSchema';
 
 // The phone keeps the signed-in user in its secure store, where a value must stay under 2 KB.
 const MAX_NAME_LENGTH = 120;
@@ -28,7 +28,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s\p{C}@"‘’“”<>(),:;]+@[^\s\p{C}@"‘’“”<>(),:;]+$/u;
 
 export const userFieldsSchema = z.object({
-  name: createRequiredTextSchema(1, MAX_NAME_LENGTH),
+  name: createNameSchema(MAX_NAME_LENGTH),
   email: credentialsSchema.shape.email
     .max(MAX_EMAIL_LENGTH)
     .pipe(z.email({ pattern: EMAIL_PATTERN, error: 'must be an e-mail address' })),
