@@ -64,6 +64,17 @@ it.each([
   );
 });
 
+it.each(['min_risk_score', 'max_risk_score', 'severity_label'])(
+  'refuses a blank %s',
+  async (name) => {
+    const { worker } = await createTestTenant(server);
+
+    const { error } = await searchReports(worker, { [name]: '' });
+
+    expect(error.fields).toHaveProperty(name);
+  },
+);
+
 it.each(['/records/users', '/exports/users.csv'])('refuses the table in %s', async (path) => {
   const { worker } = await createTestTenant(server);
 

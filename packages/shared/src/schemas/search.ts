@@ -11,7 +11,14 @@ import { reportStatusSchema } from './report';
 const MAX_RISK_SCORE = 25;
 
 const flagSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
-const riskScoreSchema = z.coerce.number().int().min(0).max(MAX_RISK_SCORE);
+// Coercion alone would read a blank value as 0, which omits every unrated report.
+const riskScoreSchema = z.preprocess(
+  (value) => (String(value).trim() === '' ? NaN : Number(value)),
+  z
+    .int({ error: `must be a whole number from 0 to ${MAX_RISK_SCORE}` })
+    .min(0)
+    .max(MAX_RISK_SCORE),
+);
 const statusSchema = z.enum([
   ...reportStatusSchema.options,
   ...inspectionStatusSchema.options,
@@ -40,7 +47,7 @@ export const searchFilterSchema = periodSchema.safeExtend({
   is_overdue: flagSchema.optional(),
   min_risk_score: riskScoreSchema.optional(),
   max_risk_score: riskScoreSchema.optional(),
-  severity_label: createTextSchema(LIMITS.textLength).optional(),
+  severity_label: createTextSchema(LIMITS.textLength).min(1).optional(),
 });
 export type SearchFilter = z.infer<typeof searchFilterSchema>;
 export type SearchQuery = SearchFilter & { cursor?: string };
