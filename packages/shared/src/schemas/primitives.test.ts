@@ -61,6 +61,10 @@ describe('dateSchema', () => {
     expect(dateSchema.parse('2028-02-29')).toBe('2028-02-29');
   });
 
+  it('names the latest date when it refuses a later one', () => {
+    expect(() => dateSchema.parse('9999-12-31')).toThrow('9999-12-30');
+  });
+
   it.each(['2027-02-29', '0000-01-01', '15/03/2027', '2027-03-15T00:00:00Z'])(
     'refuses %s',
     (date) => {

@@ -6,6 +6,7 @@ const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
 
 const EARLIEST_TIMESTAMP_MS = Date.parse('1000-01-01T00:00:00.000Z');
 const LATEST_TIMESTAMP_MS = Date.parse('9999-12-30T00:00:00.000Z');
+const DATE_RANGE_ERROR = 'must be between 1000-01-01 and 9999-12-30';
 
 /** Drops NUL and unpaired surrogates, the only characters that PostgreSQL cannot store. */
 export function removeUnstorableCharacters(text: string): string {
@@ -31,7 +32,7 @@ export const idSchema = z.guid().toLowerCase();
 
 /** A calendar date, `YYYY-MM-DD`. It stays a string so that no time zone can shift it. */
 export const dateSchema = z.iso.date({ abort: true }).refine(isStorableTimestamp, {
-  error: 'year must be between 1000 and 9999',
+  error: DATE_RANGE_ERROR,
 });
 
 /** An ISO 8601 timestamp, normalised to UTC with milliseconds so that strings sort by time. */
@@ -41,5 +42,5 @@ export const timestampSchema = z.iso
     abort: true,
     error: 'must be a timestamp such as 2026-03-15T09:30:00Z or 2026-03-15T10:30:00+01:00',
   })
-  .refine(isStorableTimestamp, { error: 'year must be between 1000 and 9999', abort: true })
+  .refine(isStorableTimestamp, { error: DATE_RANGE_ERROR, abort: true })
   .overwrite((timestamp) => new Date(timestamp).toISOString());
