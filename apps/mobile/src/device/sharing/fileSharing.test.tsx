@@ -53,6 +53,13 @@ it('sets the page margins in the one way that the platform reads', async () => {
   expect(options.html.includes('@page')).toBe(Platform.OS === 'android');
 });
 
+it("prints at 100% on Android, whatever the phone's font size", async () => {
+  await sharePdf();
+
+  const options = JSON.parse(await sharedFiles[0]!.text());
+  expect(options.textZoom).toBe(Platform.OS === 'android' ? 100 : undefined);
+});
+
 it('deletes a PDF instead of sharing it after an abort', async () => {
   const controller = new AbortController();
   controller.abort();

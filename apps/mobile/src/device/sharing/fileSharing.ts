@@ -38,7 +38,10 @@ async function encodePhoto(source: PhotoSource, longEdgePixels: number): Promise
 }
 
 function getPrintOptions(html: string): FilePrintOptions {
-  if (Platform.OS === 'android') return { ...PAGE_SIZE, html: html + CSS_PAGE_MARGINS };
+  if (Platform.OS === 'android') {
+    // Without `textZoom`, the WebView scales the text by the phone's font size setting.
+    return { ...PAGE_SIZE, html: html + CSS_PAGE_MARGINS, textZoom: 100 };
+  }
   const margin = PAGE_MARGIN_POINTS;
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   return { ...PAGE_SIZE, html, margins };
