@@ -4,7 +4,7 @@ import { requestSync, retryRecordItems, selectQueueItems } from '../../apps/mobi
 import { isItemRefused } from '../../apps/mobile/src/sync/retryPolicy';
 import type { SimulatedPhone } from './model/SimulatedPhone';
 import type { Simulation } from './model/Simulation';
-import { resolveRefusals } from './refusals';
+import { resolveFailedRecords } from './failedItems';
 
 const LONGEST_BACK_OFF_MS = 30 * 60_000;
 
@@ -34,7 +34,7 @@ async function drainQueue(simulation: Simulation, phone: SimulatedPhone, role: R
   await waitForLongestBackOff(simulation);
   // The session may have been revoked since the phone's previous request.
   await signInIfRequired(simulation, phone, role);
-  await resolveRefusals(simulation, phone.getSession()!.store);
+  await resolveFailedRecords(simulation, phone.getSession()!.store);
   const items = selectQueueItems(phone.getSession()!.store.getState());
   assert(items.length === 0, `the queue did not drain: ${JSON.stringify(items)}`);
 }

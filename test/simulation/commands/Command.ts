@@ -81,7 +81,7 @@ export const commandFaultArbitrary = fc.oneof(
   { withCrossShrink: true },
   fc.constant(null),
   fc.constantFrom('write_failure', 'removal_failure'),
-  fc.constantFrom('late_duplicate', 'response_lost', 'refusal_400', 'kill_after_effect'),
+  fc.constantFrom('late_duplicate', 'response_lost', 'status_400', 'kill_after_effect'),
 );
 
 export function planCommandFault({ phone }: PhoneContext, fault: PlannedFaultName | null): void {

@@ -4,7 +4,7 @@ import { defineCommand, type CommandGenerator } from './Command';
 
 /** These faults lead to the least exercised code, so they are the most frequent. */
 const WEIGHT_BY_FAULT: Partial<Record<PlannedFaultName, number>> = {
-  refusal_400: 12,
+  status_400: 12,
   response_lost: 4,
   write_failure: 4,
 };

@@ -19,7 +19,7 @@ const BACKEND_FAULTS: Partial<Record<FaultName, NetworkFault>> = {
   offline: { type: 'drop_request' },
   request_lost: { type: 'drop_request' },
   portal_html: { type: 'captive_portal' },
-  refusal_400: { type: 'status', status: 400 },
+  status_400: { type: 'status', status: 400 },
   status_401: { type: 'status', status: 401 },
   status_429: { type: 'status', status: 429 },
   status_503: { type: 'status', status: 503 },
@@ -63,7 +63,7 @@ export class SimulatedNetwork {
   canApplyFault(request: BackendRequest, fault: FaultName): boolean {
     if (getAbortSignal(request)?.aborted) return false;
     // The server does not refuse the replay of a request that it has accepted.
-    return fault !== 'refusal_400' || !this.isReplay(request);
+    return fault !== 'status_400' || !this.isReplay(request);
   }
 
   async sendRequest(request: BackendRequest, fault: FaultName | undefined): Promise<unknown> {

@@ -42,7 +42,7 @@ export const CALL_NAMES_BY_FAULT = {
   status_401: BACKEND_CALLS,
   status_429: BACKEND_CALLS,
   status_503: BACKEND_CALLS,
-  refusal_400: QUEUE_CALLS,
+  status_400: QUEUE_CALLS,
   portal_html: BACKEND_CALLS,
   upload_cut: UPLOAD_CALLS,
   write_failure: STORAGE_WRITE_CALLS,

@@ -22,7 +22,7 @@ export * from './recordNames';
 export type { RootState } from './rootReducer';
 export * from './selectors/draftMediaSelectors';
 export * from './selectors/draftSelectors';
-export * from './selectors/inspectionRefusalSelectors';
+export * from './selectors/failedRunSelectors';
 export * from './selectors/inspectionRunSelectors';
 export * from './selectors/inspectionSelectors';
 export * from './selectors/openRecordSelectors';

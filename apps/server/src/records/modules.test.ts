@@ -12,7 +12,7 @@ import {
 } from '../../../../test/support/server/testRecords';
 import { createTestTenant, type TestUser } from '../../../../test/support/server/testTenant';
 
-const REFUSAL = { status: 403, body: { error: { code: 'module_disabled' } } };
+const CLIENT_ERROR = { status: 403, body: { error: { code: 'module_disabled' } } };
 
 let server: TestServer;
 beforeAll(async () => {
@@ -38,15 +38,15 @@ describe.each(['tenant', 'role'])('when the %s', (scope) => {
     });
 
     it('refuses a new record', async () => {
-      expect(await putNewRecord(supervisor, table)).toMatchObject(REFUSAL);
+      expect(await putNewRecord(supervisor, table)).toMatchObject(CLIENT_ERROR);
     });
 
     it('refuses an edit', async () => {
-      expect(await putRecord(supervisor, record, edit)).toMatchObject(REFUSAL);
+      expect(await putRecord(supervisor, record, edit)).toMatchObject(CLIENT_ERROR);
     });
 
     it('refuses a transition', async () => {
-      expect(await postTransition(supervisor, record, transition)).toMatchObject(REFUSAL);
+      expect(await postTransition(supervisor, record, transition)).toMatchObject(CLIENT_ERROR);
     });
 
     it('hides an existing record', async () => {
@@ -69,13 +69,17 @@ describe('with the actions module alone', () => {
   it('refuses an action from a report', async () => {
     const source = { source_type: 'report', source_id: report.id };
 
-    expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(REFUSAL);
+    expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(
+      CLIENT_ERROR,
+    );
   });
 
   it('refuses an action from an inspection', async () => {
     const source = { source_type: 'inspection_answer', source_id: buildAnswer().id };
 
-    expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(REFUSAL);
+    expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(
+      CLIENT_ERROR,
+    );
   });
 
   it('accepts an action with no source', async () => {

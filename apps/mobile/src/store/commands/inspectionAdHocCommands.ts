@@ -1,7 +1,7 @@
 import type { QueueItem } from '../../sync/queueItem';
 import { buildUpsertOperation } from '../../sync/queueOperations';
 import { selectDraftWithAnswers } from '../selectors/draftSelectors';
-import { selectRefusedRun, type RefusedRun } from '../selectors/inspectionRefusalSelectors';
+import { selectRefusedRun, type RefusedRun } from '../selectors/failedRunSelectors';
 import { selectRecordQueueItems } from '../selectors/queueSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { drainActions } from '../slices/drainSlice';

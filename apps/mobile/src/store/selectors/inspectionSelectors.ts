@@ -9,7 +9,7 @@ import {
 import dayjs from 'dayjs';
 import type { RootState } from '../rootReducer';
 import { selectDraftOfKind } from './draftSelectors';
-import { selectRefusedRuns } from './inspectionRefusalSelectors';
+import { selectRefusedRuns } from './failedRunSelectors';
 import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
 import { selectRecords } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';

@@ -11,7 +11,7 @@ import {
   type DraftMedia,
 } from '../../../store';
 
-const REFUSAL_CODES = [
+const COMMAND_ERROR_CODES = [
   'media_limit_reached',
   'video_too_long',
   'file_too_large',
@@ -19,7 +19,7 @@ const REFUSAL_CODES = [
 ] as const;
 
 export type MediaFailure =
-  | (typeof REFUSAL_CODES)[number]
+  | (typeof COMMAND_ERROR_CODES)[number]
   | 'unreadable'
   | 'processing_failed'
   | 'camera_failed'
@@ -45,16 +45,16 @@ export function requireRecordingSpace(): AppThunk<Promise<void>> {
   };
 }
 
-/** Logs an error that is not one of the store's refusals. Never rejects. */
+/** Logs an error that is not in `COMMAND_ERROR_CODES`. Never rejects. */
 export function classifyMediaError(
   error: unknown,
   defaultFailure: MediaFailure,
 ): AppThunk<Promise<MediaFailure>> {
   return async (dispatch) => {
-    const refusal = REFUSAL_CODES.find(
+    const errorCode = COMMAND_ERROR_CODES.find(
       (code) => error instanceof CommandError && error.code === code,
     );
-    if (refusal) return refusal;
+    if (errorCode) return errorCode;
 
     dispatch(logError(error));
     // The camera, the picker and the image encoder have no error code for a full disk.

@@ -15,7 +15,7 @@ import type { Simulation } from './model/Simulation';
 const LOST_RACE_CODES = ['record_conflict', 'forbidden', 'not_found'];
 
 /** Sends a refused run as ad hoc, and discards any other refused change. */
-function resolveRefusal(simulation: Simulation, store: AppStore, recordId: string): void {
+function resolveFailedRecord(simulation: Simulation, store: AppStore, recordId: string): void {
   const { ledger, statistics } = simulation;
   const items = selectRecordQueueItems(store.getState(), recordId);
   const writes = items.filter(isWriteItem);
@@ -43,11 +43,11 @@ function resolveRefusal(simulation: Simulation, store: AppStore, recordId: strin
 }
 
 /** Deals with each record that the Sync screen lists as failed, as its user would. */
-export async function resolveRefusals(simulation: Simulation, store: AppStore): Promise<void> {
+export async function resolveFailedRecords(simulation: Simulation, store: AppStore): Promise<void> {
   while (true) {
     const [recordId] = selectFailedRecordIds(store.getState());
     if (!recordId) return;
-    resolveRefusal(simulation, store, recordId);
+    resolveFailedRecord(simulation, store, recordId);
     await simulation.runEvents();
   }
 }
