@@ -75,6 +75,14 @@ it.each(['min_risk_score', 'max_risk_score', 'severity_label'])(
   },
 );
 
+it('refuses a misspelt filter by name', async () => {
+  const { worker } = await createTestTenant(server);
+
+  const { error } = await searchReports(worker, { startdate: '2027-01-01' });
+
+  expect(error.message).toContain('startdate');
+});
+
 it.each(['/records/users', '/exports/users.csv'])('refuses the table in %s', async (path) => {
   const { worker } = await createTestTenant(server);
 

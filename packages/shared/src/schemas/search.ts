@@ -27,7 +27,8 @@ const statusSchema = z.enum([
 
 /** Both dates are inclusive and in the tenant's time zone. A missing date leaves that end open. */
 export const periodSchema = z
-  .object({ start_date: dateSchema.optional(), end_date: dateSchema.optional() })
+  // Strict, because an ignored misspelt filter would match every record.
+  .strictObject({ start_date: dateSchema.optional(), end_date: dateSchema.optional() })
   .refine(({ start_date, end_date }) => !start_date || !end_date || start_date <= end_date, {
     path: ['end_date'],
     error: 'must not be before start_date',
