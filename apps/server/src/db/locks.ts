@@ -1,13 +1,14 @@
 import type { Media } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Transaction } from './database';
+import { PREPARED } from './preparedStatements';
 
 // These are advisory locks, held until the transaction ends. Unlike a row lock, one also covers a
 // row that does not exist yet.
 
 /** Sorting the keys keeps two transactions from waiting for each other. */
 async function acquireLocks(transaction: Transaction, keys: string[]): Promise<void> {
-  await sql`
+  await sql`${PREPARED}
     select pg_advisory_xact_lock(hashtextextended(key, 0))
     from unnest(${[...new Set(keys)].sort()}::text[]) as key
   `.execute(transaction);

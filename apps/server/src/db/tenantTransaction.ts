@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from './database';
+import { PREPARED } from './preparedStatements';
 
 /**
  * Runs `operation` as the unprivileged role, for which row-level security hides every row outside
@@ -11,7 +12,7 @@ export function withTenantTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await sql`
+    await sql`${PREPARED}
       select
         set_config('role', 'toeboard_app', true),
         set_config('app.tenant_id', ${tenantId}, true),

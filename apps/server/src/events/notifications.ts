@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 import { enqueueEvent, HAS_WEBHOOKS } from '../webhooks/enqueueEvent';
 
 export const NOTIFICATION_CHANNEL = 'toeboard_events';
@@ -46,7 +47,7 @@ export async function notifyRecordChanged(
   };
   const payload = JSON.stringify(notification);
   // One statement does both, so a tenant without webhooks needs no further round trip.
-  const { rows } = await sql<{ has_webhooks: boolean }>`
+  const { rows } = await sql<{ has_webhooks: boolean }>`${PREPARED}
     select pg_notify(${NOTIFICATION_CHANNEL}, ${payload}), ${HAS_WEBHOOKS} as has_webhooks
   `.execute(transaction);
   if (!rows[0]?.has_webhooks) return;

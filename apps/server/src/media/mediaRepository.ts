@@ -1,10 +1,14 @@
-import type { Media } from '@toeboard/shared';
+import { mediaSchema, mediaUploadSchema, type Media } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 import type { RecordLink, Tables } from '../db/tables';
 
 /** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
+
+const UPLOAD_COLUMNS = mediaUploadSchema.keyof().options;
+const MEDIA_COLUMNS = mediaSchema.keyof().options.map((name) => `media.${name}` as const);
 
 export type StoredFile = Omit<Tables['media_files'], 'received_at'>;
 
@@ -16,8 +20,23 @@ export function selectFiles(transaction: Transaction, ids: string[]): Promise<St
   return transaction.selectFrom('media_files').selectAll().where('id', 'in', ids).execute();
 }
 
+export function findFile(
+  transaction: Transaction,
+  id: string,
+  uploaderId: string,
+): Promise<StoredFile | undefined> {
+  return transaction
+    .selectFrom('media_files')
+    .select(UPLOAD_COLUMNS)
+    .select(['tenant_id', 'uploader_id', 'remote_key', 'content_type', 'size_bytes'])
+    .where('id', '=', id)
+    .where('uploader_id', '=', uploaderId)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
+}
+
 export async function insertFile(transaction: Transaction, file: StoredFile): Promise<void> {
-  await transaction.insertInto('media_files').values(file).execute();
+  await transaction.insertInto('media_files').values(file).modifyEnd(PREPARED).execute();
 }
 
 /** Devices choose ids, so several records can list one. The first to have used it comes first. */
@@ -29,11 +48,13 @@ export function selectListings(transaction: Transaction, id: string): Promise<Me
         .onRef('media_files.id', '=', 'media.id')
         .onRef('media_files.uploader_id', '=', 'media.uploader_id'),
     )
-    .selectAll('media')
+    .select(MEDIA_COLUMNS)
+    .select(['media.tenant_id', 'media.record_type', 'media.record_id'])
     .select('media_files.content_type')
     .where('media.id', '=', id)
     .orderBy(sql`least(media.listed_at, media_files.received_at)`)
     .orderBy('media.remote_key', (order) => order.asc().nullsLast())
+    .modifyEnd(PREPARED)
     .execute();
 }
 

@@ -13,7 +13,7 @@ import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
 import { attachNewFile } from './attachment';
 import { assertFileType, enforceSizeLimit } from './fileValidation';
-import { insertFile, selectFiles, type StoredFile } from './mediaRepository';
+import { findFile, insertFile, type StoredFile } from './mediaRepository';
 import { publishFile, withTemporaryFile } from './mediaStorage';
 
 type FileStorage = Pick<Dependencies, 'database' | 'mediaDirectories'>;
@@ -50,8 +50,7 @@ async function storeFile(
   const { size } = await stat(temporaryPath);
   return withTenantTransaction(database, user.tenant_id, async (transaction) => {
     await lockMediaFile(transaction, { ...upload, uploader_id: user.id });
-    const files = await selectFiles(transaction, [upload.id]);
-    const existingFile = files.find(({ uploader_id }) => uploader_id === user.id);
+    const existingFile = await findFile(transaction, upload.id, user.id);
     if (existingFile) return existingFile;
 
     assertFileType(fileType, upload.kind);

@@ -1,5 +1,6 @@
 import { tableRecordSchema, type TableRecord } from '@toeboard/shared';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 import type { Tables } from '../db/tables';
 
 export type IdempotencyKey = Omit<Tables['idempotency_keys'], 'record'>;
@@ -30,5 +31,6 @@ export async function insertAppliedRequest(
   await transaction
     .insertInto('idempotency_keys')
     .values({ ...key, record: JSON.stringify(record) })
+    .modifyEnd(PREPARED)
     .execute();
 }

@@ -1,6 +1,7 @@
 import { tableRecordSchema, type RecordTable, type TableRecord } from '@toeboard/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 
 /** The rows of `childTable` that meet `condition`, as a JSON array in insertion order. */
 function selectChildRows(childTable: string, condition: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -23,16 +24,15 @@ function selectChildLists(table: RecordTable): RawBuilder<unknown> {
 }
 
 /** Reads whole records in one statement, so each matches its `updated_at`. Checks no visibility. */
-export async function selectRecords<Table extends RecordTable>(
+async function selectMatchingRecords<Table extends RecordTable>(
   transaction: Transaction,
   table: Table,
-  ids: string[],
+  condition: RawBuilder<unknown>,
 ): Promise<TableRecord<Table>[]> {
-  if (ids.length === 0) return [];
   const { rows } = await sql<{ record: unknown }>`
     select (to_jsonb(record) - 'search_terms') || ${selectChildLists(table)} as record
     from ${sql.table(table)} as record
-    where id = any(${ids})
+    where ${condition}
     order by id
   `.execute(transaction);
   // pg's result stays reachable until a major garbage collection. Emptying it lets the rows be
@@ -44,11 +44,22 @@ export async function selectRecords<Table extends RecordTable>(
   );
 }
 
+export async function selectRecords<Table extends RecordTable>(
+  transaction: Transaction,
+  table: Table,
+  ids: string[],
+): Promise<TableRecord<Table>[]> {
+  if (ids.length === 0) return [];
+  return selectMatchingRecords(transaction, table, sql`id = any(${ids})`);
+}
+
 export async function findRecord<Table extends RecordTable>(
   transaction: Transaction,
   table: Table,
   id: string,
 ): Promise<TableRecord<Table> | undefined> {
-  const [tableRecord] = await selectRecords(transaction, table, [id]);
+  // PostgreSQL reuses its plan for `id = $1`, but plans `id = any($1)` for each execution.
+  const condition = sql`id = ${id} ${PREPARED}`;
+  const [tableRecord] = await selectMatchingRecords(transaction, table, condition);
   return tableRecord;
 }

@@ -1,4 +1,5 @@
 import {
+  createRecordNotFoundError,
   getFinishedAt,
   type FieldChange,
   type InspectionAnswer,
@@ -8,6 +9,7 @@ import {
 } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 import type { RecordLink, Tables } from '../db/tables';
 import { formatSearchVector } from '../reporting/textSearch';
 
@@ -22,30 +24,29 @@ function toRow(tableRecord: TableRecord): Tables[RecordTable] {
   return { ...columns, finished_at, search_terms };
 }
 
-async function isRecordIdInUse(transaction: Transaction, id: string): Promise<boolean> {
-  const { rows } = await sql`
-    select id from reports where id = ${id}
-    union all select id from inspections where id = ${id}
-    union all select id from corrective_actions where id = ${id}
-  `.execute(transaction);
-  return rows.length > 0;
-}
-
 /**
- * Returns false when the id is in use in any record table, because phones cache by id alone, or by
- * a row that row-level security hides. The caller holds `lockRecord`, which spans the tables.
+ * Throws `not_found` when the id is in use in any record table, because phones cache by id alone, or
+ * by a row that row-level security hides. The caller holds `lockRecord`, which spans the tables.
  */
 export async function insertRecordRow(
   transaction: Transaction,
   tableRecord: TableRecord,
-): Promise<boolean> {
-  if (await isRecordIdInUse(transaction, tableRecord.record.id)) return false;
-  const result = await transaction
-    .insertInto(tableRecord.table)
+): Promise<void> {
+  const { table, record } = tableRecord;
+  // A subquery does not see the row that its own statement inserts.
+  const isIdUnused = sql<boolean>`not exists (
+    select from reports where id = ${record.id}
+    union all select from inspections where id = ${record.id}
+    union all select from corrective_actions where id = ${record.id}
+  )`;
+  const insertedRow = await transaction
+    .insertInto(table)
     .values(toRow(tableRecord))
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+    .returning(isIdUnused.as('is_id_unused'))
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
+  if (!insertedRow?.is_id_unused) throw createRecordNotFoundError(table, record.id);
 }
 
 export async function updateRecordRow(
@@ -91,7 +92,7 @@ export async function insertStatusEvents(
 ): Promise<void> {
   if (events.length === 0) return;
   const rows = events.map((event) => ({ ...event, ...link }));
-  await transaction.insertInto('status_events').values(rows).execute();
+  await transaction.insertInto('status_events').values(rows).modifyEnd(PREPARED).execute();
 }
 
 export async function insertFieldChanges(

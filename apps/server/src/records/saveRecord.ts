@@ -1,6 +1,5 @@
 import {
   createAnswerIdInUseError,
-  createRecordNotFoundError,
   type InspectionAnswer,
   type TableRecord,
 } from '@toeboard/shared';
@@ -35,11 +34,8 @@ export async function saveRecord(
   next: TableRecord,
 ): Promise<TableRecord['record']> {
   const { table, record } = next;
-  if (previous) {
-    await updateRecordRow(transaction, next);
-  } else if (!(await insertRecordRow(transaction, next))) {
-    throw createRecordNotFoundError(table, record.id);
-  }
+  if (previous) await updateRecordRow(transaction, next);
+  else await insertRecordRow(transaction, next);
 
   const newAnswers = excludeById(listAnswers(next), listAnswers(previous));
   if (!(await insertInspectionAnswers(transaction, record.tenant_id, newAnswers))) {

@@ -1,5 +1,6 @@
 import type { User } from '@toeboard/shared';
 import type { Database } from '../database';
+import { PREPARED } from '../preparedStatements';
 import { USER_COLUMNS } from './userRepository';
 
 export interface SessionState {
@@ -22,6 +23,7 @@ export async function findSessionState(
     )
     .select([...USER_COLUMNS, 'sessions.id as session_id', 'tenants.config_version'])
     .where('users.id', '=', userId)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!row) return undefined;
   const { session_id, config_version, ...user } = row;
