@@ -34,6 +34,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -60,7 +61,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    // Its Android backup rules leave out the tokens, and every file and database.
+    // Its rules keep tokens, files and databases out of a device transfer, which ignores allowBackup.
     ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -72,6 +73,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
+    './plugins/withIosBackupExclusion.ts',
   ],
 };
 

@@ -24,7 +24,13 @@ describe('Android', () => {
     ]);
   });
 
-  it('applies the backup rules that leave out tokens, files and databases', () => {
+  it('disables cloud backup', () => {
+    expect(config.android.manifest.manifest.application?.[0]?.$).toMatchObject({
+      'android:allowBackup': 'false',
+    });
+  });
+
+  it('leaves tokens, files and databases out of a device transfer', () => {
     expect(config.android.manifest.manifest.application?.[0]?.$).toMatchObject({
       'android:fullBackupContent': '@xml/secure_store_backup_rules',
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
