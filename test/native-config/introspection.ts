@@ -69,3 +69,10 @@ export async function listMergedAndroidPermissions(
   }
   return [...names].sort();
 }
+
+/** The packages for which CocoaPods does not use Expo's precompiled framework. */
+export function listIosSourceBuilds(): string[] {
+  type Output = { configuration?: { buildFromSource: string[] } };
+  const output = runJsonCommand<Output>('expo/bin/autolinking', ['resolve', '--platform', 'apple']);
+  return output.configuration?.buildFromSource ?? [];
+}
