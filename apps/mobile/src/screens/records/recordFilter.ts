@@ -4,6 +4,7 @@ import {
   type Period,
   type TenantConfig,
 } from '@toeboard/shared';
+import { getTenantTimeZone } from '../../i18n/getTenantTimeZone';
 import type { RecordKind } from '../../store';
 import { ALL_TIME, isDateInPeriod, isSamePeriod } from '../filters/periods';
 import type { FilterableRow, RecordStatus } from './recordRows';
@@ -59,7 +60,7 @@ export function filterRecordRows<Row extends FilterableRow>(
   config: TenantConfig | null,
 ): Row[] {
   const { scope, kind, status, isOverdueOnly, ownerId, severityLabel, siteId, period } = filter;
-  const timeZone = config?.tenant.time_zone ?? 'UTC';
+  const timeZone = getTenantTimeZone(config);
   const pattern = parseSearchPattern(filter.searchText, config);
   return rows.filter(
     (row) =>

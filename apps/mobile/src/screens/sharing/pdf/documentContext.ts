@@ -6,6 +6,7 @@ import {
 } from '@toeboard/shared';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
+import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
 import type { LabelContext } from '../../../i18n/labelContext';
 import { createTerms } from '../../../i18n/terms';
 import type { EmbeddedPhoto } from './embedPhotos';
@@ -26,7 +27,7 @@ export interface DocumentContext extends LabelContext {
 
 /** A document is read later and elsewhere, so dates are absolute and in the tenant's zone. */
 export function createDocumentLabels(t: TFunction, config: TenantConfig): LabelContext {
-  const timeZone = config.tenant.time_zone;
+  const timeZone = getTenantTimeZone(config);
   const timeFormat = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     hour: '2-digit',

@@ -1,3 +1,4 @@
+import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
 import type { Fact } from '../../../components';
 import { lightTheme, type Tone } from '../../../theme/colors';
 import { getBandColors } from '../../../theme/contrast';
@@ -48,7 +49,7 @@ export function renderDocument(context: DocumentContext, content: DocumentConten
   const footerText = t('sharing.pdf.footer', {
     name: user.name,
     time: formatDateTime(createdAt),
-    timeZone: config.tenant.time_zone.replaceAll('_', ' '),
+    timeZone: getTenantTimeZone(config).replaceAll('_', ' '),
   });
   return html`<!doctype html>
     <html lang="en-GB">

@@ -7,6 +7,7 @@ import {
   type TenantConfig,
 } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
+import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
 import {
   findRecordTitle,
   loadRecordWithLinks,
@@ -86,7 +87,7 @@ function loadDocumentContext(
       config,
       user,
       createdAt,
-      today: getDateInTimeZone(createdAt, config.tenant.time_zone),
+      today: getDateInTimeZone(createdAt, getTenantTimeZone(config)),
       actions: sources.flatMap(({ id }) => selectLinkedActions(state, id)),
       photosById,
       warnings: [
