@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterSelect } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useTerms } from '../../i18n';
 import { selectConfig } from '../../store';
+import { listNameOptions } from './listNameOptions';
 
 interface SiteFilterProps {
   siteId: string | null;
@@ -14,9 +15,8 @@ interface SiteFilterProps {
 export function SiteFilter({ siteId, onChange }: SiteFilterProps): ReactElement {
   const { t } = useTranslation();
   const { getTerm, getInlineTerm } = useTerms();
-  const options = (useAppSelector(selectConfig)?.sites ?? [])
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const config = useAppSelector(selectConfig);
+  const options = useMemo(() => listNameOptions(config?.sites ?? []), [config]);
   return (
     <FilterSelect
       label={getTerm('site')}

@@ -14,6 +14,7 @@ import type { SelectOption } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useTerms } from '../../i18n';
 import { selectConfig, selectUser, type RecordKind } from '../../store';
+import { listNameOptions } from '../filters/listNameOptions';
 import type { RecordStatus } from './recordRows';
 
 interface FilterOptions {
@@ -70,13 +71,7 @@ export function useFilterOptions(): FilterOptions {
   );
   const kinds = modules.flatMap((module) => KINDS_BY_MODULE[module]);
   const bands = config && modules.includes('reports') ? config.severity_matrix.bands : [];
-  const ownerOptions = useMemo(
-    () =>
-      (config?.users ?? [])
-        .map(({ id, name }) => ({ value: id, label: name }))
-        .sort((first, second) => first.label.localeCompare(second.label)),
-    [config],
-  );
+  const ownerOptions = useMemo(() => listNameOptions(config?.users ?? []), [config]);
 
   return {
     kindOptions: kinds.map((value) => ({ value, label: getTerm(value) })),
