@@ -42,7 +42,10 @@ interface ShareCsvSheetProps {
   onClose: () => void;
 }
 
-/** Stays open under the share sheet, which iOS cannot present while a modal is closing. */
+/**
+ * Only the user closes this sheet. On iOS, `shareAsync` can resolve while the share sheet is still
+ * presented, and unmounting the modal under it would leave an invisible view that blocks the app.
+ */
 export function ShareCsvSheet({ filter, onClose }: ShareCsvSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -59,10 +62,7 @@ export function ShareCsvSheet({ filter, onClose }: ShareCsvSheetProps): ReactEle
 
   function shareFile({ table, label }: ExportOption): void {
     setFailure(null);
-    runTask(async (signal) => {
-      await dispatch(shareCsvExport({ table, label, filter: search.filter }, signal));
-      onClose();
-    });
+    runTask((signal) => dispatch(shareCsvExport({ table, label, filter: search.filter }, signal)));
   }
 
   function renderContent(): ReactElement {

@@ -49,6 +49,16 @@ describe('Share as CSV', () => {
     ]);
   });
 
+  it('keeps its sheet open after sharing, because the share sheet may still be over it', async () => {
+    const { phone } = await openRecords();
+    await pressButton('Share as CSV');
+
+    await pressButton(/^Reports/);
+    await waitFor(() => expect(phone.sharing.files).toHaveLength(1));
+
+    expect(await screen.findByRole('button', { name: /^Inspection answers/ })).toBeVisible();
+  });
+
   it('asks which file when the list mixes kinds', async () => {
     await openRecords();
 
