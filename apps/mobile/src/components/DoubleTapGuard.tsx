@@ -39,7 +39,12 @@ export function DoubleTapGuard({
     return () => clearTimeout(timer);
   }, [state]);
 
-  return <View style={[styles.guard, style, state.isBlocked && styles.blocked]}>{children}</View>;
+  return (
+    // Fabric would otherwise reparent the children each time that `pointerEvents` changes.
+    <View collapsable={false} style={[styles.guard, style, state.isBlocked && styles.blocked]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

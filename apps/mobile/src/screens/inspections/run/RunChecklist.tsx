@@ -65,7 +65,8 @@ export function RunChecklist({
     <>
       <RunProgressHeader runId={runId} siteId={siteId} />
       <RunNotices runId={runId} />
-      <View style={[styles.list, isLocked && styles.locked]}>
+      {/* Fabric would otherwise reparent the list in mid-scroll, when `pointerEvents` changes. */}
+      <View collapsable={false} style={[styles.list, isLocked && styles.locked]}>
         <FlashList
           ref={listRef}
           role="list"

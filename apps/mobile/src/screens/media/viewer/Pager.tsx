@@ -57,7 +57,13 @@ export function Pager<Item extends { id: string }>({
       <View style={styles.viewport} onLayout={onLayout}>
         <Animated.View style={[styles.track, { width: width * items.length }, trackStyle]}>
           {items.map((item, pageIndex) => (
-            <View key={item.id} style={{ width }} aria-hidden={pageIndex !== index}>
+            // Fabric would otherwise reparent a page each time that `aria-hidden` changes.
+            <View
+              key={item.id}
+              collapsable={false}
+              style={{ width }}
+              aria-hidden={pageIndex !== index}
+            >
               {Math.abs(pageIndex - index) <= 1 && renderPage(item, pageIndex)}
             </View>
           ))}
