@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenCovered } from '../hooks/useIsScreenCovered';
 import { createThemedStyles } from '../theme';
 
 interface ModalBackdropProps {
@@ -14,13 +15,16 @@ interface ModalBackdropProps {
 export function ModalBackdrop({ isVisible, onClose, children }: ModalBackdropProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A reminder can open a screen over this one. Android then dismisses the dialog with no event, and
+  // shows it again only if `visible` changes. iOS keeps it above the new screen.
+  const isSuspended = useIsScreenCovered() && Platform.OS === 'android';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      visible={isVisible}
+      visible={isVisible && !isSuspended}
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView
