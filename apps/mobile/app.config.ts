@@ -61,6 +61,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    './plugins/withoutPushNotifications.ts',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: lightTheme.colors.primary },
+    ],
     // Its rules keep tokens, files and databases out of a device transfer, which ignores allowBackup.
     ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     [

@@ -34,3 +34,8 @@ await sharp(createSvg('-15 -15 78 78', LOGO)).toFile(
 await sharp(createSvg('0 0 48 48', TILE + LOGO)).toFile(
   path.join(OUTPUT_DIRECTORY, 'splash-icon.png'),
 );
+
+// Android draws a notification's icon from its alpha channel alone.
+await sharp(createSvg('6 6.5 36 36', LOGO.replaceAll(/#[0-9a-f]{6}/g, '#ffffff')))
+  .resize(96)
+  .toFile(path.join(OUTPUT_DIRECTORY, 'notification-icon.png'));

@@ -19,9 +19,30 @@ describe('Android', () => {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.CAMERA',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.VIBRATE',
     ]);
+  });
+
+  it.each([
+    ['Firebase messaging', 'com.google.android.c2dm.permission.RECEIVE'],
+    ['install referrer', 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE'],
+    ['launcher badge', 'android.permission.READ_APP_BADGE'],
+  ])('removes the %s permission that a Maven library adds', (_use, name) => {
+    expect(config.android.manifest.manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': name, 'tools:node': 'remove' },
+    });
+  });
+
+  it('gives notifications their own status bar icon', () => {
+    expect(config.android.manifest.manifest.application?.[0]?.['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'expo.modules.notifications.default_notification_icon',
+        'android:resource': '@drawable/notification_icon',
+      },
+    });
   });
 
   it('disables cloud backup', () => {
@@ -61,7 +82,7 @@ describe('iOS', () => {
     });
   });
 
-  it('has no entitlements', () => {
+  it('has no entitlements, not even for push notifications', () => {
     expect(config.ios.entitlements).toEqual({});
   });
 
