@@ -11,7 +11,10 @@ jest.mock('expo-background-task', () => ({
   addExpirationListener: () => ({ remove: () => undefined }),
 }));
 jest.mock('expo-sqlite/kv-store', () => ({
-  SQLiteStorage: jest.fn(() => require('@react-native-async-storage/async-storage')),
+  SQLiteStorage: jest.fn(() => ({
+    ...require('@react-native-async-storage/async-storage'),
+    getItemSync: () => null,
+  })),
 }));
 jest.mock('expo-video', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));

@@ -1,9 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 import { LoadingState } from './components';
 import type { DeviceDependencies } from './device/DeviceDependencies';
@@ -11,10 +8,11 @@ import { SignedInRoot } from './navigation/SignedInRoot';
 import { DeviceContext } from './providers/DeviceContext';
 import { I18nProvider } from './providers/I18nProvider';
 import { RuntimeContext } from './providers/RuntimeContext';
+import { ThemeProvider } from './providers/ThemeProvider';
+import { RootView } from './RootView';
 import { SignInScreen } from './screens/auth/SignInScreen';
 import { StorageErrorScreen } from './screens/auth/StorageErrorScreen';
 import type { Runtime, RuntimeSnapshot } from './store';
-import { createThemedStyles } from './theme';
 import { fontAssets } from './theme/fontAssets';
 
 interface AppProps {
@@ -44,7 +42,6 @@ function renderContent(snapshot: RuntimeSnapshot): ReactElement {
 
 /** The entry point starts `runtime` and provides the safe-area insets. */
 export function App({ runtime, device }: AppProps): ReactElement | null {
-  const styles = useStyles();
   const snapshot = useSyncExternalStore(runtime.subscribe, runtime.getSnapshot);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error, the app opens in the system font.
@@ -57,19 +54,14 @@ export function App({ runtime, device }: AppProps): ReactElement | null {
 
   if (areFontsPending) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <StatusBar style="auto" />
-      <KeyboardProvider>
-        <RuntimeContext value={runtime}>
-          <DeviceContext value={device}>
-            <I18nProvider>{renderContent(snapshot)}</I18nProvider>
-          </DeviceContext>
-        </RuntimeContext>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <RuntimeContext value={runtime}>
+      <DeviceContext value={device}>
+        <ThemeProvider>
+          <I18nProvider>
+            <RootView>{renderContent(snapshot)}</RootView>
+          </I18nProvider>
+        </ThemeProvider>
+      </DeviceContext>
+    </RuntimeContext>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  root: { flex: 1, backgroundColor: colors.page },
-}));

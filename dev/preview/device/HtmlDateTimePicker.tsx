@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useRef, type CSSProperties, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button } from '../../../apps/mobile/src/components';
 import { clampDate } from '../../../apps/mobile/src/device/dateTimePicker/clampDate';
 import type { DateTimePickerProps } from '../../../apps/mobile/src/device/dateTimePicker/DateTimePickerProps';
@@ -12,6 +13,7 @@ const INPUTS_BY_MODE = {
 
 export function HtmlDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, title, value, minimumDate, maximumDate, onConfirm, onCancel } = props;
+  const { t } = useTranslation();
   const theme = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
   const { type, format } = INPUTS_BY_MODE[mode];
@@ -34,7 +36,7 @@ export function HtmlDateTimePicker(props: DateTimePickerProps): ReactElement {
         max={maximumDate && dayjs(maximumDate).format(format)}
         style={getInputStyle(theme)}
       />
-      <Button label="Done" onPress={confirmSelection} />
+      <Button label={t('common.done')} onPress={confirmSelection} />
     </BottomSheet>
   );
 }

@@ -1,12 +1,11 @@
 import type { DeviceDependencies } from '../../../apps/mobile/src/device/DeviceDependencies';
+import { createPreferenceStore } from '../../../apps/mobile/src/preferences/createPreferenceStore';
 import { createPreviewMediaDevices } from '../media/createPreviewMediaDevices';
+import { browserAppearance } from './browserAppearance';
+import { browserLocaleSource } from './browserLocaleSource';
 import { browserLocationProvider } from './browserLocationProvider';
+import { browserPreferenceStorage } from './browserPreferenceStorage';
 import { HtmlDateTimePicker } from './HtmlDateTimePicker';
-
-function getDecimalSeparator(): string {
-  const parts = new Intl.NumberFormat(navigator.language).formatToParts(0.5);
-  return parts.find(({ type }) => type === 'decimal')?.value ?? '.';
-}
 
 export function createPreviewDevice(): DeviceDependencies {
   return {
@@ -15,7 +14,14 @@ export function createPreviewDevice(): DeviceDependencies {
     haptics: { playFeedback: () => undefined },
     openSettings: () =>
       window.alert('A phone opens its settings here. In a browser, use the site settings.'),
-    getDecimalSeparator,
+    preferences: createPreferenceStore({
+      storage: browserPreferenceStorage,
+      localeSource: browserLocaleSource,
+      logError: console.error,
+    }),
+    appearance: browserAppearance,
+    buildNumber: null,
+    logError: console.error,
     DateTimePicker: HtmlDateTimePicker,
   };
 }

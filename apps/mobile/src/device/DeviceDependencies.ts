@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { PreferenceStore } from '../preferences/createPreferenceStore';
+import type { AppAppearance } from './appearance/AppAppearance';
 import type { DateTimePickerProps } from './dateTimePicker/DateTimePickerProps';
 import type { Haptics } from './haptics/Haptics';
 import type { LocationProvider } from './location/LocationProvider';
@@ -11,7 +13,11 @@ export interface DeviceDependencies {
   haptics: Haptics;
   /** Opens this app's page in the system settings. Never throws. */
   openSettings: () => void;
-  /** The decimal separator of the phone's region, which its numeric keypad also uses. */
-  getDecimalSeparator: () => string;
+  preferences: PreferenceStore;
+  appearance: AppAppearance;
+  /** The build number of the installed binary, or null where there is none. */
+  buildNumber: string | null;
+  /** Receives each error that an error boundary catches. */
+  logError: (error: unknown) => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

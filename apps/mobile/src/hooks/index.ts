@@ -1,4 +1,5 @@
 export { useDevice } from '../providers/DeviceContext';
+export { useLocale } from '../providers/LocaleContext';
 export { useRuntime } from '../providers/RuntimeContext';
 export { useToast } from '../providers/ToastProvider';
 export * from './storeHooks';
@@ -7,6 +8,7 @@ export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useIsShortWindow';
 export * from './useLabelContext';
+export * from './usePreferences';
 export * from './usePullToRefresh';
 export * from './useQueueCommand';
 export * from './useQueuedFeedback';

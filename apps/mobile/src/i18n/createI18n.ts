@@ -3,6 +3,9 @@ import 'intl-pluralrules';
 import type { Tenant } from '@toeboard/shared';
 import { createInstance, type i18n } from 'i18next';
 import en from './en';
+import es from './es';
+import type { Language, Locale } from './locale';
+import { formatNumber } from './localeFormats';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,16 +13,28 @@ declare module 'i18next' {
   }
 }
 
+export const TRANSLATIONS: Record<Language, typeof en> = { en, es };
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Creates an initialised instance in which `terminology` overrides the default terms. */
-export function createI18n(terminology: Tenant['terminology'] = {}): i18n {
+export function createI18n(locale: Locale, terminology: Tenant['terminology'] = {}): i18n {
+  const { language } = locale;
+  const translation = TRANSLATIONS[language];
+  const terms = { ...translation.terms, ...terminology };
   const instance = createInstance();
   void instance.init({
-    lng: 'en',
-    fallbackLng: 'en',
+    lng: language,
+    fallbackLng: false,
     initAsync: false,
-    resources: { en: { translation: { ...en, terms: { ...en.terms, ...terminology } } } },
+    resources: { [language]: { translation: { ...translation, terms } } },
     // React Native renders strings as plain text, where HTML escapes would be visible.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('number', (value: number) => formatNumber(value, locale));
+  // For a term that starts the sentence in one language only.
+  instance.services.formatter?.add('capitalize', capitalizeText);
   return instance;
 }

@@ -1,9 +1,14 @@
 import { MEBIBYTE } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
+import { ENGLISH_LOCALE } from '../../../../test/support/locales';
 import { createI18n } from './createI18n';
 import { createFormatters, formatDuration, joinDetails } from './formatters';
 
-const formatters = createFormatters(createI18n().t, new Date('2027-01-08T10:00').getTime());
+const formatters = createFormatters(
+  createI18n(ENGLISH_LOCALE).t,
+  ENGLISH_LOCALE,
+  new Date('2027-01-08T10:00').getTime(),
+);
 
 describe('formatDateTime', () => {
   it.each([

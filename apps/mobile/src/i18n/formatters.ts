@@ -1,15 +1,21 @@
 import { MEBIBYTE } from '@toeboard/shared';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-
-/** An ISO 8601 timestamp, epoch milliseconds, or a `YYYY-MM-DD` date in the device's time zone. */
-type DateValue = string | number | Date;
+import type { Locale } from './locale';
+import {
+  formatDayAndMonth,
+  formatFullDate,
+  formatNumber,
+  formatTime,
+  type DateValue,
+} from './localeFormats';
 
 interface DateOptions {
   /** Gives "today" instead of "Today", for the middle of a sentence. */
   isInline?: boolean;
 }
 
+/** The examples are for English in the United Kingdom. */
 export interface Formatters {
   /** "Today", "7 Jan", or "7 Jan 2025" in another year. */
   formatDate: (value: DateValue, options?: DateOptions) => string;
@@ -21,6 +27,8 @@ export interface Formatters {
   formatDateTime: (value: DateValue, options?: DateOptions) => string;
   /** "09:12" today, and otherwise as `formatDate`. */
   formatTimeOrDate: (value: DateValue) => string;
+  /** "1,234.5". */
+  formatNumber: (value: number) => string;
   /** "3.6 MB". */
   formatSize: (sizeBytes: number) => string;
 }
@@ -31,20 +39,15 @@ const RELATIVE_DAYS = [
   { offset: 1, name: 'tomorrow' },
 ] as const;
 
-/** "09:12". */
-function formatTime(value: DateValue): string {
-  return dayjs(value).format('HH:mm');
-}
-
 /** "0:18". */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-/** "3.6" or "100". Rounds up, so that a file over a limit never reads as equal to it. */
-export function formatMegabytes(sizeBytes: number): string {
-  return String(Math.ceil((sizeBytes * 10) / MEBIBYTE) / 10);
+/** Rounds up to a tenth, so that a file over a limit never reads as equal to it. */
+export function convertToMegabytes(sizeBytes: number): number {
+  return Math.ceil((sizeBytes * 10) / MEBIBYTE) / 10;
 }
 
 /** "Near miss · North Yard · 09:12". Absent parts are skipped. */
@@ -52,17 +55,20 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
   return parts.filter(Boolean).join(' · ');
 }
 
-export function createFormatters(t: TFunction, currentTimeMs: number): Formatters {
+export function createFormatters(t: TFunction, locale: Locale, currentTimeMs: number): Formatters {
   const now = dayjs(currentTimeMs);
 
   function formatCalendarDate(value: DateValue): string {
-    return dayjs(value).format(now.isSame(value, 'year') ? 'D MMM' : 'D MMM YYYY');
+    return now.isSame(value, 'year')
+      ? formatDayAndMonth(value, locale)
+      : formatFullDate(value, locale);
   }
 
   function formatDate(value: DateValue, { isInline }: DateOptions = {}): string {
     const day = RELATIVE_DAYS.find(({ offset }) => now.add(offset, 'day').isSame(value, 'day'));
     if (day) return t(`common.${isInline ? 'inlineDay' : 'day'}.${day.name}`);
-    return formatCalendarDate(value);
+    const date = formatCalendarDate(value);
+    return isInline ? t('common.inlineDate', { date }) : date;
   }
 
   function formatDayAndDate(value: DateValue): string {
@@ -76,8 +82,10 @@ export function createFormatters(t: TFunction, currentTimeMs: number): Formatter
     formatCalendarDate,
     formatDayAndDate,
     formatDateTime: (value, options) =>
-      t('common.dateTime', { date: formatDate(value, options), time: formatTime(value) }),
-    formatTimeOrDate: (value) => (now.isSame(value, 'day') ? formatTime(value) : formatDate(value)),
-    formatSize: (sizeBytes) => t('common.megabytes', { value: formatMegabytes(sizeBytes) }),
+      t('common.dateTime', { date: formatDate(value, options), time: formatTime(value, locale) }),
+    formatTimeOrDate: (value) =>
+      now.isSame(value, 'day') ? formatTime(value, locale) : formatDate(value),
+    formatNumber: (value) => formatNumber(value, locale),
+    formatSize: (sizeBytes) => t('common.megabytes', { value: convertToMegabytes(sizeBytes) }),
   };
 }

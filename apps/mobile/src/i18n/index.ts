@@ -1,4 +1,4 @@
-export { formatDuration, formatMegabytes, joinDetails } from './formatters';
+export { formatDuration, convertToMegabytes, joinDetails } from './formatters';
 export type { Formatters } from './formatters';
 export * from './listMediaCounts';
 export type { Terms } from './terms';

@@ -1,12 +1,14 @@
 import type { TenantConfig } from '@toeboard/shared';
 import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';
+import type { Locale } from './locale';
 import type { Terms } from './terms';
 
 /** What a function needs to describe a record in the user's words, for a screen or for a PDF. */
 export interface LabelContext
   extends Terms, Pick<Formatters, 'formatDate' | 'formatDayAndDate' | 'formatDateTime'> {
   t: TFunction;
+  locale: Locale;
   config: TenantConfig | null;
 }
 

@@ -1,7 +1,9 @@
 import type { Tenant } from '@toeboard/shared';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { createI18n } from '../i18n/createI18n';
+import { useDevice } from './DeviceContext';
+import { LocaleContext } from './LocaleContext';
 
 interface I18nProviderProps {
   terminology?: Tenant['terminology'];
@@ -9,6 +11,12 @@ interface I18nProviderProps {
 }
 
 export function I18nProvider({ terminology, children }: I18nProviderProps): ReactElement {
-  const i18n = useMemo(() => createI18n(terminology), [terminology]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  const { preferences } = useDevice();
+  const locale = useSyncExternalStore(preferences.subscribe, preferences.getLocale);
+  const i18n = useMemo(() => createI18n(locale, terminology), [locale, terminology]);
+  return (
+    <LocaleContext value={locale}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LocaleContext>
+  );
 }

@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './colors';
+import { createContext, useContext } from 'react';
+import { lightTheme, type Theme } from './colors';
+
+export const ThemeContext = createContext<Theme>(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }

@@ -1,7 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
-import { createI18n } from '../../i18n/createI18n';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderWithProviders } from '../../../../../test/support/jest/renderWithProviders';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -12,10 +11,8 @@ const TOMORROW = new Date(2027, 2, 16);
 
 function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(
-    <I18nextProvider i18n={createI18n()}>
-      <IosDateTimePicker mode="date" title="Due date" value={TODAY} {...callbacks} {...overrides} />
-    </I18nextProvider>,
+  renderWithProviders(
+    <IosDateTimePicker mode="date" title="Due date" value={TODAY} {...callbacks} {...overrides} />,
   );
   return callbacks;
 }

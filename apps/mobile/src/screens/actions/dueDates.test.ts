@@ -1,13 +1,14 @@
 import { getLocalDate } from '@toeboard/shared';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildAction, buildRuleContext } from '../../../../../test/support/builders';
+import { ENGLISH_LOCALE } from '../../../../../test/support/locales';
 import { startSignedInApp } from '../../../../../test/support/runtime';
 import { findServerAction, raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import { createI18n } from '../../i18n/createI18n';
 import { createFormatters } from '../../i18n/formatters';
 import { countOverdueDays } from './dueDates';
 
-const { t } = createI18n();
+const { t } = createI18n(ENGLISH_LOCALE);
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -44,7 +45,7 @@ describe.each([
     [15, 'Today, 15 Mar'],
     [16, 'Yesterday, 15 Mar'],
   ])('is shown on %i March as "%s"', (day, expectedText) => {
-    const { formatDayAndDate } = createFormatters(t, getLocalTimeMs(day, 23, 30));
+    const { formatDayAndDate } = createFormatters(t, ENGLISH_LOCALE, getLocalTimeMs(day, 23, 30));
     expect(formatDayAndDate(dueDate)).toBe(expectedText);
   });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { IconButton } from '../../components';
-import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
+import { useAppDispatch, useAppSelector, useLocale, useToast } from '../../hooks';
 import { logError, selectRecord } from '../../store';
 import { sizes, spacing, useTheme } from '../../theme';
 import { shareRecordPdf } from './pdf/shareRecordPdf';
@@ -12,6 +12,7 @@ import { useShareTask } from './useShareTask';
 /** A header button. It renders nothing unless `recordId` names a cached report or inspection. */
 export function SharePdfButton({ recordId }: { recordId: string }): ReactElement | null {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { tones } = useTheme();
   const { showToast } = useToast();
   const dispatch = useAppDispatch();
@@ -40,7 +41,7 @@ export function SharePdfButton({ recordId }: { recordId: string }): ReactElement
     <IconButton
       icon={SHARE_ICON}
       label={t('sharing.pdf.share')}
-      onPress={() => runTask((signal) => dispatch(shareRecordPdf(t, subject, signal)))}
+      onPress={() => runTask((signal) => dispatch(shareRecordPdf({ t, locale }, subject, signal)))}
       style={styles.button}
     />
   );

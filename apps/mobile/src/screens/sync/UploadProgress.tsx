@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { formatMegabytes, useFormatters } from '../../i18n';
+import { convertToMegabytes, useFormatters } from '../../i18n';
 import { selectActiveSentBytes } from '../../store';
 import type { UploadItem } from '../../sync/queueItem';
 
@@ -17,7 +17,7 @@ export function UploadProgressText({ item }: { item: UploadItem }): string {
   const { formatSize } = useFormatters();
   const sentBytes = useSentBytes(item);
   return t(`sync.card.sendingFile.${item.payload.kind}`, {
-    sent: formatMegabytes(sentBytes),
+    sent: convertToMegabytes(sentBytes),
     total: formatSize(item.payload.size_bytes),
   });
 }

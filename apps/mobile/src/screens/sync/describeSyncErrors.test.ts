@@ -1,10 +1,11 @@
 import type { MediaKind } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
+import { ENGLISH_LOCALE } from '../../../../../test/support/locales';
 import { createI18n } from '../../i18n/createI18n';
 import type { QueueItem, SyncError } from '../../sync/queueItem';
 import { describeSyncErrors } from './describeSyncErrors';
 
-const { t } = createI18n({ site: 'Pit' });
+const { t } = createI18n(ENGLISH_LOCALE, { site: 'Pit' });
 
 const answerLabels = new Map([['treatment', 'Treatment given']]);
 

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { ENGLISH_LOCALE } from '../../../../../test/support/locales';
 import { createI18n } from '../../i18n/createI18n';
 import { formatRetryDelay } from './formatRetryDelay';
 
@@ -10,5 +11,5 @@ it.each([
   [61_000, 'Next in 2 min'],
   [30 * 60_000 + 900, 'Next in 30 min'],
 ])('formats a retry delay of %i ms as "%s"', (delayMs, expectedText) => {
-  expect(formatRetryDelay(createI18n().t, delayMs)).toBe(expectedText);
+  expect(formatRetryDelay(createI18n(ENGLISH_LOCALE).t, delayMs)).toBe(expectedText);
 });

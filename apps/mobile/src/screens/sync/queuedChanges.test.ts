@@ -5,12 +5,13 @@ import {
   buildReportInput,
   buildRuleContext,
 } from '../../../../../test/support/builders';
+import { ENGLISH_LOCALE } from '../../../../../test/support/locales';
 import { createI18n } from '../../i18n/createI18n';
 import type { WriteItem } from '../../sync/queueItem';
 import { summarizeChanges } from './queuedChanges';
 import { listWrittenText } from './writtenText';
 
-const { t } = createI18n({ action: 'Task' });
+const { t } = createI18n(ENGLISH_LOCALE, { action: 'Task' });
 const context = buildRuleContext();
 
 function buildUpsert(table: WriteItem['table'], payload: object) {

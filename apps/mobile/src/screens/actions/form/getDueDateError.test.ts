@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { ENGLISH_LOCALE } from '../../../../../../test/support/locales';
 import { createI18n } from '../../../i18n/createI18n';
 import { getDueDateError } from './getDueDateError';
 
-const { t } = createI18n();
+const { t } = createI18n(ENGLISH_LOCALE);
 
 describe('getDueDateError on 15 March', () => {
   it.each([

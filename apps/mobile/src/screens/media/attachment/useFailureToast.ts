@@ -1,7 +1,7 @@
 import { LIMITS } from '@toeboard/shared';
 import { useTranslation } from 'react-i18next';
 import { useDevice, useToast } from '../../../hooks';
-import { formatMegabytes } from '../../../i18n';
+import { convertToMegabytes } from '../../../i18n';
 import type { MediaFailure } from './attachmentCommands';
 
 interface FailureToast {
@@ -16,7 +16,7 @@ interface FailureToast {
 const LIMIT_VALUES = {
   maxCount: LIMITS.mediaPerParent,
   maxSeconds: LIMITS.videoDurationMs / 1000,
-  maxMegabytes: formatMegabytes(LIMITS.videoBytes),
+  maxMegabytes: convertToMegabytes(LIMITS.videoBytes),
 };
 
 export function useFailureToast(): FailureToast {

@@ -2,7 +2,7 @@ import { diffAnswers, type Report, type TemplateField } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDevice, type QueueCommand } from '../../../hooks';
+import { useLocale, type QueueCommand } from '../../../hooks';
 import { enqueueUpdate } from '../../../store';
 import { EditFormScreen } from '../../forms';
 import { AnswerField } from '../fields/AnswerField';
@@ -24,7 +24,7 @@ export function AnswersForm({
 }: AnswersFormProps): ReactElement {
   const { id, title, answers: initialAnswers } = initialReport;
   const { t } = useTranslation();
-  const { getDecimalSeparator } = useDevice();
+  const { decimalSeparator } = useLocale();
   const disabledReason = useEditDisabledReason(id, 'answers');
   const form = useForm<AnswerFormValues>({
     mode: 'onTouched',
@@ -32,7 +32,7 @@ export function AnswersForm({
   });
 
   function buildCommand(values: AnswerFormValues): QueueCommand | null {
-    const parsedAnswers = parseAnswers(templateFields, values.answers, getDecimalSeparator());
+    const parsedAnswers = parseAnswers(templateFields, values.answers, decimalSeparator);
     const answers = diffAnswers(initialAnswers, parsedAnswers);
     if (Object.keys(answers).length === 0) return null;
     return enqueueUpdate({ table: 'reports', id, fields: { answers } });

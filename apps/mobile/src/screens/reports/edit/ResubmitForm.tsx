@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useDevice, useQueuedFeedback } from '../../../hooks';
+import { useAppDispatch, useDevice, useLocale, useQueuedFeedback } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { removeReportMedia, resubmitReportDraft } from '../../../store';
 import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../../forms';
@@ -23,7 +23,8 @@ export function ResubmitForm(options: DraftFormOptions): ReactElement {
   const { getInlineTerm } = useTerms();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { haptics, getDecimalSeparator } = useDevice();
+  const { haptics } = useDevice();
+  const { decimalSeparator } = useLocale();
   const showQueuedFeedback = useQueuedFeedback();
   const initialReport = useInitialReport(initialDraft.record_id);
   const disabledReason = useDraftDisabledReason(initialDraft, 'content');
@@ -33,7 +34,7 @@ export function ResubmitForm(options: DraftFormOptions): ReactElement {
   async function enqueueResubmission(values: ReportFormValues): Promise<void> {
     if (!initialReport) throw new Error(`report ${initialDraft.record_id} is not cached`);
     const { status_version } = initialReport;
-    const answers = parseAnswers(templateFields, values.answers, getDecimalSeparator());
+    const answers = parseAnswers(templateFields, values.answers, decimalSeparator);
     const outcome = await dispatch(resubmitReportDraft(draftId, { answers, status_version }));
     if (outcome === 'duplicate') return;
     showQueuedFeedback(t('reportDetail.history.resubmit'));

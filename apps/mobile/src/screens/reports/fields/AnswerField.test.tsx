@@ -33,7 +33,7 @@ describe('a number field', () => {
     ['-4', '.', -4],
   ])('submits %j with decimal separator %j as %d', async (text, decimalSeparator, answer) => {
     const app = await renderFilledForm([buildField('number')]);
-    app.device.decimalSeparator = decimalSeparator;
+    act(() => app.device.setSystemLocale({ decimalSeparator }));
 
     await enterText('Question', text);
 
@@ -56,7 +56,7 @@ describe('a number field', () => {
 
   it('shows and submits a stored number unchanged in a decimal-comma region', async () => {
     const app = await renderApp();
-    app.device.decimalSeparator = ',';
+    act(() => app.device.setSystemLocale({ decimalSeparator: ',' }));
     await changeNearMissTemplate(app, [buildField('number')]);
     const values = { site_id: getSiteId(app, 'Depot'), answers: { answer: 1.125 } };
     await app.dispatch(updateReportDraft(await createDraft(app, REPORT_TITLE), values));

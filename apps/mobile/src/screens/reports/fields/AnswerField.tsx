@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, LimitedTextField } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { useLocale } from '../../../hooks';
 import type { AnswerFormValues } from './answerValues';
 import { ChoiceField } from './ChoiceField';
 import { getAnswerError, textAnswerSchema } from './fieldErrors';
@@ -18,10 +18,10 @@ interface AnswerFieldProps {
 /** One template field. It works in any form whose values include `AnswerFormValues`. */
 export function AnswerField({ field, index }: AnswerFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { getDecimalSeparator } = useDevice();
+  const { decimalSeparator } = useLocale();
   const controller = useController<AnswerFormValues, `answers.${number}`>({
     name: `answers.${index}`,
-    rules: { validate: (answer) => getAnswerError(t, field, answer, getDecimalSeparator()) },
+    rules: { validate: (answer) => getAnswerError(t, field, answer, decimalSeparator) },
   });
   const { value, onChange, onBlur } = controller.field;
   const text = typeof value === 'string' ? value : '';
@@ -47,7 +47,7 @@ export function AnswerField({ field, index }: AnswerFieldProps): ReactElement {
       return (
         <NumberField
           {...fieldProps}
-          value={typeof value === 'number' ? formatNumberInput(value, getDecimalSeparator()) : text}
+          value={typeof value === 'number' ? formatNumberInput(value, decimalSeparator) : text}
           onChangeText={onChange}
           onBlur={onBlur}
         />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
-import { useAppDispatch, useDevice } from '../../../hooks';
+import { useAppDispatch, useDevice, useLocale } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { submitReportDraft } from '../../../store';
 import { useDraftSubmission, type DraftSubmission } from '../../forms';
@@ -14,11 +14,12 @@ export function useReportSubmission(
 ): DraftSubmission {
   const navigation = useNavigation<RootStackScreenProps<'ReportForm'>['navigation']>();
   const dispatch = useAppDispatch();
-  const { haptics, getDecimalSeparator } = useDevice();
+  const { haptics } = useDevice();
+  const { decimalSeparator } = useLocale();
   const showDeliveryToasts = useDeliveryToasts(initialDraft.id, initialDraft.type);
 
   async function enqueueReport(values: ReportFormValues): Promise<void> {
-    const fields = buildReportFields(values, templateFields, getDecimalSeparator());
+    const fields = buildReportFields(values, templateFields, decimalSeparator);
     const outcome = await dispatch(submitReportDraft(initialDraft.id, fields));
     if (outcome === 'duplicate') return;
     haptics.playFeedback('success');

@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { useLocale } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { NumberField } from '../fields/NumberField';
 import { parseCoordinate, type ReportLocation } from './coordinates';
@@ -22,12 +22,12 @@ const MIN_FIELD_WIDTH = 130;
 
 export function CoordinatesForm({ location, onEdit, onSave }: CoordinatesFormProps): ReactElement {
   const { t } = useTranslation();
-  const { getDecimalSeparator } = useDevice();
+  const { decimalSeparator } = useLocale();
   const { fontScale } = useWindowDimensions();
 
   function formatCoordinate(degrees: number | undefined): string {
     if (degrees === undefined) return '';
-    return formatNumberInput(Number(degrees.toFixed(DECIMAL_PLACE_COUNT)), getDecimalSeparator());
+    return formatNumberInput(Number(degrees.toFixed(DECIMAL_PLACE_COUNT)), decimalSeparator);
   }
 
   const { control, formState, handleSubmit } = useForm({

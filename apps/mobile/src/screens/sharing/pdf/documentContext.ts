@@ -4,12 +4,13 @@ import {
   type TenantConfig,
   type User,
 } from '@toeboard/shared';
-import dayjs from 'dayjs';
-import type { TFunction } from 'i18next';
 import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
 import type { LabelContext } from '../../../i18n/labelContext';
+import { formatFullDate, formatTimeInZone } from '../../../i18n/localeFormats';
 import { createTerms } from '../../../i18n/terms';
 import type { EmbeddedPhoto } from './embedPhotos';
+
+export type DocumentLanguage = Pick<LabelContext, 't' | 'locale'>;
 
 export interface DocumentContext extends LabelContext {
   config: TenantConfig;
@@ -26,17 +27,15 @@ export interface DocumentContext extends LabelContext {
 }
 
 /** A document is read later and elsewhere, so dates are absolute and in the tenant's zone. */
-export function createDocumentLabels(t: TFunction, config: TenantConfig): LabelContext {
+export function createDocumentLabels(
+  { t, locale }: DocumentLanguage,
+  config: TenantConfig,
+): LabelContext {
   const timeZone = getTenantTimeZone(config);
-  const timeFormat = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-  const formatDate: LabelContext['formatDate'] = (date) => dayjs(date).format('D MMM YYYY');
+  const formatDate: LabelContext['formatDate'] = (date) => formatFullDate(date, locale);
   return {
     t,
+    locale,
     config,
     ...createTerms(t),
     formatDate,
@@ -45,7 +44,7 @@ export function createDocumentLabels(t: TFunction, config: TenantConfig): LabelC
       const instant = new Date(value);
       return t('common.dateTime', {
         date: formatDate(getDateInTimeZone(instant.toISOString(), timeZone)),
-        time: timeFormat.format(instant),
+        time: formatTimeInZone(instant, locale, timeZone),
       });
     },
   };

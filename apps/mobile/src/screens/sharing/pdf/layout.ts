@@ -45,14 +45,14 @@ function renderFact({ label, value }: Fact): Html {
 
 /** The content security policy stops the web view from running a script or making a request. */
 export function renderDocument(context: DocumentContext, content: DocumentContent): Html {
-  const { t, config, user, createdAt, warnings, formatDateTime } = context;
+  const { t, locale, config, user, createdAt, warnings, formatDateTime } = context;
   const footerText = t('sharing.pdf.footer', {
     name: user.name,
     time: formatDateTime(createdAt),
     timeZone: getTenantTimeZone(config).replaceAll('_', ' '),
   });
   return html`<!doctype html>
-    <html lang="en-GB">
+    <html lang="${locale.languageTag}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -10,6 +10,7 @@ import {
   seedInspection,
 } from '../../../../../../test/support/inspectionFixtures';
 import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
+import { ENGLISH_LOCALE } from '../../../../../../test/support/locales';
 import { startSignedInApp, type HeadlessApp } from '../../../../../../test/support/runtime';
 import { refreshApp } from '../../../../../../test/support/runtime/inspectionFlows';
 import { seedAction } from '../../../../../../test/support/workFixtures';
@@ -22,9 +23,9 @@ const MARKUP = '<script>alert(1)</script>';
 const ESCAPED_MARKUP = '&#60;script&#62;alert(1)&#60;/script&#62;';
 
 async function sharePdf(app: HeadlessApp, recordId: string, signal = new AbortController().signal) {
-  const { t } = createI18n(selectConfig(app.state)!.tenant.terminology);
+  const { t } = createI18n(ENGLISH_LOCALE, selectConfig(app.state)!.tenant.terminology);
   const subject = selectRecord(app.state, recordId) as PrintableRecord;
-  await app.store.dispatch(shareRecordPdf(t, subject, signal));
+  await app.store.dispatch(shareRecordPdf({ t, locale: ENGLISH_LOCALE }, subject, signal));
   const { fileName = '', content = '' } = app.phone.sharing.files.at(-1) ?? {};
   return {
     fileName,

@@ -6,7 +6,6 @@ import {
   type Media,
   type TenantConfig,
 } from '@toeboard/shared';
-import type { TFunction } from 'i18next';
 import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
 import {
   findRecordTitle,
@@ -21,7 +20,11 @@ import {
   type AppThunk,
 } from '../../../store';
 import { buildFileName } from '../buildFileName';
-import { createDocumentLabels, type DocumentContext } from './documentContext';
+import {
+  createDocumentLabels,
+  type DocumentContext,
+  type DocumentLanguage,
+} from './documentContext';
 import { embedPhotos } from './embedPhotos';
 import { buildInspectionContent } from './inspectionDocument';
 import { renderDocument } from './layout';
@@ -61,7 +64,7 @@ function loadAllActions(recordId: string, signal: AbortSignal): AppThunk<Promise
 }
 
 function loadDocumentContext(
-  t: TFunction,
+  language: DocumentLanguage,
   subject: PrintableRecord,
   signal: AbortSignal,
 ): AppThunk<Promise<DocumentContext>> {
@@ -75,7 +78,8 @@ function loadDocumentContext(
     const config = selectConfig(state);
     if (!config) throw new Error('a PDF needs the cached configuration');
     const user = selectUser(state);
-    const labels = createDocumentLabels(t, config);
+    const labels = createDocumentLabels(language, config);
+    const { t } = labels;
     const createdAt = getTimestamp();
     const sources = table === 'reports' ? [record] : record.answers;
     const count = [...photosById.values()].filter((photo) => 'omissionReason' in photo).length;
@@ -105,12 +109,12 @@ function loadDocumentContext(
 
 /** Opens the share sheet with a PDF of the record, unless `signal` aborts first. */
 export function shareRecordPdf(
-  t: TFunction,
+  language: DocumentLanguage,
   subject: PrintableRecord,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { sharing }) => {
-    const context = await dispatch(loadDocumentContext(t, subject, signal));
+    const context = await dispatch(loadDocumentContext(language, subject, signal));
     if (signal.aborted) return;
     const content =
       subject.table === 'reports'
