@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, so the polyfill must load before i18next.
 import 'intl-pluralrules';
-import type { Tenant } from '@toeboard/shared';
+import { formatNumberInput, type Tenant } from '@toeboard/shared';
 import { createInstance, type i18n } from 'i18next';
 import en from './en';
 import es from './es';
@@ -33,8 +33,11 @@ export function createI18n(locale: Locale, terminology: Tenant['terminology'] = 
     // React Native renders strings as plain text, where HTML escapes would be visible.
     interpolation: { escapeValue: false },
   });
-  instance.services.formatter?.add('number', (value: number) => formatNumber(value, locale));
+  const { formatter } = instance.services;
+  formatter?.add('number', (value: number) => formatNumber(value, locale));
+  // For an answer, which can be a year or a serial number.
+  formatter?.add('ungrouped', (value: number) => formatNumberInput(value, locale.decimalSeparator));
   // For a term that starts the sentence in one language only.
-  instance.services.formatter?.add('capitalize', capitalizeText);
+  formatter?.add('capitalize', capitalizeText);
   return instance;
 }

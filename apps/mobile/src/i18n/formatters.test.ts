@@ -1,14 +1,12 @@
 import { MEBIBYTE } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
-import { ENGLISH_LOCALE } from '../../../../test/support/locales';
+import { ENGLISH_LOCALE, SPANISH_LOCALE } from '../../../../test/support/locales';
 import { createI18n } from './createI18n';
 import { createFormatters, formatDuration, joinDetails } from './formatters';
 
-const formatters = createFormatters(
-  createI18n(ENGLISH_LOCALE).t,
-  ENGLISH_LOCALE,
-  new Date('2027-01-08T10:00').getTime(),
-);
+const CURRENT_TIME_MS = new Date('2027-01-08T10:00').getTime();
+
+const formatters = createFormatters(createI18n(ENGLISH_LOCALE).t, ENGLISH_LOCALE, CURRENT_TIME_MS);
 
 describe('formatDateTime', () => {
   it.each([
@@ -53,6 +51,25 @@ describe('formatSize', () => {
     [100 * MEBIBYTE + 1, '100.1 MB'],
   ])('formats %i bytes as "%s"', (sizeBytes, expectedText) => {
     expect(formatters.formatSize(sizeBytes)).toBe(expectedText);
+  });
+});
+
+describe('in Spanish', () => {
+  const { formatDate, formatSize } = createFormatters(
+    createI18n(SPANISH_LOCALE).t,
+    SPANISH_LOCALE,
+    CURRENT_TIME_MS,
+  );
+
+  it.each([
+    ['2027-01-09', 'mañana'],
+    ['2027-01-15', 'el 15 ene'],
+  ])('formats %s as "%s" inside a sentence', (date, expectedText) => {
+    expect(formatDate(date, { isInline: true })).toBe(expectedText);
+  });
+
+  it("formats a size with the region's decimal separator", () => {
+    expect(formatSize(3_770_000)).toBe('3,6 MB');
   });
 });
 

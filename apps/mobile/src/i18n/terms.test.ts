@@ -1,6 +1,6 @@
 import { terminologyKeySchema } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
-import { ENGLISH_LOCALE } from '../../../../test/support/locales';
+import { ENGLISH_LOCALE, SPANISH_LOCALE } from '../../../../test/support/locales';
 import { createI18n } from './createI18n';
 import { createTerms } from './terms';
 
@@ -40,6 +40,12 @@ describe('tenant terminology', () => {
 });
 
 describe('interpolation', () => {
+  it('capitalises a term that starts a translated sentence', () => {
+    const text = createI18n(SPANISH_LOCALE).t('insights.stats.open', { actions: 'órdenes HSE' });
+
+    expect(text).toBe('Órdenes HSE pendientes');
+  });
+
   it.each(TEXTS_WITH_SYNTAX)('keeps the value %s as plain text', (value) => {
     const text = createI18n(ENGLISH_LOCALE).t('common.dateTime', { date: value, time: '09:12' });
 

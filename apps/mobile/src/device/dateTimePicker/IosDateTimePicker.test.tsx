@@ -1,5 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeDevice } from '../../../../../dev/fakes/device/createFakeDevice';
 import { renderWithProviders } from '../../../../../test/support/jest/renderWithProviders';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -9,10 +10,11 @@ jest.mock('@react-native-community/datetimepicker', () => 'NativeDateTimePicker'
 const TODAY = new Date(2027, 2, 15);
 const TOMORROW = new Date(2027, 2, 16);
 
-function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
+function renderPicker(overrides: Partial<DateTimePickerProps> = {}, device = createFakeDevice()) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   renderWithProviders(
     <IosDateTimePicker mode="date" title="Due date" value={TODAY} {...callbacks} {...overrides} />,
+    { device },
   );
   return callbacks;
 }
@@ -59,4 +61,16 @@ it('limits an earlier initial value to minimumDate', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm).toHaveBeenCalledWith(TOMORROW);
+});
+
+it.each([
+  ['es', 'es-GB'],
+  ['system', undefined],
+] as const)('maps the language preference %s to the locale %s', (language, expectedLocale) => {
+  const device = createFakeDevice();
+  device.preferences.setPreferences({ language });
+
+  renderPicker({}, device);
+
+  expect(getNativePicker().props.locale).toBe(expectedLocale);
 });

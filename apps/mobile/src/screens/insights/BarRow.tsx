@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components';
+import { useLocale } from '../../hooks';
+import { formatNumber } from '../../i18n/localeFormats';
 import { createThemedStyles, radii, spacing, useTheme, type Tone } from '../../theme';
 
 interface BarRowProps {
@@ -15,9 +17,10 @@ interface BarRowProps {
 export function BarRow({ label, caption, count, maxCount, tone }: BarRowProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].foreground;
+  const countText = formatNumber(count, useLocale());
   const name = caption ? `${label}, ${caption}` : label;
   return (
-    <View accessible role="img" aria-label={`${name}: ${count}`} style={styles.row}>
+    <View accessible role="img" aria-label={`${name}: ${countText}`} style={styles.row}>
       <View style={styles.header}>
         <View style={styles.text}>
           <AppText variant="label">{label}</AppText>
@@ -27,7 +30,7 @@ export function BarRow({ label, caption, count, maxCount, tone }: BarRowProps): 
             </AppText>
           )}
         </View>
-        <AppText variant="bodyStrong">{count}</AppText>
+        <AppText variant="bodyStrong">{countText}</AppText>
       </View>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${(100 * count) / maxCount}%`, backgroundColor }]} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Divider } from '../../components';
-import { joinDetails } from '../../i18n';
+import { joinDetails, useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { MatrixGrid } from '../reports/severity/MatrixGrid';
 import { ChartCard } from './ChartCard';
@@ -17,6 +17,7 @@ interface RiskMatrixCardProps {
 
 export function RiskMatrixCard({ matrix, reports }: RiskMatrixCardProps): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { total_count, unrated_count, matrix_cells } = reports;
   const title = t('insights.risk.title');
   if (matrix_cells.length === 0)
@@ -47,7 +48,7 @@ export function RiskMatrixCard({ matrix, reports }: RiskMatrixCardProps): ReactE
               tone="neutral"
             >{`  ${t('insights.risk.scores', { min: band.min, max: band.max })}`}</AppText>
           </AppText>
-          <AppText variant="bodyStrong">{reportCount}</AppText>
+          <AppText variant="bodyStrong">{formatNumber(reportCount)}</AppText>
         </View>
       ))}
     </ChartCard>

@@ -9,16 +9,17 @@ import { StyleSheet, View } from 'react-native';
 import { RECORD_APPEARANCE } from '../../components';
 import { useLabelContext } from '../../hooks';
 import type { LabelContext } from '../../i18n/labelContext';
+import { formatNumber } from '../../i18n/localeFormats';
 import { spacing } from '../../theme';
 import { calculateOnTimePercentage, countDueInspections } from './insightTotals';
 import { StatCard, type Statistic } from './StatCard';
 
-function describeReports({ t }: LabelContext, reports: ReportInsights): Statistic {
+function describeReports({ t, locale }: LabelContext, reports: ReportInsights): Statistic {
   return {
     icon: 'document-text',
     tone: 'info',
     label: t('insights.stats.reports'),
-    value: String(reports.total_count),
+    value: formatNumber(reports.total_count, locale),
     caption: t('insights.stats.inPeriod'),
   };
 }
@@ -35,27 +36,30 @@ function describeInspections(
   return {
     ...RECORD_APPEARANCE.inspection,
     label: t('insights.stats.onTime', { inspections: getTerm('inspections') }),
-    value: percentage === null ? '–' : `${percentage}%`,
+    value: percentage === null ? '–' : t('common.percentage', { value: percentage }),
     caption: percentage === null ? t('insights.stats.noneDue') : t('insights.stats.ofDue', counts),
   };
 }
 
 /** Includes the actions raised before the period, so that a short period hides no open work. */
-function describeActions({ t, getInlineTerm }: LabelContext, actions: ActionInsights): Statistic[] {
+function describeActions(
+  { t, locale, getInlineTerm }: LabelContext,
+  actions: ActionInsights,
+): Statistic[] {
   const terms = { actions: getInlineTerm('actions') };
   const overdueCount = actions.overdue_count + actions.earlier_overdue_count;
   return [
     {
       ...RECORD_APPEARANCE.action,
       label: t('insights.stats.open', terms),
-      value: String(actions.open_count + actions.earlier_open_count),
+      value: formatNumber(actions.open_count + actions.earlier_open_count, locale),
       caption: t('insights.stats.earlier', { count: actions.earlier_open_count }),
     },
     {
       icon: 'alarm',
       tone: overdueCount > 0 ? 'danger' : 'neutral',
       label: t('insights.stats.overdue', terms),
-      value: String(overdueCount),
+      value: formatNumber(overdueCount, locale),
       caption: t('insights.stats.earlier', { count: actions.earlier_overdue_count }),
     },
   ];

@@ -18,7 +18,7 @@ export function WeeklyReportsCard({
 }: WeeklySeries): ReactElement {
   const { t } = useTranslation();
   const { getTerm } = useTerms();
-  const { formatCalendarDate } = useFormatters();
+  const { formatCalendarDate, formatNumber } = useFormatters();
   const weekLabels = weekStarts.map((weekStart) => formatCalendarDate(weekStart));
   const lastLabel = endsWithCurrentWeek ? t('insights.weekly.currentWeek') : weekLabels.at(-1);
   const axisLabels = weekLabels.length > 1 ? [weekLabels[0], lastLabel] : [lastLabel];
@@ -38,7 +38,7 @@ export function WeeklyReportsCard({
           <AppText variant="label" style={styles.seriesName}>
             {getTerm(type)}
           </AppText>
-          <AppText variant="heading">{totalCount}</AppText>
+          <AppText variant="heading">{formatNumber(totalCount)}</AppText>
         </View>
         <TrendLine counts={counts} tone={RECORD_APPEARANCE[type].tone} />
       </View>

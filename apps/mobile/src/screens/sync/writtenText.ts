@@ -40,7 +40,7 @@ export function listWrittenText(
   const entries = item.op === 'upsert' ? listUpsertEntries(item) : listTransitionEntries(item);
   return entries.flatMap(([path, value]) => {
     const label = findFieldLabel(t, path, answerLabels);
-    const text = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
-    return label && text ? [{ label, text }] : [];
+    const text = typeof value === 'number' ? t('common.numericAnswer', { value }) : value;
+    return label && text && typeof text === 'string' ? [{ label, text }] : [];
   });
 }

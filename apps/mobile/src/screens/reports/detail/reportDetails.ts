@@ -27,6 +27,7 @@ export function formatAnswer(
   answer: FieldValue,
 ): string {
   if (typeof answer === 'boolean') return t(`reportDetail.details.${answer ? 'yes' : 'no'}`);
+  if (typeof answer === 'number') return t('common.numericAnswer', { value: answer });
   return field.kind === 'date' ? formatDate(String(answer)) : String(answer);
 }
 
