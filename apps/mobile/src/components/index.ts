@@ -36,6 +36,7 @@ export * from './ScreenFooter';
 export * from './ScreenHeader';
 export * from './SectionHeading';
 export * from './select/FilterSelect';
+export * from './select/OptionList';
 export * from './select/SelectField';
 export * from './select/selectProps';
 export * from './SessionEndedNotice';

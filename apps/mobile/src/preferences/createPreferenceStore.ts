@@ -2,12 +2,9 @@ import { z } from 'zod';
 import { LANGUAGES, resolveLocale, type Locale, type SystemLocale } from '../i18n/locale';
 import type { Unsubscribe } from '../store/dependencies';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
-
 const preferencesSchema = z.object({
-  theme: z.enum(THEME_PREFERENCES).catch('system'),
-  language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  language: z.enum(['system', ...LANGUAGES]).catch('system'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

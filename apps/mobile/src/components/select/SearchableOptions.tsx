@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, sizes, spacing } from '../../theme';
-import { AppPressable } from '../AppPressable';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { TextField } from '../TextField';
+import { OptionList } from './OptionList';
 import type { SelectProps } from './selectProps';
 
 /** The rows are not virtualised, so a longer list is narrowed by searching. */
@@ -17,7 +16,6 @@ export function SearchableOptions<Value extends string>({
   value,
   onChange,
 }: SelectProps<Value>): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
@@ -34,21 +32,12 @@ export function SearchableOptions<Value extends string>({
         autoCorrect={false}
         enterKeyHint="search"
       />
-      <View role="radiogroup" aria-label={label}>
-        {matches.slice(0, MAX_ROW_COUNT).map((option) => (
-          <AppPressable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={option.value === value}
-            onPress={() => onChange(option.value)}
-            style={styles.row}
-          >
-            <AppText style={styles.label}>{option.label}</AppText>
-            {option.value === value && <Icon name="checkmark-circle" tone="info" />}
-          </AppPressable>
-        ))}
-      </View>
+      <OptionList
+        label={label}
+        options={matches.slice(0, MAX_ROW_COUNT)}
+        value={value}
+        onChange={onChange}
+      />
       <AppText tone="neutral" style={styles.message}>
         {matches.length === 0 && t('common.noMatches')}
         {matches.length > MAX_ROW_COUNT && t('common.searchForMore')}
@@ -57,16 +46,6 @@ export function SearchableOptions<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.button,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  label: { flex: 1 },
+const styles = StyleSheet.create({
   message: { paddingVertical: spacing.xl, textAlign: 'center' },
-}));
+});

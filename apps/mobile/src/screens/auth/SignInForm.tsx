@@ -18,6 +18,10 @@ const CREDENTIAL_INPUT_PROPS = {
   maxLength: LIMITS.textLength,
 } as const;
 
+function validateField(name: keyof Credentials, value: string): boolean {
+  return credentialsSchema.shape[name].safeParse(value).success;
+}
+
 export function SignInForm({ endedSession }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
@@ -25,10 +29,6 @@ export function SignInForm({ endedSession }: SignInFormProps): ReactElement {
   const { control, formState, handleSubmit, setFocus } = useForm<Credentials>({
     defaultValues: { email: endedSession?.email ?? '', password: '' },
   });
-
-  function validateField(name: keyof Credentials, value: string): true | string {
-    return credentialsSchema.shape[name].safeParse(value).success || t(`auth.${name}Required`);
-  }
 
   const submitForm = handleSubmit(async (credentials) => {
     Keyboard.dismiss();
@@ -63,7 +63,7 @@ export function SignInForm({ endedSession }: SignInFormProps): ReactElement {
             ref={field.ref}
             label={t('auth.email')}
             value={field.value}
-            error={fieldState.error?.message}
+            error={fieldState.error && t('auth.emailRequired')}
             onChangeText={field.onChange}
             onSubmitEditing={() => setFocus('password')}
             autoComplete="username"
@@ -84,7 +84,7 @@ export function SignInForm({ endedSession }: SignInFormProps): ReactElement {
             ref={field.ref}
             label={t('auth.password')}
             value={field.value}
-            error={fieldState.error?.message}
+            error={fieldState.error && t('auth.passwordRequired')}
             onChangeText={field.onChange}
             onSubmitEditing={() => void submitForm()}
             autoComplete="current-password"

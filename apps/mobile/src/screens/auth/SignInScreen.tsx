@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card, Logo, SectionHeading } from '../../components';
 import { useIsShortWindow } from '../../hooks';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { LanguageSwitch } from './LanguageSwitch';
 import { SignInForm, type SignInFormProps } from './SignInForm';
 
 const CARD_OVERLAP = 48;
@@ -41,6 +42,7 @@ export function SignInScreen({ endedSession }: SignInFormProps): ReactElement {
             <SectionHeading title={t('auth.signIn')} />
             <SignInForm endedSession={endedSession} />
           </Card>
+          <LanguageSwitch />
           <AppText variant="caption" tone="neutral" style={styles.accountHint}>
             {t('auth.accountHint')}
           </AppText>
@@ -75,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
   },
   card: { gap: spacing.lg, paddingHorizontal: 20, paddingVertical: 22 },
-  accountHint: { padding: 20, textAlign: 'center' },
+  accountHint: { padding: 20, paddingTop: spacing.xs, textAlign: 'center' },
 }));

@@ -6,6 +6,8 @@ import { useAppSelector } from '../../hooks';
 import { useFormatters, useTerms } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectConfig, selectMetadata, selectUser } from '../../store';
+import { AppVersion } from './AppVersion';
+import { PreferencesCard } from './PreferencesCard';
 import { ProfileRow } from './ProfileRow';
 import { SignOutButton } from './SignOutButton';
 import { UserCard } from './UserCard';
@@ -36,6 +38,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
         />
       </ListCard>
+      <PreferencesCard />
       <ListCard>
         <ListRow
           title={t('profile.password.title')}
@@ -43,6 +46,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </ListCard>
+      <AppVersion />
       <AppText variant="caption" tone="neutral" style={styles.signOutHint}>
         {t('profile.signOutHint')}
       </AppText>
