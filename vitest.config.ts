@@ -1,10 +1,42 @@
-import { defineConfig } from 'vitest/config';
+import { availableParallelism } from 'node:os';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const DATABASE_TESTS = [
+  '{apps/server,dev/launcher}/**/*.test.ts',
+  'test/{contract,crash,docs,simulation,sync}/**/*.test.ts',
+];
+
+/** Keeps the workers' connection pools under PostgreSQL's default max_connections of 100. */
+const MAX_WORKER_COUNT = 4;
 
 // Vitest runs every *.test.ts file, in Node. Jest runs the *.test.tsx files, under React Native.
 export default defineConfig({
   test: {
-    include: ['{apps,packages,dev,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    // The files of a worker share its modules, so a test must restore any global that it changes.
+    isolate: false,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'database',
+          include: DATABASE_TESTS,
+          globalSetup: [
+            'test/support/server/setUpBundles.ts',
+            'test/support/server/setUpTemplateDatabase.ts',
+          ],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{apps,packages,dev,test}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...DATABASE_TESTS],
+        },
+      },
+    ],
   },
 });

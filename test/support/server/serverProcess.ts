@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { getNodeArguments } from './entryPoints';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 
-const NODE_COMMAND = [process.execPath, '--import', 'tsx', 'apps/server/src/main.ts'] as const;
+const NODE_COMMAND = [process.execPath, ...getNodeArguments('server')] as const;
 
 export interface ServerProcessOptions {
   databaseUrl: string;
@@ -29,7 +30,7 @@ export interface ServerProcess {
 }
 
 /**
- * Runs the command of `npm start` as a child process, and resolves once it listens. If it exits
+ * Runs the entry point of `npm start` as a child process, and resolves once it listens. If it exits
  * first, rejects with its exit code and standard error.
  */
 export async function spawnServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {

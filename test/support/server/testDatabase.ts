@@ -4,6 +4,7 @@ import { describeConnectionError, runMigrations } from '../../../apps/server/src
 import { getDevDatabaseUrl } from '../../../dev/databaseUrl';
 
 export interface TestDatabase {
+  name: string;
   databaseUrl: string;
   drop: () => Promise<void>;
 }
@@ -31,21 +32,29 @@ export async function runMaintenanceStatement(
   }
 }
 
-/** Creates a database without tables, owned by the role in `serverUrl`. */
-export async function createEmptyDatabase(serverUrl = getDevDatabaseUrl()): Promise<TestDatabase> {
+async function copyDatabase(templateName: string, serverUrl: string): Promise<TestDatabase> {
   const name = `toeboard_test_${randomBytes(8).toString('hex')}`;
   await runMaintenanceStatement(
-    `create database ${name} template template0 encoding 'UTF8'`,
+    `create database ${name} template ${templateName} encoding 'UTF8'`,
     serverUrl,
   );
   return {
+    name,
     databaseUrl: replaceDatabaseName(serverUrl, name),
     drop: () => runMaintenanceStatement(`drop database if exists ${name} with (force)`, serverUrl),
   };
 }
 
+/** Creates a database without tables, owned by the role in `serverUrl`. */
+export function createEmptyDatabase(serverUrl = getDevDatabaseUrl()): Promise<TestDatabase> {
+  return copyDatabase('template0', serverUrl);
+}
+
 /** Creates a migrated database on the server that DATABASE_URL names. */
 export async function createTestDatabase(): Promise<TestDatabase> {
+  const templateName = process.env.TEST_TEMPLATE_DATABASE;
+  if (templateName) return copyDatabase(templateName, getDevDatabaseUrl());
+
   const database = await createEmptyDatabase();
   try {
     await runMigrations(database.databaseUrl);
