@@ -27,6 +27,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
 }));
 
+// In development, React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+// The preset's performance.now is jest.fn(Date.now), which records React's calls for each component.
+performance.now = Date.now;
+
 // With a cold cache, the first render compiles React Native's lazily imported components.
 configure({ asyncUtilTimeout: 15_000 });
 
