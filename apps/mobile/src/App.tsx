@@ -12,6 +12,7 @@ import { ThemeProvider } from './providers/ThemeProvider';
 import { RootView } from './RootView';
 import { SignInScreen } from './screens/auth/SignInScreen';
 import { StorageErrorScreen } from './screens/auth/StorageErrorScreen';
+import { AppErrorBoundary } from './screens/crash/AppErrorBoundary';
 import type { Runtime, RuntimeSnapshot } from './store';
 import { fontAssets } from './theme/fontAssets';
 
@@ -58,7 +59,9 @@ export function App({ runtime, device }: AppProps): ReactElement | null {
       <DeviceContext value={device}>
         <ThemeProvider>
           <I18nProvider>
-            <RootView>{renderContent(snapshot)}</RootView>
+            <RootView>
+              <AppErrorBoundary>{renderContent(snapshot)}</AppErrorBoundary>
+            </RootView>
           </I18nProvider>
         </ThemeProvider>
       </DeviceContext>
