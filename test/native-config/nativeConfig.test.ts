@@ -1,3 +1,4 @@
+import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
   introspectNativeConfig,
@@ -45,6 +46,24 @@ describe('Android', () => {
     });
   });
 
+  it('declares its languages to the system settings', () => {
+    expect(config.android.manifest.manifest.application?.[0]?.$).toMatchObject({
+      'android:localeConfig': '@xml/locales_config',
+    });
+  });
+
+  it.each(['locale', 'uiMode'])('keeps its activity through a change of %s', (change) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(config.android.manifest);
+
+    expect(activity.$['android:configChanges']?.split('|')).toContain(change);
+  });
+
+  it('disables over-the-air updates', () => {
+    expect(config.android.manifest.manifest.application?.[0]?.['meta-data']).toContainEqual({
+      $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+    });
+  });
+
   it('disables cloud backup', () => {
     expect(config.android.manifest.manifest.application?.[0]?.$).toMatchObject({
       'android:allowBackup': 'false',
@@ -84,6 +103,16 @@ describe('iOS', () => {
 
   it('has no entitlements, not even for push notifications', () => {
     expect(config.ios.entitlements).toEqual({});
+  });
+
+  it('declares its languages to the system settings', () => {
+    expect(config.ios.infoPlist.CFBundleLocalizations).toEqual(['en', 'es']);
+  });
+
+  it("does not register the development client's URL scheme in a release", () => {
+    expect(config.ios.infoPlist.CFBundleURLTypes).toEqual([
+      { CFBundleURLSchemes: ['app.toeboard.mobile'] },
+    ]);
   });
 
   it('runs in the background only for scheduled tasks', () => {
