@@ -99,6 +99,10 @@ function buildConfig({ APP_VARIANT, APP_BUILD_NUMBER }: BuildSettings): ExpoConf
           dark: { backgroundColor: darkTheme.colors.header },
         },
       ],
+      [
+        './plugins/withAndroidAccentColor.ts',
+        { light: lightTheme.tones.info.foreground, dark: darkTheme.tones.info.foreground },
+      ],
       ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
       './plugins/withIosBackupExclusion.ts',
     ],

@@ -5,9 +5,16 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
+type ResourceXml = AndroidConfig.Resources.ResourceXML;
 
 export interface NativeConfig {
-  android: { manifest: AndroidManifest; gradleProperties: object[] };
+  android: {
+    manifest: AndroidManifest;
+    gradleProperties: object[];
+    styles: ResourceXml;
+    colors: ResourceXml;
+    colorsNight: ResourceXml;
+  };
   ios: { infoPlist: Record<string, unknown>; entitlements: object };
 }
 

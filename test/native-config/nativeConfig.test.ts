@@ -64,6 +64,22 @@ describe('Android', () => {
     });
   });
 
+  it.each([
+    ['colors', '#0958d9'],
+    ['colorsNight', '#69b1ff'],
+  ] as const)('defines the accent colour in %s as %s', (fileName, color) => {
+    expect(config.android[fileName].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: color,
+    });
+  });
+
+  it('applies the accent colour to the theme that system dialogs inherit', () => {
+    const theme = config.android.styles.resources.style?.find(({ $ }) => $.name === 'AppTheme');
+
+    expect(theme?.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
+  });
+
   it('disables cloud backup', () => {
     expect(config.android.manifest.manifest.application?.[0]?.$).toMatchObject({
       'android:allowBackup': 'false',
