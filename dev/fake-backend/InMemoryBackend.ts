@@ -1,5 +1,6 @@
 import {
   mediaUploadResultSchema,
+  tenantConfigSchema,
   type AuthResponse,
   type BackendClient,
   type ConnectionEvent,
@@ -91,7 +92,10 @@ export class InMemoryBackend implements BackendClient {
     etag: string | null,
     options: RequestOptions,
   ): Promise<TaggedResponse<TenantConfig> | null> {
-    return this.sendUserRequest('getConfig', options, ({ config }) => tagResponse(config, etag));
+    // Parsing puts the keys in the schema's order, as the HTTP client does.
+    return this.sendUserRequest('getConfig', options, ({ config }) =>
+      tagResponse(tenantConfigSchema.parse(config), etag),
+    );
   }
 
   getManifest(

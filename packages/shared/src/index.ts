@@ -1,4 +1,5 @@
 export * from './api';
+export * from './checksum';
 export * from './errors';
 export * from './exports';
 export * from './limits';

@@ -13,6 +13,7 @@ import { queueItemSchema } from '../sync/queueItem';
 import type { RuntimeDependencies } from './dependencies';
 import { draftSchema } from './drafts';
 import { configPartSchema } from './slices/configSlice';
+import { storedEtagSchema } from './slices/etagsSlice';
 import {
   DURABLE_SLICE_NAMES,
   storageActions,
@@ -65,6 +66,7 @@ export function createPersistence(userId: string, dependencies: RuntimeDependenc
     drafts: createSliceStorage('drafts', draftSchema),
     records: createSliceStorage('records', tableRecordSchema),
     config: createSliceStorage('config', configPartSchema),
+    etags: createSliceStorage('etags', storedEtagSchema),
     metadata: createSliceStorage('metadata', z.string()),
   };
 

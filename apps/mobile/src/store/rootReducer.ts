@@ -5,6 +5,7 @@ import { configReducer } from './slices/configSlice';
 import { connectionReducer } from './slices/connectionSlice';
 import { draftsReducer } from './slices/draftsSlice';
 import { drainReducer } from './slices/drainSlice';
+import { etagsReducer } from './slices/etagsSlice';
 import { localMediaReducer } from './slices/localMediaSlice';
 import { metadataReducer } from './slices/metadataSlice';
 import { openRecordsReducer } from './slices/openRecordsSlice';
@@ -19,6 +20,7 @@ export interface RootState {
   drafts: ReturnType<typeof draftsReducer>;
   records: ReturnType<typeof recordsReducer>;
   config: ReturnType<typeof configReducer>;
+  etags: ReturnType<typeof etagsReducer>;
   metadata: ReturnType<typeof metadataReducer>;
   session: SessionState;
   connection: ReturnType<typeof connectionReducer>;
@@ -35,6 +37,7 @@ export function createRootReducer(user: User, { persistSlice }: Persistence): Re
     drafts: persistSlice('drafts', draftsReducer),
     records: persistSlice('records', recordsReducer),
     config: persistSlice('config', configReducer),
+    etags: persistSlice('etags', etagsReducer),
     metadata: persistSlice('metadata', metadataReducer),
     session: createSessionReducer(user),
     connection: connectionReducer,

@@ -6,9 +6,8 @@ import type { RuntimeDependencies } from './dependencies';
 import type { Persistence } from './persistence';
 import type { RootState } from './rootReducer';
 
-/** ETags stay in memory, so a damaged or partly written cache is repaired after each start. */
+/** The last manifest is kept, so that the cache can be compared with it after a 304 too. */
 export interface ResponseCache {
-  configEtag: string | null;
   manifest: TaggedResponse<Manifest> | null;
 }
 

@@ -55,7 +55,7 @@ export async function openUserSession(
       onEnded: (reason) => store.dispatch(sessionActions.sessionEnded(reason)),
     }),
     runRecordCall: pLimit(1),
-    responseCache: { configEtag: null, manifest: null },
+    responseCache: { manifest: null },
     sessionSignal: abortController.signal,
     getTimestamp: () => new Date(clock.getTimeMs()).toISOString(),
   };

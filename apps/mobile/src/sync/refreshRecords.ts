@@ -1,9 +1,11 @@
-import { LIMITS, listPageRecords } from '@toeboard/shared';
+import { LIMITS, listPageRecords, type Manifest } from '@toeboard/shared';
 import type { Draft } from '../store/drafts';
 import { selectIsRecordPinned } from '../store/selectors/openRecordSelectors';
 import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
+import { etagActions } from '../store/slices/etagsSlice';
 import { recordActions } from '../store/slices/recordsSlice';
 import type { AppStore, SyncContext } from '../store/types';
+import { calculateManifestChecksum, restoreManifest } from './storedEtags';
 
 const REPORT_DRAFT_KINDS: Draft['kind'][] = ['new_report', 'report_edit', 'report_media'];
 
@@ -47,19 +49,32 @@ export async function loadRecords(context: SyncContext, recordIds: string[]): Pr
   }
 }
 
-/** Drops the cached records that the manifest does not list, and returns the ids that differ. */
-async function compareWithManifest(context: SyncContext): Promise<string[]> {
+async function loadManifest(context: SyncContext): Promise<Manifest | undefined> {
   const { backend, tokens, store, responseCache, sessionSignal } = context;
+  responseCache.manifest ??= restoreManifest(store.getState());
   const response = await tokens.callWithToken((accessToken) =>
     backend.getManifest(responseCache.manifest?.etag ?? null, {
       accessToken,
       signal: sessionSignal,
     }),
   );
-  responseCache.manifest = response ?? responseCache.manifest;
-  if (!responseCache.manifest) return [];
+  if (response) {
+    responseCache.manifest = response;
+    const checksum = calculateManifestChecksum(response.body);
+    store.dispatch(
+      etagActions.etagReceived({ resourceName: 'manifest', etag: response.etag, checksum }),
+    );
+  }
+  return responseCache.manifest?.body;
+}
 
-  const { entries } = responseCache.manifest.body;
+/** Drops the cached records that the manifest does not list, and returns the ids that differ. */
+async function compareWithManifest(context: SyncContext): Promise<string[]> {
+  const { store } = context;
+  const manifest = await loadManifest(context);
+  if (!manifest) return [];
+
+  const { entries } = manifest;
   const cachedRecords = store.getState().records.entities;
   const listedIds = new Set(entries.map(({ id }) => id));
   const unlistedIds = Object.keys(cachedRecords).filter((id) => !listedIds.has(id));

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReadResult, WriteResult } from '../../storage/entityStorage';
 
-export type PersistedSliceName = 'queue' | 'drafts' | 'records' | 'config' | 'metadata';
+export type PersistedSliceName = 'queue' | 'drafts' | 'records' | 'config' | 'etags' | 'metadata';
 
 /** The slices that hold the only copy of the user's work. */
 export const DURABLE_SLICE_NAMES: PersistedSliceName[] = ['queue', 'drafts'];

@@ -1,0 +1,8 @@
+/** 32-bit FNV-1a, because Node, Hermes and browsers share no synchronous hash function. */
+export function calculateChecksum(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
