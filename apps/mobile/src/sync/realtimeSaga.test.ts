@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
-import { startSignedInApp } from '../../../../test/support/runtime';
+import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { selectRecords } from '../store';
 import { getReconnectDelayMs } from './realtimeSaga';
 
@@ -15,6 +15,17 @@ it("loads another user's new report without a refresh", async () => {
   const { workerApp, countSupervisorRecords } = await startTwoApps();
   await workerApp.submitReport();
   expect(countSupervisorRecords()).toBe(1);
+});
+
+it('loads the events of consecutive writes in one request', async () => {
+  const app = await startSignedInApp();
+  const firstWrite = createDeferred();
+  app.backend.injectFault('upsertRecord', { type: 'delay', until: firstWrite.promise });
+  const ids = [await app.submitReport(), await app.submitReport(), await app.submitReport()];
+  const getWorkingSet = vi.spyOn(app.backend, 'getWorkingSet');
+  firstWrite.resolve();
+  await flushPromises();
+  expect(getWorkingSet.mock.calls.map(([query]) => query)).toEqual([{ ids }]);
 });
 
 it('keeps a socket that answers its pings', async () => {

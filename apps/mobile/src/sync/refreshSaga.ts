@@ -1,10 +1,11 @@
 import { call, put, race, select, type SagaGenerator } from 'typed-redux-saga';
 import type { RootState } from '../store/rootReducer';
-import { selectCanSync } from '../store/selectors/syncSelectors';
+import { selectCanSync, selectDueQueueItem } from '../store/selectors/syncSelectors';
 import { metadataActions } from '../store/slices/metadataSlice';
 import { refreshActions } from '../store/slices/refreshSlice';
 import type { SyncContext } from '../store/types';
 import { logUnexpectedError } from './logUnexpectedError';
+import { isWriteItem } from './queueItem';
 import { refreshConfig } from './refreshConfig';
 import { loadRecords, refreshRecords } from './refreshRecords';
 import { waitForDelay, waitForState } from './sagaEffects';
@@ -17,6 +18,13 @@ function selectIsRefreshDue(state: RootState): boolean {
 
 function selectChangedRecordIds(state: RootState): string[] {
   return state.refresh.changedRecordIds;
+}
+
+/** Each write causes an event, and loading it before the next write would double the round trips. */
+function selectCanLoadChangedRecords(state: RootState): boolean {
+  if (!selectCanSync(state) || selectChangedRecordIds(state).length === 0) return false;
+  const dueItem = selectDueQueueItem(state);
+  return !dueItem || !isWriteItem(dueItem);
 }
 
 /** Refreshes the configuration and the records whenever a refresh is due, until one succeeds. */
@@ -47,9 +55,7 @@ export function* refreshWhenDue(context: SyncContext): SagaGenerator<void> {
 /** Loads the records that realtime events name. A burst of events becomes one request. */
 export function* loadChangedRecords(context: SyncContext): SagaGenerator<void> {
   while (true) {
-    yield* waitForState(
-      (state) => selectCanSync(state) && selectChangedRecordIds(state).length > 0,
-    );
+    yield* waitForState(selectCanLoadChangedRecords);
     const recordIds = yield* select(selectChangedRecordIds);
     yield* put(refreshActions.changedRecordsRequested(recordIds));
     try {
