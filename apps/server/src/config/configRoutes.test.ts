@@ -42,6 +42,15 @@ it.each(['', 'W/'])('answers 304 to a current ETag with the prefix "%s"', async 
   expect((await getConfig(worker, prefix + (await getEtag(worker)))).status).toBe(304);
 });
 
+it('sends the security headers with a body, and not with a 304', async () => {
+  const { worker } = await createTestTenant(server);
+
+  const responses = [await getConfig(worker), await getConfig(worker, await getEtag(worker))];
+
+  const headerValues = responses.map(({ headers }) => headers.get('x-content-type-options'));
+  expect(headerValues).toEqual(['nosniff', null]);
+});
+
 it('keeps the ETag when the same tenant file is applied again', async () => {
   const { worker, file } = await createTestTenant(server);
   const etag = await getEtag(worker);

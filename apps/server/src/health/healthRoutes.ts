@@ -20,9 +20,12 @@ const readyRouteSchema = {
 };
 
 export const healthRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
-  // Every phone polls this route, so its requests are not logged.
-  app.get('/health', { schema: healthRouteSchema, logLevel: 'silent' }, (_request, reply) =>
-    reply.code(204).send(),
+  // Every phone polls this route, so it is not logged, and its empty response omits the security
+  // headers.
+  app.get(
+    '/health',
+    { schema: healthRouteSchema, logLevel: 'silent', helmet: false },
+    (_request, reply) => reply.code(204).send(),
   );
 
   app.get('/ready', { schema: readyRouteSchema }, async (_request, reply) => {
