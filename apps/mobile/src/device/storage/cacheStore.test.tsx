@@ -16,6 +16,16 @@ it('reads back a written row', async () => {
   expect(await cacheStore.multiGet(['config'])).toEqual([['config', '{}']]);
 });
 
+it('reads 450 rows in batches of at most 200', async () => {
+  const rows = Array.from({ length: 450 }, (_, index) => [`key-${index}`, `${index}`]);
+  await cacheStore.multiSet(rows);
+
+  const readRows = await cacheStore.multiGet(rows.map(([key]) => key));
+
+  const batchSizes = jest.mocked(AsyncStorage.multiGet).mock.calls.map(([keys]) => keys.length);
+  expect([readRows, batchSizes]).toEqual([rows, [200, 200, 50]]);
+});
+
 it('removes only the given keys', async () => {
   await cacheStore.multiSet([
     ['first', '1'],
