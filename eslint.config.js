@@ -92,7 +92,7 @@ export default defineConfig(
   restrictImports(['apps/server/**'], [MOBILE_IMPORTS]),
   restrictImports(['apps/mobile/**'], [SERVER_IMPORTS, NODE_IMPORTS]),
   restrictImports(
-    ['apps/mobile/src/{store,sync,storage}/**'],
+    ['apps/mobile/src/{store,sync,storage,reminders}/**'],
     [SERVER_IMPORTS, NODE_IMPORTS, REACT_IMPORTS],
   ),
 );

@@ -16,6 +16,11 @@ jest.mock('expo-sqlite/kv-store', () => ({
     getItemSync: () => null,
   })),
 }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => undefined,
+  getAllScheduledNotificationsAsync: async () => [],
+  getPresentedNotificationsAsync: async () => [],
+}));
 jest.mock('expo-video', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>

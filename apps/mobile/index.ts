@@ -10,8 +10,8 @@ import { logError } from './src/device/system/logError';
 import { createRuntime } from './src/store/createRuntime';
 
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ });
-const runtime = createRuntime(createNativeDependencies(apiUrl));
 const device = createNativeDevice();
+const runtime = createRuntime(createNativeDependencies(apiUrl, device.preferences));
 
 function Root(): ReactElement {
   const app = createElement(App, { runtime, device });

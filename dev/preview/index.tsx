@@ -6,16 +6,22 @@ import { isAppView } from './appViewPath';
 import { createPreviewDevice } from './device/createPreviewDevice';
 import { PhoneSafeAreaProvider } from './device/PhoneSafeAreaProvider';
 import { PreviewPage } from './frame/PreviewPage';
+import { phoneSystem } from './phoneSystem';
 import { loadPreviewDependencies } from './runtime/loadPreviewDependencies';
 
+const BACKGROUND_TASK_INTERVAL_MS = 5_000;
+
 async function startApp(): Promise<void> {
-  const runtime = createRuntime(await loadPreviewDependencies());
   const device = createPreviewDevice();
+  const runtime = createRuntime(await loadPreviewDependencies(device.preferences));
   registerRootComponent(() => (
     <PhoneSafeAreaProvider>
       <App runtime={runtime} device={device} />
     </PhoneSafeAreaProvider>
   ));
+  setInterval(() => {
+    if (phoneSystem.isLocked()) void runtime.syncInBackground();
+  }, BACKGROUND_TASK_INTERVAL_MS);
   await runtime.start();
 }
 

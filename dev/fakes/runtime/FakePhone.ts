@@ -1,5 +1,7 @@
 import type { BackendClient } from '@toeboard/shared';
 import { EventEmitter } from 'eventemitter3';
+import { createReminderTranslator } from '../../../apps/mobile/src/i18n/createReminderTranslator';
+import { createPreferenceStore } from '../../../apps/mobile/src/preferences/createPreferenceStore';
 import { createRuntime, type Runtime } from '../../../apps/mobile/src/store/createRuntime';
 import type {
   Clock,
@@ -7,9 +9,12 @@ import type {
   Unsubscribe,
 } from '../../../apps/mobile/src/store/dependencies';
 import { systemClock } from '../../../apps/mobile/src/store/systemClock';
+import { FakeLocaleSource } from '../device/FakeLocaleSource';
+import { FakePreferenceStorage } from '../device/FakePreferenceStorage';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeNotifications } from './FakeNotifications';
 import { FakeSecureStore } from './FakeSecureStore';
 import { interceptCalls, type CallInterceptor } from './interceptCalls';
 
@@ -30,7 +35,14 @@ export class FakePhone {
   readonly cacheStore = new FakeKeyValueStore();
   readonly files = new FakeFileStore();
   readonly sharing = new FakeFileSharing();
+  readonly notifications: FakeNotifications;
   readonly loggedErrors: unknown[] = [];
+  /** Sets the language of reminders. */
+  readonly preferences = createPreferenceStore({
+    storage: new FakePreferenceStorage(),
+    localeSource: new FakeLocaleSource(),
+    logError: (error) => this.loggedErrors.push(error),
+  });
   isWakeLockHeld = false;
   imageCacheClearCount = 0;
   private isNetworkOnline = true;
@@ -41,6 +53,7 @@ export class FakePhone {
 
   constructor(options: FakePhoneOptions) {
     this.options = options;
+    this.notifications = new FakeNotifications(options.clock ?? systemClock);
   }
 
   /** Sets what NetInfo reports. Whether the backend is reachable is a separate matter. */
@@ -111,6 +124,8 @@ export class FakePhone {
         },
       },
       sharing: this.sharing,
+      notifications: this.notifications,
+      reminderTranslator: createReminderTranslator(this.preferences),
       clock,
       generateId,
       generateRandom: () => 0.5,

@@ -4,21 +4,14 @@ import {
   setAirplaneMode,
   subscribeToAirplaneMode,
 } from '../network/airplaneMode';
+import { PreviewSwitch } from './PreviewSwitch';
 
 export function AirplaneModeSwitch(): ReactElement {
   const isOn = useSyncExternalStore(subscribeToAirplaneMode, isAirplaneModeOn);
 
   return (
     <section>
-      <label className="preview-switch">
-        Airplane mode
-        <input
-          type="checkbox"
-          role="switch"
-          checked={isOn}
-          onChange={(event) => setAirplaneMode(event.target.checked)}
-        />
-      </label>
+      <PreviewSwitch label="Airplane mode" isOn={isOn} onChange={setAirplaneMode} />
       <p>Cuts the app off from the server. Reload the page to restart the app.</p>
     </section>
   );

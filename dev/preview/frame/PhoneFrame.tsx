@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { APP_VIEW_PATH } from '../appViewPath';
 import { PHONE_SIZE } from '../phoneMetrics';
+import { LockScreen } from './LockScreen';
 
 /** The height that the bezel and the page's padding add to the screen. */
 const VERTICAL_MARGIN = 56;
@@ -15,6 +16,7 @@ export function PhoneFrame(): ReactElement {
     <div style={{ width: PHONE_SIZE.width * scale, height: PHONE_SIZE.height * scale }}>
       <div className="phone-frame" style={{ ...PHONE_SIZE, transform: `scale(${scale})` }}>
         <iframe title="Toeboard" src={APP_VIEW_PATH} {...PHONE_SIZE} />
+        <LockScreen />
       </div>
     </div>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { API_URL } from '../network/createPreviewBackend';
 import { AirplaneModeSwitch } from './AirplaneModeSwitch';
 import { DemoLogins } from './DemoLogins';
+import { LockScreenSwitch } from './LockScreenSwitch';
 import { PhoneFrame } from './PhoneFrame';
 import './previewPage.css';
 
@@ -15,6 +16,7 @@ export function PreviewPage(): ReactElement {
           <p>{API_URL ? `Server: ${API_URL}` : 'In-memory server. A reload empties it.'}</p>
         </header>
         <AirplaneModeSwitch />
+        <LockScreenSwitch />
         <DemoLogins />
       </aside>
     </main>

@@ -35,6 +35,7 @@
 .phone-frame::after {
   content: '';
   position: absolute;
+  z-index: 1;
   left: 50%;
   border-radius: 16px;
   transform: translateX(-50%);
@@ -53,6 +54,40 @@
   width: 134px;
   height: 5px;
   background: #8c8c8c;
+}
+
+.lock-screen {
+  position: absolute;
+  inset: 0;
+  padding: 64px 16px 32px;
+  overflow: auto;
+  background: #112545;
+  color: #ffffff;
+  font-size: 16px;
+}
+
+.lock-screen h2 {
+  margin: 24px 0 8px;
+  font-size: 18px;
+}
+
+.lock-screen button {
+  display: grid;
+  width: 100%;
+  margin-bottom: 8px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: #f0f0f0;
+  color: #1f1f1f;
+  font: inherit;
+  text-align: start;
+  cursor: pointer;
+}
+
+.lock-screen time {
+  color: #595959;
+  font-size: 13px;
 }
 
 .preview-panel {
@@ -125,4 +160,9 @@
 .preview-switch input:checked {
   background-color: #0958d9;
   background-position: right;
+}
+
+/* A select's options inherit the transparent text of the app's picker, unlike Android's dialog. */
+option {
+  color: canvastext;
 }

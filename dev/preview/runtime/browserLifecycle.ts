@@ -1,7 +1,8 @@
 import type { AppLifecycle } from '../../../apps/mobile/src/store/dependencies';
+import { phoneSystem } from '../phoneSystem';
 
 function isForeground(): boolean {
-  return document.visibilityState === 'visible';
+  return document.visibilityState === 'visible' && !phoneSystem.isLocked();
 }
 
 export const browserLifecycle: AppLifecycle = {
@@ -9,6 +10,10 @@ export const browserLifecycle: AppLifecycle = {
   subscribe: (listener) => {
     const notifyListener = (): void => listener(isForeground());
     document.addEventListener('visibilitychange', notifyListener);
-    return () => document.removeEventListener('visibilitychange', notifyListener);
+    const unsubscribeFromLock = phoneSystem.subscribeToLock(notifyListener);
+    return () => {
+      document.removeEventListener('visibilitychange', notifyListener);
+      unsubscribeFromLock();
+    };
   },
 };

@@ -1,15 +1,20 @@
+import { createReminderTranslator } from '../../../apps/mobile/src/i18n/createReminderTranslator';
+import type { PreferenceStore } from '../../../apps/mobile/src/preferences/createPreferenceStore';
 import type { RuntimeDependencies } from '../../../apps/mobile/src/store/dependencies';
 import { systemClock } from '../../../apps/mobile/src/store/systemClock';
 import { bindToConnectivity } from '../network/bindToConnectivity';
 import { browserConnectivity } from '../network/browserConnectivity';
 import { createPreviewBackend } from '../network/createPreviewBackend';
+import { phoneSystem } from '../phoneSystem';
 import { browserFileSharing } from './browserFileSharing';
 import { browserLifecycle } from './browserLifecycle';
 import { browserSecureStore } from './browserSecureStore';
 import { createIndexedDbStore } from './createIndexedDbStore';
 import { loadIndexedDbFileStore } from './loadIndexedDbFileStore';
 
-export async function loadPreviewDependencies(): Promise<RuntimeDependencies> {
+export async function loadPreviewDependencies(
+  preferences: PreferenceStore,
+): Promise<RuntimeDependencies> {
   return {
     backend: bindToConnectivity(await createPreviewBackend(), browserConnectivity),
     secureStore: browserSecureStore,
@@ -22,6 +27,8 @@ export async function loadPreviewDependencies(): Promise<RuntimeDependencies> {
     wakeLock: { acquire: () => undefined, release: () => undefined },
     imageCache: { clear: async () => undefined },
     sharing: browserFileSharing,
+    notifications: phoneSystem.notifications,
+    reminderTranslator: createReminderTranslator(preferences),
     clock: systemClock,
     generateId: () => crypto.randomUUID(),
     generateRandom: Math.random,

@@ -1,5 +1,7 @@
 import { credentialsSchema, parseInput, type Credentials } from '@toeboard/shared';
 import pLimit from 'p-limit';
+import { isUnsentWorkNotification } from '../reminders/reminder';
+import { removeNotifications } from '../reminders/removeNotifications';
 import { removeUserData } from '../storage/removeUserData';
 import { createSessionStorage, type StoredSession } from '../storage/sessionStorage';
 import { syncUntilIdle } from '../sync/backgroundSync';
@@ -41,7 +43,7 @@ export interface Runtime {
 }
 
 export function createRuntime(dependencies: RuntimeDependencies): Runtime {
-  const { backend, clock, logError } = dependencies;
+  const { backend, clock, notifications, logError } = dependencies;
   const sessionStorage = createSessionStorage(dependencies);
   const runExclusive = pLimit(1);
   const listeners = new Set<() => void>();
@@ -55,6 +57,12 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
 
   function publishUserSession({ store }: UserSession): void {
     publishSnapshot({ status: 'signed_in', userId: store.getState().session.user.id, store });
+  }
+
+  /** An ended session leaves its queue on the phone, so the reminder for unsent work stays. */
+  async function publishSignedOut(endedSession: EndedSession | null): Promise<void> {
+    publishSnapshot({ status: 'signed_out', endedSession });
+    await removeNotifications(notifications, isUnsentWorkNotification).catch(logError);
   }
 
   async function closeUserSession(): Promise<void> {
@@ -72,14 +80,11 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
   async function restoreSession(): Promise<void> {
     try {
       const storedSession = await sessionStorage.loadSession();
-      if (!storedSession) return publishSnapshot({ status: 'signed_out', endedSession: null });
+      if (!storedSession) return await publishSignedOut(null);
       const session = await validateSession(storedSession);
       if (!session) {
-        const endedSession = {
-          reason: 'session_expired',
-          email: storedSession.user.email,
-        } as const;
-        return publishSnapshot({ status: 'signed_out', endedSession });
+        const { email } = storedSession.user;
+        return await publishSignedOut({ reason: 'session_expired', email });
       }
       userSession = await openUserSession(session, sessionStorage, dependencies);
       publishUserSession(userSession);
@@ -114,6 +119,7 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
     const { user } = userSession.store.getState().session;
     const refreshToken = userSession.tokens.getRefreshToken();
     await closeUserSession();
+    await removeNotifications(notifications).catch(logError);
     try {
       await removeUserData(user.id, dependencies);
       await sessionStorage.removeSession();
@@ -132,8 +138,7 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
     if (!session?.endReason) return;
     await closeUserSession();
     await sessionStorage.removeSession().catch(logError);
-    const endedSession = { reason: session.endReason, email: session.user.email };
-    publishSnapshot({ status: 'signed_out', endedSession });
+    await publishSignedOut({ reason: session.endReason, email: session.user.email });
   }
 
   async function syncInBackground(signal?: AbortSignal): Promise<void> {

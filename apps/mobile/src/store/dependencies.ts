@@ -1,4 +1,6 @@
-import type { BackendClient, MediaFile } from '@toeboard/shared';
+import type { BackendClient, MediaFile, Tenant } from '@toeboard/shared';
+import type { Reminder } from '../reminders/reminder';
+import type { SessionEndReason } from '../sync/sessionTokens';
 
 export type Unsubscribe = () => void;
 
@@ -78,6 +80,56 @@ export interface FileSharing {
   deleteSharedFiles: () => Promise<void>;
 }
 
+/** `undetermined` means that the system can still show its prompt. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export interface NotificationRequest extends NotificationText {
+  id: string;
+  /** The device time of delivery. Null delivers it at once. */
+  timeMs: number | null;
+  /** JSON that the system stores and does not show. */
+  data: Record<string, unknown>;
+}
+
+export interface ExistingNotification {
+  id: string;
+  data: unknown;
+  isDelivered: boolean;
+}
+
+/** The system's local notifications. */
+export interface Notifications {
+  /** Creates or renames Android's channel, which must exist before a prompt or a notification. */
+  setChannelName: (name: string) => Promise<void>;
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  /** Replaces a scheduled notification that has the same id. */
+  scheduleNotification: (request: NotificationRequest) => Promise<void>;
+  /** Lists those that are scheduled, and those that are delivered and still shown. */
+  listNotifications: () => Promise<ExistingNotification[]>;
+  removeNotification: (notification: ExistingNotification) => Promise<void>;
+  /** Calls `listener` once with the `data` of each tap, including a tap that launched the app. */
+  subscribeToTaps: (listener: (data: unknown) => void) => Unsubscribe;
+}
+
+export interface ReminderContext {
+  terminology: Tenant['terminology'] | undefined;
+  endReason: SessionEndReason | null;
+}
+
+/** Writes the text of reminders in the app's current language. */
+export interface ReminderTranslator {
+  describeReminder: (reminder: Reminder, context: ReminderContext) => NotificationText;
+  getChannelName: () => string;
+  /** Calls `listener` whenever the language may have changed. */
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
 export interface Clock {
   getTimeMs: () => number;
   /** Returns a function that cancels the timer. */
@@ -98,6 +150,8 @@ export interface RuntimeDependencies {
   wakeLock: WakeLock;
   imageCache: ImageCache;
   sharing: FileSharing;
+  notifications: Notifications;
+  reminderTranslator: ReminderTranslator;
   clock: Clock;
   /** Returns a random UUID in lower case. */
   generateId: () => string;

@@ -12,6 +12,7 @@ import { openRecordsReducer } from './slices/openRecordsSlice';
 import { queueReducer } from './slices/queueSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { refreshReducer } from './slices/refreshSlice';
+import { remindersReducer } from './slices/remindersSlice';
 import { createSessionReducer, type SessionState } from './slices/sessionSlice';
 import { storageReducer } from './slices/storageSlice';
 
@@ -29,6 +30,7 @@ export interface RootState {
   openRecords: ReturnType<typeof openRecordsReducer>;
   localMedia: ReturnType<typeof localMediaReducer>;
   storage: ReturnType<typeof storageReducer>;
+  reminders: ReturnType<typeof remindersReducer>;
 }
 
 export function createRootReducer(user: User, { persistSlice }: Persistence): Reducer<RootState> {
@@ -46,5 +48,6 @@ export function createRootReducer(user: User, { persistSlice }: Persistence): Re
     openRecords: openRecordsReducer,
     localMedia: localMediaReducer,
     storage: storageReducer,
+    reminders: remindersReducer,
   });
 }

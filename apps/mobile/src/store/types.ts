@@ -1,6 +1,7 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Manifest, TaggedResponse } from '@toeboard/shared';
 import type { Limit } from 'p-limit';
+import type { ReminderScheduler } from '../reminders/createReminderScheduler';
 import type { TokenManager } from '../sync/tokenManager';
 import type { RuntimeDependencies } from './dependencies';
 import type { Persistence } from './persistence';
@@ -15,6 +16,7 @@ export interface ResponseCache {
 export interface SessionServices extends RuntimeDependencies {
   persistence: Persistence;
   tokens: TokenManager;
+  reminders: ReminderScheduler;
   /** Serialises the calls that return records, so that the latest response always wins. */
   runRecordCall: Limit;
   responseCache: ResponseCache;

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import createSagaMiddleware from 'redux-saga';
+import { createReminderScheduler } from '../reminders/createReminderScheduler';
 import type { SessionStorage, StoredSession } from '../storage/sessionStorage';
 import { getMediaDirectory } from '../storage/userPaths';
 import { runSyncSagas } from '../sync/rootSaga';
@@ -10,6 +11,7 @@ import type { RuntimeDependencies } from './dependencies';
 import { createPersistence } from './persistence';
 import { createRootReducer } from './rootReducer';
 import { localMediaActions } from './slices/localMediaSlice';
+import { reminderActions } from './slices/remindersSlice';
 import { sessionActions } from './slices/sessionSlice';
 import { DURABLE_SLICE_NAMES } from './slices/storageSlice';
 import type { AppStore, SessionServices, SyncContext } from './types';
@@ -54,6 +56,13 @@ export async function openUserSession(
         sessionStorage.saveSession(refreshedSession).catch(logError),
       onEnded: (reason) => store.dispatch(sessionActions.sessionEnded(reason)),
     }),
+    reminders: createReminderScheduler({
+      userId: session.user.id,
+      dependencies,
+      signal: abortController.signal,
+      onPermissionChanged: (permission) =>
+        store.dispatch(reminderActions.permissionChecked(permission)),
+    }),
     runRecordCall: pLimit(1),
     responseCache: { manifest: null },
     sessionSignal: abortController.signal,
@@ -85,6 +94,7 @@ export async function openUserSession(
     sagaTask.cancel();
     abortController.abort();
     await persistence.close();
+    await services.reminders.waitUntilIdle();
   }
 
   return { ...context, close };

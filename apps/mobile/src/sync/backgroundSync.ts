@@ -1,4 +1,4 @@
-import { selectIsSyncIdle } from '../store/selectors/syncSelectors';
+import { selectIsForeground, selectIsSyncIdle } from '../store/selectors/syncSelectors';
 import { connectionActions } from '../store/slices/connectionSlice';
 import type { SyncContext } from '../store/types';
 
@@ -7,7 +7,7 @@ import type { SyncContext } from '../store/types';
  * drained twice at once. Resolves early when `signal` aborts or the session closes.
  */
 export async function syncUntilIdle(context: SyncContext, signal?: AbortSignal): Promise<void> {
-  const { store, persistence, sessionSignal } = context;
+  const { store, persistence, reminders, sessionSignal } = context;
   const signals = signal ? [signal, sessionSignal] : [sessionSignal];
 
   await new Promise<void>((resolve) => {
@@ -22,4 +22,5 @@ export async function syncUntilIdle(context: SyncContext, signal?: AbortSignal):
     store.dispatch(connectionActions.syncRequested());
   });
   await persistence.flushAllSlices();
+  await reminders.reconcileReminders(store.getState(), selectIsForeground(store.getState()));
 }

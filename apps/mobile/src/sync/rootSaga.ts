@@ -1,4 +1,5 @@
 import { all, call, type SagaGenerator } from 'typed-redux-saga';
+import { reconcileRemindersOnChange } from '../reminders/reminderSaga';
 import type { SyncContext } from '../store/types';
 import { holdWakeLockDuringVideoUploads, watchConnectivity, watchLifecycle } from './deviceSagas';
 import { drainQueue } from './drainSaga';
@@ -22,6 +23,7 @@ const SYNC_SAGAS: SyncSaga[] = [
   maintainRealtimeConnection,
   holdWakeLockDuringVideoUploads,
   cleanUpLocalMedia,
+  reconcileRemindersOnChange,
 ];
 
 /** Without this, an uncaught error in one saga would cancel all of them and stop the queue. */

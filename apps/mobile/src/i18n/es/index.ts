@@ -11,6 +11,7 @@ import inspections from './inspections.json';
 import media from './media.json';
 import profile from './profile.json';
 import records from './records.json';
+import reminders from './reminders.json';
 import reportDetail from './reportDetail.json';
 import reports from './reports.json';
 import sharing from './sharing.json';
@@ -36,4 +37,5 @@ export default {
   sharing,
   sync,
   profile,
+  reminders,
 };

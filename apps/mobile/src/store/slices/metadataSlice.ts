@@ -5,6 +5,7 @@ export interface Metadata {
   records_refreshed_at?: string;
   last_synced_at?: string;
   last_site_id?: string;
+  reminder_offer_answered_at?: string;
 }
 
 const initialState: { entities: Metadata } = { entities: {} };

@@ -1,0 +1,71 @@
+import { addDays, getLocalDate, getWeekStart, type RecordTable } from '@toeboard/shared';
+import dayjs from 'dayjs';
+import { listAssignments, listPendingRecords, type PendingWork } from './pendingWork';
+import { createSubject, type PlannedReminder, type RecordReminderKind } from './reminder';
+
+const MORNING_HOUR = 7;
+const OVERDUE_WEEK_COUNT = 4;
+const UNSENT_DELAY_MS = 24 * 60 * 60 * 1000;
+
+/** iOS keeps 64 scheduled notifications. The remainder is for those that are delivered at once. */
+export const MAX_PLANNED_REMINDER_COUNT = 60;
+
+function listNextMondays(today: string): string[] {
+  return Array.from({ length: OVERDUE_WEEK_COUNT }, (_, index) =>
+    addDays(getWeekStart(today), 7 * (index + 1)),
+  );
+}
+
+/**
+ * A record has a reminder on its due date, on the next day, and then on Mondays. A morning's
+ * reminder covers every record of `table` that is due or overdue by then.
+ */
+function planDueReminders(
+  work: PendingWork,
+  kind: RecordReminderKind,
+  table: RecordTable,
+  today: string,
+): PlannedReminder[] {
+  const dueDates = new Set(listAssignments(work, table).flatMap(({ dueDate }) => dueDate ?? []));
+  const firstOverdueDates = [...dueDates].map((dueDate) => addDays(dueDate, 1));
+  return [...new Set([...dueDates, ...firstOverdueDates, ...listNextMondays(today)])]
+    .filter((date) => date >= today)
+    .map((date) => {
+      const records = listPendingRecords(work, kind, date);
+      return {
+        id: `${kind}.${date}`,
+        timeMs: dayjs(date).hour(MORNING_HOUR).valueOf(),
+        subject: createSubject(kind, records),
+        recordCount: records.length,
+        overdueCount: listPendingRecords(work, kind, addDays(date, -1)).length,
+      };
+    })
+    .filter(({ recordCount }) => recordCount > 0);
+}
+
+/** The items queued on one date share a reminder, so an old failed item silences no later work. */
+function planUnsentReminders({ queueItems }: PendingWork): PlannedReminder[] {
+  const firstTimeMsByDate = new Map<string, number>();
+  for (const { created_at } of queueItems) {
+    const date = getLocalDate(created_at);
+    firstTimeMsByDate.set(date, Math.min(created_at, firstTimeMsByDate.get(date) ?? Infinity));
+  }
+  return [...firstTimeMsByDate].map(([date, firstTimeMs]) => ({
+    id: `unsent_work.${date}`,
+    timeMs: firstTimeMs + UNSENT_DELAY_MS,
+    subject: { kind: 'unsent_work' },
+  }));
+}
+
+/** The reminders that should be scheduled at `nowMs`, earliest first. */
+export function planReminders(work: PendingWork, nowMs: number): PlannedReminder[] {
+  const today = getLocalDate(nowMs);
+  return [
+    ...planDueReminders(work, 'due_actions', 'corrective_actions', today),
+    ...planDueReminders(work, 'due_inspections', 'inspections', today),
+    ...planUnsentReminders(work),
+  ]
+    .filter(({ timeMs }) => timeMs > nowMs)
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .slice(0, MAX_PLANNED_REMINDER_COUNT);
+}

@@ -1,0 +1,16 @@
+import type { ExistingNotification, Notifications } from '../store/dependencies';
+
+type NotificationFilter = (notification: ExistingNotification) => boolean;
+
+/** Removes every scheduled and delivered notification for which `shouldKeep` returns false. */
+export async function removeNotifications(
+  notifications: Notifications,
+  shouldKeep: NotificationFilter = () => false,
+): Promise<void> {
+  const existingNotifications = await notifications.listNotifications();
+  await Promise.all(
+    existingNotifications
+      .filter((notification) => !shouldKeep(notification))
+      .map((notification) => notifications.removeNotification(notification)),
+  );
+}
