@@ -17,8 +17,8 @@ import {
   type User,
 } from '@toeboard/shared';
 import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
-import utc from 'dayjs/plugin/utc';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
 import { findActionSource, listReportActions } from '../fake-backend';
 import type { DemoStep, FixtureName } from './types';
 

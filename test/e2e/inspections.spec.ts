@@ -11,7 +11,7 @@ test('acceptance 8: Fail needs a note', async ({ phone }) => {
   await phone.inspections.startAdHocRun(CHECKLIST_NAME);
   await run.passItems(1, ITEM_COUNT - 1);
 
-  await run.answerItem(ITEM_COUNT, 'Fail');
+  await run.answerItem(ITEM_COUNT, 'fail');
   await expect(run.getText('1 note left')).toBeVisible();
   await expect(run.finishButton).toBeDisabled();
 
@@ -39,7 +39,7 @@ test('delivers an offline run with its photos and action after a restart', async
   await expect(phone.getText('No inspections scheduled')).toBeVisible();
   await phone.setAirplaneMode(true);
   await phone.inspections.startAdHocRun(CHECKLIST_NAME);
-  await run.answerItem(1, 'Fail');
+  await run.answerItem(1, 'fail');
   await run.enterNote(1, NOTE);
   await run.addPhoto(1);
   await run.addPhoto(1);
@@ -76,7 +76,7 @@ test('sends a run as ad hoc after its inspection was cancelled', async ({
   await supervisorPhone.inspections.scheduleInspection(CHECKLIST_NAME, worker.name);
   await phone.inspections.startScheduledRun(CHECKLIST_NAME);
   await phone.setAirplaneMode(true);
-  await run.answerItem(1, 'Fail');
+  await run.answerItem(1, 'fail');
   await run.enterNote(1, NOTE);
   await run.addPhoto(1);
   await run.passItems(2, ITEM_COUNT);

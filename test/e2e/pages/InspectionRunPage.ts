@@ -1,10 +1,11 @@
 import { expect, type Locator } from '@playwright/test';
+import type { InspectionAnswer } from '@toeboard/shared';
 import { CameraPage } from './CameraPage';
 import { PageObject } from './PageObject';
 
 export class InspectionRunPage extends PageObject {
-  readonly finishButton = this.getButton('Finish');
-  readonly goToNextButton = this.getButton(/Go to next$/);
+  readonly finishButton = this.getButton(this.t('inspections.run.finish'));
+  readonly goToNextButton = this.getCard(this.t('inspections.run.goToNext'));
 
   getItem(itemNumber: number): Locator {
     const resultButtons = this.page.getByRole('radiogroup', {
@@ -13,13 +14,14 @@ export class InspectionRunPage extends PageObject {
     return this.page.getByRole('listitem').filter({ has: resultButtons });
   }
 
-  async answerItem(itemNumber: number, result: 'Pass' | 'Fail' | 'N/A'): Promise<void> {
-    await this.getItem(itemNumber).getByRole('radio', { name: result }).click();
+  async answerItem(itemNumber: number, result: InspectionAnswer['result']): Promise<void> {
+    const name = this.t(`inspections.result.${result}`);
+    await this.getItem(itemNumber).getByRole('radio', { name, exact: true }).click();
   }
 
   async passItems(firstNumber: number, lastNumber: number): Promise<void> {
     for (let itemNumber = firstNumber; itemNumber <= lastNumber; itemNumber += 1) {
-      await this.answerItem(itemNumber, 'Pass');
+      await this.answerItem(itemNumber, 'pass');
     }
   }
 
@@ -30,10 +32,10 @@ export class InspectionRunPage extends PageObject {
   /** The item's note and photo controls must be showing. */
   async addPhoto(itemNumber: number): Promise<void> {
     const item = this.getItem(itemNumber);
-    const thumbnails = item.getByRole('button', { name: /^Photo \d+ of/ });
+    const thumbnails = item.locator(this.getThumbnails());
     const initialCount = await thumbnails.count();
-    await item.getByRole('button', { name: 'Photo', exact: true }).click();
-    await new CameraPage(this.page).takePhoto();
+    await item.getByRole('button', { name: this.t('inspections.run.photo'), exact: true }).click();
+    await new CameraPage(this.page, this.t).takePhoto();
     await expect(thumbnails).toHaveCount(initialCount + 1);
   }
 }

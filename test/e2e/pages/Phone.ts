@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { Credentials } from '@toeboard/shared';
+import type { Credentials, ReportType } from '@toeboard/shared';
 import { APP_VIEW_PATH, setAirplaneMode } from '../../support/browser';
 import { BrowserErrorLog } from '../support/BrowserErrorLog';
 import { ActionPage } from './ActionPage';
@@ -18,17 +18,17 @@ import { SignInPage } from './SignInPage';
 /** The app in one browser context: its screens, and the flows that span several of them. */
 export class Phone extends PageObject {
   readonly errorLog = new BrowserErrorLog(this.page);
-  readonly signInForm = new SignInPage(this.page);
-  readonly dashboard = new DashboardPage(this.page);
-  readonly records = new RecordsPage(this.page);
-  readonly reportDetail = new ReportDetailPage(this.page);
-  readonly reportForm = new ReportFormPage(this.page);
-  readonly action = new ActionPage(this.page);
-  readonly inspections = new InspectionsPage(this.page);
-  readonly inspectionRun = new InspectionRunPage(this.page);
-  readonly camera = new CameraPage(this.page);
-  readonly mediaViewer = new MediaViewerPage(this.page);
-  readonly profile = new ProfilePage(this.page);
+  readonly signInForm = new SignInPage(this.page, this.t);
+  readonly dashboard = new DashboardPage(this.page, this.t);
+  readonly records = new RecordsPage(this.page, this.t);
+  readonly reportDetail = new ReportDetailPage(this.page, this.t);
+  readonly reportForm = new ReportFormPage(this.page, this.t);
+  readonly action = new ActionPage(this.page, this.t);
+  readonly inspections = new InspectionsPage(this.page, this.t);
+  readonly inspectionRun = new InspectionRunPage(this.page, this.t);
+  readonly camera = new CameraPage(this.page, this.t);
+  readonly mediaViewer = new MediaViewerPage(this.page, this.t);
+  readonly profile = new ProfilePage(this.page, this.t);
 
   async startApp(): Promise<void> {
     await this.page.goto(APP_VIEW_PATH);
@@ -49,7 +49,25 @@ export class Phone extends PageObject {
   }
 
   async openTab(name: 'Dashboard' | 'Records' | 'Inspections' | 'Sync' | 'Profile'): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+    const labelKey = name === 'Inspections' ? 'terms.inspections' : `common.tabs.${name}`;
+    await this.page.getByRole('tab', { name: this.t(labelKey) }).click();
+  }
+
+  async goBack(): Promise<void> {
+    await this.pressButton('common.back');
+  }
+
+  async closeSheet(): Promise<void> {
+    const sheet = this.page.getByRole('dialog');
+    await sheet.locator(this.getButton(this.t('common.close'))).click();
+    await expect(sheet).toBeHidden();
+  }
+
+  /** Waits for a toast to appear, and then dismisses it unless its timeout already has. */
+  async dismissToast(): Promise<void> {
+    const dismissButton = this.getButton(this.t('common.dismiss'));
+    await dismissButton.dispatchEvent('click');
+    await expect(dismissButton).toBeHidden();
   }
 
   async openRecord(title: string): Promise<void> {
@@ -57,13 +75,18 @@ export class Phone extends PageObject {
     await this.getCard(title).click();
   }
 
+  /** Starts on the Dashboard. */
+  async openReportForm(type: ReportType): Promise<void> {
+    await this.dashboard.newReportButton.click();
+    await this.getCard(this.t(`reports.typeDescriptions.${type}`)).click();
+  }
+
   /** From the Dashboard to a form that is ready to submit. */
   async startNearMiss(title: string): Promise<void> {
-    await this.dashboard.newReportButton.click();
-    await this.getCard('Near miss').click();
+    await this.openReportForm('near_miss');
     await this.reportForm.titleInput.fill(title);
     // The form selects the nearest site once the location fix arrives.
-    await expect(this.getText(/^Location captured/)).toBeVisible();
+    await expect(this.getText(this.t('reports.location.captured'))).toBeVisible();
   }
 
   /** Starts and ends on the Dashboard. */

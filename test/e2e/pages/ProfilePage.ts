@@ -1,18 +1,18 @@
 import { PageObject } from './PageObject';
 
 export class ProfilePage extends PageObject {
-  readonly signOutButton = this.getButton('Sign out');
+  readonly signOutButton = this.getButton(this.t('profile.signOut'));
   readonly dataLossDialog = this.page.getByRole('alertdialog', {
-    name: 'Sign out and lose unsent work?',
+    name: this.t('profile.unsent.title'),
   });
-  readonly confirmSignOutButton = this.getButton('Delete and sign out');
-  readonly cancelSignOutButton = this.getButton('Stay signed in');
+  readonly confirmSignOutButton = this.getButton(this.t('profile.unsent.confirm'));
+  readonly cancelSignOutButton = this.getButton(this.t('profile.unsent.cancel'));
 
   async changePassword(currentPassword: string, newPassword: string): Promise<void> {
-    await this.getButton('Change password').click();
-    await this.page.getByLabel('Current password').fill(currentPassword);
-    await this.page.getByLabel('New password', { exact: true }).fill(newPassword);
-    await this.page.getByLabel('Repeat new password').fill(newPassword);
-    await this.getButton('Save new password').click();
+    await this.pressButton('profile.password.title');
+    await this.getInput(this.t('profile.password.fields.current_password')).fill(currentPassword);
+    await this.getInput(this.t('profile.password.fields.new_password')).fill(newPassword);
+    await this.getInput(this.t('profile.password.fields.confirmation')).fill(newPassword);
+    await this.pressButton('profile.password.save');
   }
 }

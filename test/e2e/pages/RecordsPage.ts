@@ -1,10 +1,11 @@
 import { PageObject } from './PageObject';
 
 export class RecordsPage extends PageObject {
-  readonly everyoneChip = this.page.getByRole('radio', { name: 'Everyone' });
+  readonly everyoneChip = this.getRadio(this.t('records.filter.everyone'));
+  readonly searchInput = this.page.getByRole('searchbox');
 
   async searchRecords(searchText: string): Promise<void> {
-    await this.getButton('Search').click();
-    await this.page.getByRole('searchbox').fill(searchText);
+    await this.pressButton('common.search');
+    await this.searchInput.fill(searchText);
   }
 }

@@ -2,28 +2,32 @@ import { expect } from '@playwright/test';
 import { PageObject } from './PageObject';
 
 export class ReportDetailPage extends PageObject {
-  readonly approveButton = this.getButton('Approve');
-  readonly closeButton = this.getButton('Close report');
-  readonly severityCard = this.getButton(/Likelihood.*×/);
+  readonly approveButton = this.getButton(this.t('reportDetail.footer.approve'));
+  readonly closeButton = this.getButton(this.t('reportDetail.footer.close'));
+  readonly severityCard = this.getButton(/ × /);
 
   async setSeverity(likelihood: number, consequence: number): Promise<void> {
     await this.severityCard.click();
-    const cellName = `Likelihood ${likelihood}, consequence ${consequence}`;
-    await this.page.getByRole('radio', { name: cellName }).click();
-    await this.getButton('Save severity').click();
+    await this.selectSeverityCell(likelihood, consequence);
+    await this.pressButton('reports.severity.save');
+  }
+
+  async selectSeverityCell(likelihood: number, consequence: number): Promise<void> {
+    const values = { likelihood, consequence, score: likelihood * consequence, label: '' };
+    await this.getRadio(this.t('reports.severity.cell', values)).click();
   }
 
   async rejectReport(reason: string): Promise<void> {
-    await this.getButton('Reject').click();
-    await this.page.getByRole('textbox', { name: 'Reason' }).fill(reason);
-    await this.getButton('Reject report').click();
+    await this.pressButton('reportDetail.footer.reject');
+    await this.getInput(this.t('forms.reason.label')).fill(reason);
+    await this.pressButton('reportDetail.reject.confirm');
   }
 
   async resubmitWithTitle(title: string): Promise<void> {
-    const titleInput = this.page.getByRole('textbox', { name: 'Title' });
-    await this.getButton('Edit and resubmit').click();
+    const titleInput = this.getInput(this.t('reports.form.title'));
+    await this.pressButton('reportDetail.footer.resubmit');
     await titleInput.fill(title);
-    await this.getButton('Resubmit').click();
+    await this.pressButton('reports.resubmit.label');
     await expect(titleInput).toBeHidden();
   }
 }

@@ -6,11 +6,11 @@ import { PageObject } from './PageObject';
 export type GalleryFiles = string[] | GalleryFile[];
 
 export class ReportFormPage extends PageObject {
-  readonly titleInput = this.page.getByRole('textbox', { name: 'Title' });
-  readonly descriptionInput = this.page.getByRole('textbox', { name: 'Description' });
-  readonly cameraButton = this.getButton('Camera');
-  readonly galleryButton = this.getButton('Gallery');
-  readonly thumbnails = this.getButton(/^(Photo|Video) \d+ of \d+/);
+  readonly titleInput = this.getInput(this.t('reports.form.title'));
+  readonly descriptionInput = this.getInput(this.t('reports.form.description'));
+  readonly cameraButton = this.getButton(this.t('media.openCamera'));
+  readonly galleryButton = this.getButton(this.t('media.openGallery'));
+  readonly thumbnails = this.getThumbnails();
 
   async attachFromGallery(files: GalleryFiles): Promise<void> {
     const fileChooserPromise = this.page.waitForEvent('filechooser');
@@ -23,7 +23,7 @@ export class ReportFormPage extends PageObject {
 
   /** Resolves when the form has closed, which it does once the report is in the stored queue. */
   async submitReport(): Promise<void> {
-    await this.getButton('Submit').click();
+    await this.pressButton('forms.submit.label');
     await expect(this.titleInput).toBeHidden();
   }
 }

@@ -5,6 +5,7 @@ import type { UserInput } from '../../../dev/demo';
 import { getLaunchOptions } from '../../support/browser';
 import { startTestServer, type TestServer } from '../../support/server';
 import { Phone } from '../pages/Phone';
+import { createTranslator, type Translator } from './createTranslator';
 import { API_HOST } from './exportPreview';
 import { TestTenant } from './TestTenant';
 
@@ -15,6 +16,8 @@ interface WorkerFixtures {
 }
 
 interface TestFixtures {
+  /** The app's strings in the language of the browser's locale. */
+  t: Translator;
   tenant: TestTenant;
   /** A field worker's account in `tenant`. */
   worker: UserInput;
@@ -56,14 +59,16 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({ previewUrl }, use) => use(previewUrl),
 
+  t: ({ locale }, use) => use(createTranslator(locale!)),
+
   tenant: async ({ server }, use) => use(await TestTenant.create(server)),
 
   worker: async ({ tenant }, use) => use(await tenant.createUser('worker')),
 
-  openPhone: async ({ browser }, use) => {
+  openPhone: async ({ browser, t }, use) => {
     const phones: Phone[] = [];
     await use(async (user) => {
-      const phone = new Phone(await browser.newPage());
+      const phone = new Phone(await browser.newPage(), t);
       phones.push(phone);
       await phone.startApp();
       if (user) await phone.signIn(user);

@@ -27,3 +27,21 @@ export async function dropNextResponse(
   });
   return statuses;
 }
+
+/** Answers every API request whose path matches `pathGlob` with the given error. */
+export async function failRequests(
+  phone: Phone,
+  pathGlob: string,
+  status: number,
+  code: string,
+): Promise<void> {
+  phone.errorLog.allowConsoleError(new RegExp(`status of ${status}`));
+  await phone.page.route(`http://${API_HOST}${pathGlob}`, (route) =>
+    route.fulfill({ status, json: { error: { code, message: 'injected failure' } } }),
+  );
+}
+
+/** Leaves every API request whose path matches `pathGlob` unanswered. */
+export async function stallRequests(phone: Phone, pathGlob: string): Promise<void> {
+  await phone.page.route(`http://${API_HOST}${pathGlob}`, () => undefined);
+}
