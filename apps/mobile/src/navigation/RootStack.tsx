@@ -22,13 +22,16 @@ import { ReportAnswersScreen } from '../screens/reports/edit/ReportAnswersScreen
 import { ReportMediaScreen } from '../screens/reports/edit/ReportMediaScreen';
 import { NewReportScreen } from '../screens/reports/NewReportScreen';
 import { ReportFormScreen } from '../screens/reports/ReportFormScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { RootTabs } from './RootTabs';
 import type { RootStackParamList } from './types';
+import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
   usePendingPickRecovery();
+  useReminderTaps();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={RootTabs} />
@@ -68,6 +71,7 @@ export function RootStack(): ReactElement {
         )}
       />
       <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
+      <Stack.Screen name="SyncQueue" component={SyncScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}

@@ -26,6 +26,8 @@ export type RootStackParamList = {
   ActionCompletion: { draftId: string };
   InspectionDetail: { inspectionId: string };
   InspectionRun: { draftId: string };
+  /** The Sync tab's content, for a reminder that opens it on top of another screen. */
+  SyncQueue: undefined;
   Insights: undefined;
   ChangePassword: undefined;
   Camera: { draftId: string };
@@ -33,6 +35,10 @@ export type RootStackParamList = {
   RecordMediaViewer: { media: Media[]; initialIndex: number };
   PhotoMarkup: { draftId: string; photo: DraftMedia };
 };
+
+/** The arguments of `navigation.navigate`: a screen's name and its parameters. */
+export type StackRoute<Name extends keyof RootStackParamList = keyof RootStackParamList> =
+  Name extends unknown ? [Name, RootStackParamList[Name]] : never;
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -43,11 +43,11 @@ export function* reconcileRemindersOnChange(context: SyncContext): SagaGenerator
       wasForeground = selectIsForeground(state);
 
       yield* race([
-        call(waitForState, (nextState) => haveInputsChanged(state, nextState)),
+        call(waitForState, (nextState: RootState) => haveInputsChanged(state, nextState)),
         take(languageChanges),
       ]);
       yield* race([
-        call(waitForState, (nextState) => shouldSkipDelay(state, nextState)),
+        call(waitForState, (nextState: RootState) => shouldSkipDelay(state, nextState)),
         call(waitForDelay, clock, RECONCILE_DELAY_MS),
       ]);
     }

@@ -10,6 +10,7 @@ import {
   selectHasRefreshFailed,
   type RootState,
 } from '../../store';
+import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
 import { CountTileGrid } from './CountTileGrid';
 import { DashboardHeader } from './DashboardHeader';
 import { UpNextList } from './UpNextList';
@@ -50,6 +51,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
         <Notice tone="warning" icon="warning" message={t('dashboard.refreshFailed')} />
       )}
       <CountTileGrid />
+      <ReminderOfferCard />
       <UpNextList />
     </Screen>
   );

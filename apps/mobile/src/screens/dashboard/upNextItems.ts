@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { ACTION_TRANSITIONS, canTransition, isReviewer, type TableRecord } from '@toeboard/shared';
+import { isReviewer, type TableRecord } from '@toeboard/shared';
 import {
   selectActionsToVerify,
+  selectAssignments,
   selectDrafts,
   selectFailedRecordIds,
   selectHasModule,
   selectMyOpenActions,
   selectMyRejectedReports,
-  selectPlannedInspections,
   selectReportsToClose,
   selectReportsToReview,
   selectUnactionedFailures,
@@ -60,24 +60,11 @@ const selectDraftItems = createSelector([selectDrafts], (drafts): UpNextItem[] =
 );
 
 const selectDueItems = createSelector(
-  [
-    selectMyOpenActions,
-    selectPlannedInspections,
-    selectUser,
-    (state: RootState) => selectHasModule(state, 'inspections'),
-    (_state: RootState, today: string) => today,
-  ],
-  (actions, inspections, user, hasInspectionsModule, today) =>
-    [
-      ...actions
-        .filter(({ record }) => canTransition(user, record, ACTION_TRANSITIONS.complete))
-        .map((action) => createDueItem(action, action.record.due_date)),
-      ...inspections
-        .filter((record) => hasInspectionsModule && record.assignee_id === user.id)
-        .map((record) =>
-          createDueItem({ table: 'inspections', record }, record.scheduled_for ?? today),
-        ),
-    ].sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate)),
+  [selectAssignments, (_state: RootState, today: string) => today],
+  (assignments, today) =>
+    assignments
+      .map(({ tableRecord, dueDate }) => createDueItem(tableRecord, dueDate ?? today))
+      .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate)),
 );
 
 function selectCanActOnFailures(state: RootState): boolean {

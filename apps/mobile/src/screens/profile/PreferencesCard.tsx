@@ -4,6 +4,7 @@ import { ListCard } from '../../components';
 import { useDevice, usePreferences, useToast } from '../../hooks';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/locale';
 import type { Preferences } from '../../preferences/createPreferenceStore';
+import { ReminderSettingRow } from '../reminders/ReminderSettingRow';
 import { PreferenceRow } from './PreferenceRow';
 
 export function PreferencesCard(): ReactElement {
@@ -41,6 +42,7 @@ export function PreferencesCard(): ReactElement {
         value={language}
         onChange={(value) => changePreferences({ language: value })}
       />
+      <ReminderSettingRow />
     </ListCard>
   );
 }

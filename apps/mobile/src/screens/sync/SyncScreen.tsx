@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Screen, ScreenHeader, SectionHeading, StatusNotices } from '../../components';
 import { useAppSelector } from '../../hooks';
+import { useIsTabScreen } from '../../hooks/useBottomInset';
 import { selectFailedRecordIds, selectPendingRecordIds } from '../../store';
 import { spacing } from '../../theme';
 import { CardList } from '../records/CardList';
@@ -35,6 +37,8 @@ const selectQueueRows = createSelector(
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useIsTabScreen() ? undefined : navigation.goBack;
   const rows = useAppSelector(selectQueueRows);
   const [confirmation, setConfirmation] = useState<ConfirmationRequest | null>(null);
   const closeDialog = useCallback(() => setConfirmation(null), []);
@@ -50,7 +54,7 @@ export function SyncScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('sync.title')} />} isScrollable={false}>
+    <Screen header={<ScreenHeader title={t('sync.title')} onBack={goBack} />} isScrollable={false}>
       <CardList
         rows={rows}
         renderRow={renderRow}
