@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { access } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { hashPassword, verifyPassword } from './passwords';
 
@@ -20,4 +21,17 @@ it('does about as much work for an unknown account as for a wrong password', asy
 
   expect(unknownAccountTime).toBeGreaterThan(knownAccountTime / 3);
   expect(unknownAccountTime).toBeLessThan(knownAccountTime * 3);
+});
+
+it('runs a file operation ahead of waiting verifications', async () => {
+  const passwordHash = await hashPassword(randomUUID());
+  const verifications = Array.from({ length: 30 }, () => verifyPassword('wrong', passwordHash));
+
+  const firstToFinish = await Promise.race([
+    access('.').then(() => 'file operation'),
+    verifications[20]!.then(() => 'verification'),
+  ]);
+
+  await Promise.all(verifications);
+  expect(firstToFinish).toBe('file operation');
 });
