@@ -14,14 +14,16 @@ export function loadTenantConfig(database: Database, tenantId: string): Promise<
   );
 }
 
+/** Concurrent requests share one load, because every phone of a tenant returns after a restart. */
 export function createConfigCache(database: Database): ConfigCache {
-  const entryByTenantId = new Map<string, { version: number; config: TenantConfig }>();
+  const entryByTenantId = new Map<string, { version: number; config: Promise<TenantConfig> }>();
   return {
-    async getConfig(tenantId, version) {
+    getConfig(tenantId, version) {
       const entry = entryByTenantId.get(tenantId);
       if (entry?.version === version) return entry.config;
-      const config = await loadTenantConfig(database, tenantId);
+      const config = loadTenantConfig(database, tenantId);
       entryByTenantId.set(tenantId, { version, config });
+      config.catch(() => entryByTenantId.delete(tenantId));
       return config;
     },
   };
