@@ -1,3 +1,4 @@
+import { addAbortListener } from 'node:events';
 import { Webhook as WebhookSigner } from 'standardwebhooks';
 import type { Delivery } from '../db/owner/deliveryRepository';
 import type { Webhook } from '../db/owner/webhookRepository';
@@ -36,7 +37,10 @@ export async function sendDelivery(
   message: Message,
   { timeoutMs, signal }: { timeoutMs: number; signal: AbortSignal },
 ): Promise<AttemptResult> {
-  const timeoutSignal = AbortSignal.timeout(timeoutMs);
+  // On Node 20, AbortSignal.any would leak an entry in the long-lived `signal` for each attempt.
+  const controller = new AbortController();
+  const abortListener = addAbortListener(signal, () => controller.abort());
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(endpoint.url, {
       method: 'POST',
@@ -44,7 +48,7 @@ export async function sendDelivery(
       body: message.payload,
       // A redirect could send the record to an address that the administrator did not choose.
       redirect: 'manual',
-      signal: AbortSignal.any([signal, timeoutSignal]),
+      signal: controller.signal,
     });
     await response.body?.cancel();
     return response.ok
@@ -52,7 +56,12 @@ export async function sendDelivery(
       : { type: 'failure', error: `HTTP ${response.status}` };
   } catch (error) {
     if (signal.aborted) return { type: 'aborted' };
-    if (timeoutSignal.aborted) return { type: 'failure', error: `timeout after ${timeoutMs} ms` };
+    if (controller.signal.aborted) {
+      return { type: 'failure', error: `timeout after ${timeoutMs} ms` };
+    }
     return { type: 'failure', error: describeNetworkError(error) };
+  } finally {
+    clearTimeout(timer);
+    abortListener[Symbol.dispose]();
   }
 }
