@@ -28,7 +28,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <ModalBackdrop isVisible={isVisible} onClose={onClose}>
+    <ModalBackdrop title={title} isVisible={isVisible} onClose={onClose}>
       <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
         <View
           onAccessibilityEscape={onClose}

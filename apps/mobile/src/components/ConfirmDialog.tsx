@@ -37,7 +37,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <ModalBackdrop isVisible={isVisible} onClose={onCancel}>
+    <ModalBackdrop title={title} isVisible={isVisible} onClose={onCancel}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           role="alertdialog"

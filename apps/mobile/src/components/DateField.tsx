@@ -50,7 +50,11 @@ export function DateField({
   return (
     <FormField {...fieldProps}>
       <View style={styles.control}>
-        <AppPressable aria-label={fieldProps.label} aria-valuetext={text} onPress={openPicker}>
+        <AppPressable
+          aria-label={fieldProps.label}
+          accessibilityValue={{ text }}
+          onPress={openPicker}
+        >
           <InputValue
             text={text}
             placeholder={t('common.choose')}

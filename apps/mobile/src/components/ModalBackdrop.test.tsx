@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator();
 
 function ScreenWithModal() {
   return (
-    <ModalBackdrop isVisible onClose={() => {}}>
+    <ModalBackdrop title="Reject" isVisible onClose={() => {}}>
       <Text>Reject report</Text>
     </ModalBackdrop>
   );

@@ -6,13 +6,19 @@ import { useIsScreenCovered } from '../hooks/useIsScreenCovered';
 import { createThemedStyles } from '../theme';
 
 interface ModalBackdropProps {
+  title: string;
   isVisible: boolean;
   /** Called for a tap outside the content and for Android's back button. */
   onClose: () => void;
   children: ReactNode;
 }
 
-export function ModalBackdrop({ isVisible, onClose, children }: ModalBackdropProps): ReactElement {
+export function ModalBackdrop({
+  title,
+  isVisible,
+  onClose,
+  children,
+}: ModalBackdropProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A reminder can open a screen over this one. Android then dismisses the dialog with no event, and
@@ -20,6 +26,7 @@ export function ModalBackdrop({ isVisible, onClose, children }: ModalBackdropPro
   const isSuspended = useIsScreenCovered() && Platform.OS === 'android';
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

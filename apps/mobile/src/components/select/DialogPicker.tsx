@@ -41,5 +41,11 @@ export function DialogPicker<Value extends string>({
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is 0.
-  picker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  picker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+    color: 'transparent',
+  },
 });

@@ -37,7 +37,7 @@ export function Select<Value extends string>({
       <AppPressable
         role="combobox"
         aria-label={label}
-        aria-valuetext={options.find((option) => option.value === value)?.label}
+        accessibilityValue={{ text: options.find((option) => option.value === value)?.label }}
         aria-expanded={isOpen}
         onPress={openSheet}
       >

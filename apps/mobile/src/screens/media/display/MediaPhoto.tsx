@@ -64,11 +64,18 @@ function RemotePhoto({ mediaId, ...props }: PhotoProps & { mediaId: string }): R
   return <PhotoImage source={source} cachePolicy="memory-disk" onError={reportError} {...props} />;
 }
 
-function PhotoImage({ displaySize, children, ...props }: PhotoProps & ImageProps): ReactElement {
+/** Without `accessibilityLabel` the photo is decorative, as inside a labelled thumbnail. */
+function PhotoImage({
+  displaySize,
+  accessibilityLabel = '',
+  children,
+  ...props
+}: PhotoProps & ImageProps): ReactElement {
   return (
     <>
       <Image
-        accessible={props.accessibilityLabel !== undefined}
+        accessible={accessibilityLabel !== ''}
+        accessibilityLabel={accessibilityLabel}
         contentFit={displaySize === 'page' ? 'contain' : 'cover'}
         style={styles.image}
         {...props}

@@ -29,5 +29,12 @@ export function VideoPosterImage({
   }, [createVideoPoster, dispatch, videoUri]);
 
   if (!poster) return null;
-  return <Image source={poster.source} contentFit={contentFit} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={poster.source}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -36,7 +36,7 @@ export function MediaThumbnail({
   return (
     <AppPressable
       aria-label={labelParts.join(', ')}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={styles[displaySize]}
     >
