@@ -1,15 +1,27 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBottomInset, useIsTabScreen } from '../hooks/useBottomInset';
-import { createThemedStyles, spacing } from '../theme';
+import { useToastClearance } from '../hooks/useToastClearance';
+import { createThemedStyles, sizes, spacing } from '../theme';
 
 /** Holds a screen's main action. It is a bar of its own unless it sits on the tab bar. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const isTabScreen = useIsTabScreen();
-  const paddingBottom = useBottomInset() + spacing.md;
+  const bottomInset = useBottomInset();
+  const [height, setHeight] = useState(sizes.button + 2 * spacing.md + bottomInset);
+  useToastClearance(isTabScreen ? height + sizes.tabBar : height - bottomInset);
   return (
-    <View style={[styles.footer, !isTabScreen && styles.bar, { paddingBottom }]}>{children}</View>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        !isTabScreen && styles.bar,
+        { paddingBottom: bottomInset + spacing.md },
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 

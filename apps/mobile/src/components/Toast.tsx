@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
+import { radii, shadows, spacing, toastColors } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import type { IconAppearance } from './IconDisc';
 
 type ToastVariant = 'success' | 'info' | 'error' | 'warning';
 
@@ -18,79 +18,72 @@ export interface ToastContent {
 }
 
 interface ToastProps extends ToastContent {
-  /** Adds a dismiss button. Without one, touches pass through to the header beneath. */
-  onDismiss?: () => void;
+  /** The height of the controls between the toast and the home indicator or the keyboard. */
+  clearance: number;
+  onDismiss: () => void;
 }
 
-const APPEARANCE_BY_VARIANT: Record<ToastVariant, IconAppearance> = {
-  success: { icon: 'checkmark-circle', tone: 'success' },
-  info: { icon: 'information-circle', tone: 'info' },
-  error: { icon: 'alert-circle', tone: 'danger' },
-  warning: { icon: 'warning', tone: 'warning' },
+const ICON_BY_VARIANT: Record<ToastVariant, IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+  warning: 'warning',
 };
 
-/** A toast does not scroll, so larger text would reach the main action on a small phone. */
+/** A toast does not scroll, so larger text would reach the header on a small phone. */
 const MAX_FONT_SCALE = 1.5;
 
-/** Appears at the top, because every screen pins its main action at the bottom. */
 export function Toast({
   title,
   message,
   variant = 'success',
+  clearance,
   onDismiss,
 }: ToastProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const { icon, tone } = APPEARANCE_BY_VARIANT[variant];
-  const top = useSafeAreaInsets().top + spacing.xs;
+  const insets = useSafeAreaInsets();
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, style: styles.text };
   return (
-    <View style={[styles.toast, onDismiss ? styles.dismissible : styles.passThrough, { top }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.toast, { bottom: insets.bottom + clearance + spacing.sm }]}
+    >
       <View style={styles.icon}>
-        <Icon name={icon} tone={tone} />
+        <Icon name={ICON_BY_VARIANT[variant]} color={toastColors[variant]} />
       </View>
       <View accessible role="alert" style={styles.content}>
-        <AppText
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.title, onDismiss && styles.dismissibleTitle]}
-        >
+        <AppText variant="label" {...textProps}>
           {title ?? message}
         </AppText>
         {title !== undefined && (
-          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="caption" {...textProps}>
             {message}
           </AppText>
         )}
       </View>
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label={t('common.dismiss')}
-          onPress={onDismiss}
-          style={styles.dismissButton}
-        />
-      )}
-    </View>
+      <IconButton
+        icon="close"
+        label={t('common.dismiss')}
+        color={toastColors.foreground}
+        onPress={onDismiss}
+      />
+    </KeyboardStickyView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    start: spacing.md,
-    end: spacing.md,
+    start: spacing.sm,
+    end: spacing.sm,
+    flexDirection: 'row',
     borderWidth: 1,
     borderRadius: radii.card,
-    borderColor: colors.chipBorder,
-    backgroundColor: colors.surface,
+    borderColor: toastColors.border,
+    backgroundColor: toastColors.background,
     boxShadow: shadows.floating,
   },
-  // It takes touches, so it leaves the header's back or close button uncovered.
-  dismissible: { start: spacing.xs + sizes.touchTarget },
-  passThrough: { pointerEvents: 'none' },
-  content: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  icon: { position: 'absolute', top: spacing.md, start: spacing.lg },
-  title: { marginStart: 30 },
-  dismissibleTitle: { marginEnd: spacing.xl },
-  dismissButton: { position: 'absolute', top: 0, end: 0 },
-}));
+  icon: { paddingTop: 13, paddingStart: spacing.md, paddingEnd: spacing.sm },
+  content: { flex: 1, gap: 2, paddingVertical: 14 },
+  text: { color: toastColors.foreground },
+});

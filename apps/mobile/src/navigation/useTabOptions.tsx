@@ -6,10 +6,9 @@ import { Icon } from '../components';
 import { useAppSelector } from '../hooks';
 import { useTerms } from '../i18n';
 import { selectFailedRecordIds } from '../store';
-import { fontFamilies, typography, useTheme } from '../theme';
+import { fontFamilies, sizes, typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 56;
 const MAX_TAB_COUNT = 5;
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -59,7 +58,7 @@ export function useTabOptions(): (tabName: keyof TabParamList) => BottomTabNavig
       tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: getLabelStyle(width),
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      tabBarStyle: { height: sizes.tabBar + insets.bottom },
     };
   };
 }

@@ -47,6 +47,14 @@ describe('useToast', () => {
     expect(screen.queryAllByText('Draft saved')).toHaveLength(expectedCount);
   });
 
+  it('removes a confirmation that the user dismisses', () => {
+    pressButton('Confirm');
+
+    pressButton('Dismiss');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('shows a warning again after a later confirmation expires', () => {
     pressButton('Warn');
     pressButton('Confirm');

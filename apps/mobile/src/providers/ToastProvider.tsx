@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -8,6 +9,8 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Toast, type ToastContent } from '../components/Toast';
+import { ToastClearanceContext, type RequestToastClearance } from '../hooks/useToastClearance';
+import { sizes } from '../theme';
 import { useRequiredContext } from './useRequiredContext';
 
 interface ToastControls {
@@ -24,6 +27,8 @@ const ToastContext = createContext<ToastControls | null>(null);
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [timedToast, setTimedToast] = useState<ToastContent | null>(null);
   const [warningToast, setWarningToast] = useState<ToastContent | null>(null);
+  const [clearance, setClearance] = useState<{ height: number } | null>(null);
+  const visibleToast = timedToast ?? warningToast;
 
   useEffect(() => {
     if (!timedToast) return;
@@ -47,12 +52,22 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
 
+  const requestClearance = useCallback<RequestToastClearance>((height) => {
+    const request = { height };
+    setClearance(request);
+    // The next screen can make its request before the previous one releases its own.
+    return () => setClearance((current) => (current === request ? null : current));
+  }, []);
+
   return (
     <ToastContext value={controls}>
-      {children}
-      {timedToast && <Toast {...timedToast} />}
-      {!timedToast && warningToast && (
-        <Toast {...warningToast} onDismiss={() => setWarningToast(null)} />
+      <ToastClearanceContext value={requestClearance}>{children}</ToastClearanceContext>
+      {visibleToast && (
+        <Toast
+          {...visibleToast}
+          clearance={clearance?.height ?? sizes.tabBar}
+          onDismiss={() => (timedToast ? setTimedToast(null) : setWarningToast(null))}
+        />
       )}
     </ToastContext>
   );

@@ -88,6 +88,17 @@ export const darkTheme: Theme = {
   },
 };
 
+/** A toast is dark in both themes, so that it stands out from the cards beneath it. */
+export const toastColors = {
+  background: darkTheme.tones.neutral.background,
+  border: '#595959',
+  foreground: darkTheme.colors.text,
+  success: darkTheme.tones.success.foreground,
+  info: darkTheme.tones.info.foreground,
+  error: darkTheme.tones.danger.foreground,
+  warning: darkTheme.tones.warning.foreground,
+} as const;
+
 export const shadows = {
   card: '0 1px 4px rgba(0, 0, 0, 0.08)',
   floating: '0 6px 20px rgba(0, 0, 0, 0.24)',

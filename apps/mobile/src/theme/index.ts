@@ -1,4 +1,4 @@
-export { fixedColors, getOutlineColor, mediaColors, shadows } from './colors';
+export { fixedColors, getOutlineColor, mediaColors, shadows, toastColors } from './colors';
 export type { ColorPair, Theme, Tone } from './colors';
 export { getBandColors } from './contrast';
 export * from './createThemedStyles';

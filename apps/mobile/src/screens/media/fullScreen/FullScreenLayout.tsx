@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '../../../components';
+import { useToastClearance } from '../../../hooks/useToastClearance';
 import { mediaColors, sizes, spacing } from '../../../theme';
 
 interface FullScreenLayoutProps {
@@ -14,6 +15,9 @@ interface FullScreenLayoutProps {
   children: ReactNode;
 }
 
+/** Fits the camera's controls, the viewer's and the mark-up toolbar. */
+const CONTROLS_HEIGHT = 200;
+
 /** The black frame of the camera, the viewer and the mark-up editor. */
 export function FullScreenLayout({
   title,
@@ -23,6 +27,7 @@ export function FullScreenLayout({
   children,
 }: FullScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useToastClearance(CONTROLS_HEIGHT);
   const padding = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
     <View style={[styles.screen, padding]}>
