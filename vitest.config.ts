@@ -1,20 +1,18 @@
-import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { DATABASE_WORKER_COUNT } from './test/support/server/workerCount.ts';
 
 const DATABASE_TESTS = [
   '{apps/server,dev/launcher}/**/*.test.ts',
   'test/{contract,crash,docs,simulation,sync}/**/*.test.ts',
 ];
 
-/** Keeps the workers' connection pools under PostgreSQL's default max_connections of 100. */
-const MAX_WORKER_COUNT = 4;
-
 // Vitest runs every *.test.ts file, in Node. Jest runs the *.test.tsx files, under React Native.
 export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    expect: { poll: { timeout: 30_000 } },
+    maxWorkers: DATABASE_WORKER_COUNT,
     // The files of a worker share its modules, so a test must restore any global that it changes.
     isolate: false,
     projects: [

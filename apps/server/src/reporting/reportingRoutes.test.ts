@@ -144,6 +144,6 @@ it('indexes the records that have no search terms when a server starts', async (
   onTestFinished(async () => void (await serverProcess.stop()));
 
   await expect
-    .poll(() => searchReports(worker, { search_text: 'scaffold' }), { timeout: 10_000 })
+    .poll(() => searchReports(worker, { search_text: 'scaffold' }))
     .toMatchObject({ records: [{ id }] });
 });

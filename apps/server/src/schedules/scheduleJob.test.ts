@@ -33,5 +33,5 @@ it('runs again after an hour', async () => {
 
   vi.advanceTimersByTime(HOUR_MS);
 
-  await expect.poll(listNewDates, { timeout: 30_000 }).not.toEqual([]);
+  await expect.poll(listNewDates).not.toEqual([]);
 });

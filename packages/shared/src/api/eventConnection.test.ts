@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 import { sendPortalPage, startLoopbackServer } from '../../../../test/support/loopbackServer';
 import { createHttpBackendClient, type ConnectionEvent } from '.';
@@ -34,7 +34,7 @@ it.each(['<html>', '{"type":"added_later"}'])('ignores the message %s', async (m
   socket.send(message);
   socket.send('{"type":"ready"}');
 
-  await vi.waitFor(() => expect(events).toEqual([{ type: 'ready' }]));
+  await expect.poll(() => events).toEqual([{ type: 'ready' }]);
 });
 
 it('reports closed when the server cuts the connection', async () => {
@@ -42,7 +42,7 @@ it('reports closed when the server cuts the connection', async () => {
 
   socket.terminate();
 
-  await vi.waitFor(() => expect(events).toEqual([{ type: 'closed' }]));
+  await expect.poll(() => events).toEqual([{ type: 'closed' }]);
 });
 
 it('reports closed once when a portal answers the handshake', async () => {
@@ -51,7 +51,7 @@ it('reports closed once when a portal answers the handshake', async () => {
 
   const { events } = connectClient(portal.url);
 
-  await vi.waitFor(() => expect(events).toEqual([{ type: 'closed' }]));
+  await expect.poll(() => events).toEqual([{ type: 'closed' }]);
 });
 
 it('reports nothing after the client closes the connection', async () => {
