@@ -1,3 +1,4 @@
+import { splitWords } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +11,12 @@ import type { SelectProps } from './selectProps';
 /** The rows are not virtualised, so a longer list is narrowed by searching. */
 const MAX_ROW_COUNT = 100;
 
+/** Matches word prefixes and ignores case and accents, as the record search does. */
+function containsAllWords(label: string, searchWords: string[]): boolean {
+  const labelWords = splitWords(label);
+  return searchWords.every((prefix) => labelWords.some((word) => word.startsWith(prefix)));
+}
+
 export function SearchableOptions<Value extends string>({
   label,
   options,
@@ -19,8 +26,8 @@ export function SearchableOptions<Value extends string>({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matches = options.filter((option) => option.label.toLowerCase().includes(query));
+  const searchWords = splitWords(searchText);
+  const matches = options.filter((option) => containsAllWords(option.label, searchWords));
 
   return (
     // The minimum height stops the sheet from resizing as the user types.

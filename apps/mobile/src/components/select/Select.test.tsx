@@ -6,10 +6,10 @@ import { AppText } from '../AppText';
 import { FilterSelect } from './FilterSelect';
 import { SelectField } from './SelectField';
 
-function renderSelect(Component, optionCount) {
+function renderSelect(Component, optionCount, siteName = 'Yard') {
   const options = Array.from({ length: optionCount }, (_, index) => ({
     value: `site-${index + 1}`,
-    label: `Yard ${index + 1}`,
+    label: `${siteName} ${index + 1}`,
   }));
 
   function ControlledSelect() {
@@ -80,6 +80,14 @@ describe('SelectField', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Yard 500' }));
 
     expect(screen.getByText('value: site-500')).toBeOnTheScreen();
+  });
+
+  it('ignores accents in a search', () => {
+    renderSelect(SelectField, 21, 'Almacén');
+
+    searchOptions('almacen 21');
+
+    expect(screen.getByRole('radio', { name: 'Almacén 21' })).toBeOnTheScreen();
   });
 
   it('says when no option matches', () => {
