@@ -10,7 +10,7 @@ import {
   seedInspection,
 } from '../../../../../../test/support/inspectionFixtures';
 import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
-import { ENGLISH_LOCALE } from '../../../../../../test/support/locales';
+import { ENGLISH_LOCALE, SPANISH_LOCALE } from '../../../../../../test/support/locales';
 import { startSignedInApp, type HeadlessApp } from '../../../../../../test/support/runtime';
 import { refreshApp } from '../../../../../../test/support/runtime/inspectionFlows';
 import { seedAction } from '../../../../../../test/support/workFixtures';
@@ -22,10 +22,14 @@ import { shareRecordPdf, type PrintableRecord } from './shareRecordPdf';
 const MARKUP = '<script>alert(1)</script>';
 const ESCAPED_MARKUP = '&#60;script&#62;alert(1)&#60;/script&#62;';
 
-async function sharePdf(app: HeadlessApp, recordId: string, signal = new AbortController().signal) {
-  const { t } = createI18n(ENGLISH_LOCALE, selectConfig(app.state)!.tenant.terminology);
+async function sharePdf(
+  app: HeadlessApp,
+  recordId: string,
+  { locale = ENGLISH_LOCALE, signal = new AbortController().signal } = {},
+) {
+  const { t } = createI18n(locale, selectConfig(app.state)!.tenant.terminology);
   const subject = selectRecord(app.state, recordId) as PrintableRecord;
-  await app.store.dispatch(shareRecordPdf({ t, locale: ENGLISH_LOCALE }, subject, signal));
+  await app.store.dispatch(shareRecordPdf({ t, locale }, subject, signal));
   const { fileName = '', content = '' } = app.phone.sharing.files.at(-1) ?? {};
   return {
     fileName,
@@ -132,6 +136,26 @@ describe('a report', () => {
   });
 });
 
+describe('a report in Spanish', () => {
+  it('declares its language', async () => {
+    const { app, id } = await startAppWithReport();
+
+    const { markup } = await sharePdf(app, id, { locale: SPANISH_LOCALE });
+
+    expect(markup).toContain('<html lang="es-CL">');
+  });
+
+  it.each<[string, Partial<Report>]>([
+    ['Reportado por Demo Worker', {}],
+    ['2 ago 2026, 00:30', { occurred_at: '2026-08-01T23:30:00.000Z' }],
+    [' 1234,5 ', { type: 'incident', answers: { days_lost: 1234.5 } }],
+  ])('shows "%s"', async (expectedText, overrides) => {
+    const { app, id } = await startAppWithReport(overrides);
+
+    expect((await sharePdf(app, id, { locale: SPANISH_LOCALE })).text).toContain(expectedText);
+  });
+});
+
 it('lists the failed items of an inspection first, then its actions and the other items', async () => {
   const app = await startSignedInApp();
   applyChecklist(app.backend);
@@ -192,7 +216,7 @@ describe('photos', () => {
 it('shares nothing after an abort', async () => {
   const { app, id } = await startAppWithReport();
 
-  await sharePdf(app, id, AbortSignal.abort());
+  await sharePdf(app, id, { signal: AbortSignal.abort() });
 
   expect(app.phone.sharing.files).toEqual([]);
 });
