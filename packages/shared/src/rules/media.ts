@@ -28,7 +28,6 @@ export const MAX_BYTES_BY_MEDIA_KIND: Record<MediaKind, number> = {
 
 function createPendingMedia(reference: MediaReference, owner: MediaOwner): Media {
   return {
-    ...owner,
     id: reference.id,
     kind: reference.kind,
     duration_ms: reference.duration_ms ?? null,
@@ -36,6 +35,7 @@ function createPendingMedia(reference: MediaReference, owner: MediaOwner): Media
     remote_key: null,
     size_bytes: null,
     upload_state: 'pending',
+    ...owner,
   };
 }
 

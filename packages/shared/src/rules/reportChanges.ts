@@ -36,7 +36,6 @@ export function buildSubmittedReport(
   const { actor, config } = context;
   const levels = { likelihood: input.likelihood ?? null, consequence: input.consequence ?? null };
   return {
-    ...buildRecordBase(id, input.created_at, context),
     author_id: actor.id,
     site_id: input.site_id,
     type: input.type,
@@ -53,6 +52,7 @@ export function buildSubmittedReport(
     approval_chain: [],
     approval_step: 0,
     reject_reason: null,
+    ...buildRecordBase(id, input.created_at, context),
     media: addMedia([], input.media ?? [], getMediaOwner(id, actor)),
   };
 }

@@ -23,11 +23,14 @@ const UNDECOMPOSED_CHARACTERS = new RegExp(Object.keys(PLAIN_FORM_BY_CHARACTER).
 /** A run of letters and digits, or one symbol such as an emoji. */
 const WORDS = /[\p{L}\p{M}\p{N}]+|\p{So}/gu;
 
+const ASCII_TEXT = /^[\t\n\r -~]*$/;
+
 /** Thai and Lao, Myanmar, Khmer, kana and Han, which are written without spaces. */
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{323af}]+)/u;
 
 function normalizeText(text: string): string {
+  if (ASCII_TEXT.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -36,16 +39,26 @@ function normalizeText(text: string): string {
     .normalize('NFC');
 }
 
+function truncateWord(word: string): string {
+  return word.length <= MAX_WORD_LENGTH ? word : [...word].slice(0, MAX_WORD_LENGTH).join('');
+}
+
 /** In a script without spaces a word can begin at any character, so each one starts an n-gram. */
 function splitRun(run: string): string[] {
+  if (!UNSPACED_RUN.test(run)) return [run];
   const characters = [...run];
-  if (!UNSPACED_RUN.test(run)) return [characters.slice(0, MAX_WORD_LENGTH).join('')];
   return characters.map((_, index) => characters.slice(index, index + NGRAM_LENGTH).join(''));
+}
+
+function splitUnspacedRuns(words: string[]): string[] {
+  const runs = words.flatMap((word) => word.split(UNSPACED_RUN)).filter(Boolean);
+  return runs.flatMap(splitRun);
 }
 
 /** The distinct words of `text`, in lower case and without accents or punctuation. */
 export function splitWords(text: string): string[] {
-  const words = normalizeText(text).slice(0, MAX_TEXT_LENGTH).match(WORDS) ?? [];
-  const runs = words.flatMap((word) => word.split(UNSPACED_RUN)).filter(Boolean);
-  return [...new Set(runs.flatMap(splitRun))];
+  const normalizedText = normalizeText(text).slice(0, MAX_TEXT_LENGTH);
+  const matches = normalizedText.match(WORDS) ?? [];
+  const words = UNSPACED_RUN.test(normalizedText) ? splitUnspacedRuns(matches) : matches;
+  return [...new Set(words.map(truncateWord))];
 }

@@ -4,8 +4,8 @@ import { z } from 'zod';
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
 
-const EARLIEST_TIMESTAMP_MS = Date.parse('1000-01-01T00:00:00.000Z');
-const LATEST_TIMESTAMP_MS = Date.parse('9999-12-30T00:00:00.000Z');
+const EARLIEST_TIME = '1000-01-01';
+const LATEST_TIME = '9999-12-30T00:00:00.000Z';
 const DATE_RANGE_ERROR = 'must be between 1000-01-01 and 9999-12-30';
 
 /** Drops NUL and unpaired surrogates, the only characters that PostgreSQL cannot store. */
@@ -23,15 +23,20 @@ export function createRequiredTextSchema(minLength: number, maxLength: number): 
   return z.string().overwrite(removeUnstorableCharacters).trim().min(minLength).max(maxLength);
 }
 
-function isStorableTimestamp(timestamp: string): boolean {
-  const timeMs = Date.parse(timestamp);
-  return timeMs >= EARLIEST_TIMESTAMP_MS && timeMs <= LATEST_TIMESTAMP_MS;
+/** `time` is a date or a normalised timestamp, so it can be compared as a string. */
+function isStorableTime(time: string): boolean {
+  return time >= EARLIEST_TIME && time <= LATEST_TIME;
+}
+
+function normalizeTimestamp(timestamp: string): string {
+  const isNormalized = timestamp.length === LATEST_TIME.length && timestamp.endsWith('Z');
+  return isNormalized ? timestamp : new Date(timestamp).toISOString();
 }
 
 export const idSchema = z.guid().toLowerCase();
 
 /** A calendar date, `YYYY-MM-DD`. It stays a string so that no time zone can shift it. */
-export const dateSchema = z.iso.date({ abort: true }).refine(isStorableTimestamp, {
+export const dateSchema = z.iso.date({ abort: true }).refine(isStorableTime, {
   error: DATE_RANGE_ERROR,
 });
 
@@ -42,5 +47,5 @@ export const timestampSchema = z.iso
     abort: true,
     error: 'must be a timestamp such as 2026-03-15T09:30:00Z or 2026-03-15T10:30:00+01:00',
   })
-  .refine(isStorableTimestamp, { error: DATE_RANGE_ERROR, abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite(normalizeTimestamp)
+  .refine(isStorableTime, { error: DATE_RANGE_ERROR, abort: true });
