@@ -80,9 +80,9 @@ export function createEntityStorage<Entity>(
   }
 
   async function setChangedRows(entities: Record<string, Entity>): Promise<void> {
-    const changedEntries = Object.entries(entities).filter(
-      ([id, entity]) => storedEntities.get(id) !== entity,
-    );
+    const changedEntries = Object.keys(entities)
+      .filter((id) => storedEntities.get(id) !== entities[id])
+      .map((id) => [id, entities[id] as Entity] as const);
     if (changedEntries.length === 0) return;
     await store.multiSet(changedEntries.map(([id, entity]) => [keyPrefix + id, encodeRow(entity)]));
     for (const [id, entity] of changedEntries) storedEntities.set(id, entity);

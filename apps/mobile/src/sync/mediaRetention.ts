@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { MEBIBYTE } from '@toeboard/shared';
+import { MEBIBYTE, type Media } from '@toeboard/shared';
 import type { StoredFile } from '../store/dependencies';
 import type { RootState } from '../store/rootReducer';
 import {
@@ -32,14 +32,16 @@ const selectDraftMediaIds = createSelector(
     new Set(Object.values(draftsById).flatMap(({ media }) => media.map(({ id }) => id))),
 );
 
-/** The ids of the media that the server holds, newest record first. */
-const selectUploadedMediaIds = createSelector([selectServerCopies], (serverCopies) => {
-  const uploadedMedia = Object.values(serverCopies)
-    .filter(({ record }) => record.media.length > 0)
+/** The ids among `filesByMediaId` whose files the server holds, newest record first. */
+function findUploadedIds(state: RootState, filesByMediaId: Map<string, StoredFile>): Set<string> {
+  const isUploaded = ({ id, upload_state }: Media): boolean =>
+    filesByMediaId.has(id) && upload_state === 'uploaded';
+  const uploadedMedia = Object.values(selectServerCopies(state))
+    .filter(({ record }) => record.media.some(isUploaded))
     .sort((first, second) => (first.record.received_at < second.record.received_at ? 1 : -1))
-    .flatMap(({ record }) => record.media.filter((item) => item.upload_state === 'uploaded'));
+    .flatMap(({ record }) => record.media.filter(isUploaded));
   return new Set(uploadedMedia.map(({ id }) => id));
-});
+}
 
 /**
  * The files to delete: those that nothing refers to, and uploaded ones beyond the cache size. Files
@@ -48,13 +50,14 @@ const selectUploadedMediaIds = createSelector([selectServerCopies], (serverCopie
 export function findDeletableFiles(state: RootState): StoredFile[] {
   const queuedIds = selectQueuedMediaIds(state);
   const draftIds = selectDraftMediaIds(state);
-  const uploadedIds = selectUploadedMediaIds(state);
   const candidates = new Map(
     Object.entries(state.localMedia.filesByMediaId).filter(
       ([id]) => !queuedIds.has(id) && !draftIds.has(id),
     ),
   );
+  if (candidates.size === 0) return [];
 
+  const uploadedIds = findUploadedIds(state, candidates);
   let remainingBytes = selectIsStorageNearlyFull(state) ? 0 : MEDIA_CACHE_BYTES;
   const evictedFiles: StoredFile[] = [];
   for (const file of [...uploadedIds].flatMap((id) => candidates.get(id) ?? [])) {
