@@ -6,8 +6,10 @@ import {
 } from '@toeboard/shared';
 import { getTenantTimeZone } from '../../i18n/getTenantTimeZone';
 import type { RecordKind } from '../../store';
-import { ALL_TIME, isDateInPeriod, isSamePeriod } from '../filters/periods';
-import type { FilterableRow, RecordStatus } from './recordRows';
+import { ALL_TIME, isSamePeriod } from '../filters/periods';
+import { createPeriodMatcher } from './createPeriodMatcher';
+import type { RecordRow, RecordStatus } from './recordRows';
+import { listRowTerms } from './searchText';
 
 /** A null value matches every row. */
 export interface RecordFilter {
@@ -50,17 +52,18 @@ export function hasSearchCriteria(filter: RecordFilter): boolean {
 }
 
 /** Users see Overdue as a status of actions too, beside the stored one. */
-function hasStatus(row: FilterableRow, status: RecordStatus): boolean {
+function hasStatus(row: RecordRow, status: RecordStatus): boolean {
   return status === 'overdue' ? row.isOverdue : row.status === status;
 }
 
-export function filterRecordRows<Row extends FilterableRow>(
-  rows: Row[],
+export function filterRecordRows(
+  rows: RecordRow[],
   filter: RecordFilter,
   config: TenantConfig | null,
-): Row[] {
+): RecordRow[] {
   const { scope, kind, status, isOverdueOnly, ownerId, severityLabel, siteId, period } = filter;
   const timeZone = getTenantTimeZone(config);
+  const isInPeriod = createPeriodMatcher(period, timeZone);
   const pattern = parseSearchPattern(filter.searchText, config);
   return rows.filter(
     (row) =>
@@ -71,7 +74,7 @@ export function filterRecordRows<Row extends FilterableRow>(
       (ownerId === null || row.ownerId === ownerId) &&
       (severityLabel === null || row.severityLabel === severityLabel) &&
       (siteId === null || row.siteId === siteId) &&
-      (isSamePeriod(period, ALL_TIME) || isDateInPeriod(row.getDate(timeZone), period)) &&
-      (pattern.length === 0 || matchesSearchPattern(row.listSearchTerms(), pattern)),
+      (isSamePeriod(period, ALL_TIME) || isInPeriod(row)) &&
+      (pattern.length === 0 || matchesSearchPattern(listRowTerms(row, config), pattern)),
   );
 }

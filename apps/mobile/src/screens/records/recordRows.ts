@@ -1,9 +1,8 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import {
-  getDateInTimeZone,
   getOwnerId,
   getParticipantIds,
-  getRecordDate,
+  getRecordTime,
   isRecordOverdue,
   type TableRecord,
 } from '@toeboard/shared';
@@ -11,7 +10,6 @@ import {
   findDraftKind,
   getInspectionStatus,
   getRecordKind,
-  selectConfig,
   selectDrafts,
   selectListedRecords,
   selectRecordsById,
@@ -21,13 +19,12 @@ import {
   type RecordKind,
   type RootState,
 } from '../../store';
-import { getRecordTerms, listDraftTerms } from './searchText';
 import { sortRecords } from './sortRecords';
 
 export type RecordStatus = TableRecord['record']['status'];
 
 /** What the filters read from a row. */
-export interface FilterableRow {
+interface FilterableRow {
   kind: RecordKind | undefined;
   status: RecordStatus;
   isMine: boolean;
@@ -35,19 +32,16 @@ export interface FilterableRow {
   ownerId: string;
   severityLabel: string | null;
   siteId: string | null;
-  /** The date that decides which period the row is in. */
-  getDate: (timeZone: string) => string;
-  /** A function, so that the terms are built only when the user searches. */
-  listSearchTerms: () => string[];
+  /** The timestamp or date that decides which period the row is in. */
+  time: string;
+  /** The record that a draft changes. */
+  target?: TableRecord;
 }
 
 export type RowContent =
   { type: 'draft'; draft: ListedDraft } | { type: TableRecord['table']; tableRecord: TableRecord };
 
 export type RecordRow = { id: string } & FilterableRow & RowContent;
-
-/** Hermes formats a date slowly, and a period filter reads every row's on each keystroke. */
-const getRecordDateMemoized = weakMapMemoize(getRecordDate);
 
 function findDraftSiteId(draft: ListedDraft, target: TableRecord | undefined): string | null {
   const fields = 'values' in draft ? draft.values : draft;
@@ -59,8 +53,8 @@ function selectToday(_state: RootState, today: string): string {
 }
 
 const selectDraftRows = createSelector(
-  [selectDrafts, selectRecordsById, selectUser, selectConfig, selectToday],
-  (drafts, recordsById, user, config, today) =>
+  [selectDrafts, selectRecordsById, selectUser, selectToday],
+  (drafts, recordsById, user, today) =>
     drafts.map((draft): RecordRow => {
       const target = recordsById.get(draft.record_id);
       return {
@@ -76,8 +70,8 @@ const selectDraftRows = createSelector(
         ownerId: user.id,
         severityLabel: null,
         siteId: findDraftSiteId(draft, target),
-        getDate: (timeZone) => getDateInTimeZone(draft.updated_at, timeZone),
-        listSearchTerms: () => listDraftTerms(draft, target, config),
+        time: draft.updated_at,
+        target,
       };
     }),
 );
@@ -98,8 +92,7 @@ const selectSubmittedRows = createSelector(
         ownerId: getOwnerId(tableRecord),
         severityLabel: table === 'reports' ? record.severity_label : null,
         siteId: record.site_id,
-        getDate: (timeZone) => getRecordDateMemoized(tableRecord, timeZone),
-        listSearchTerms: () => getRecordTerms(tableRecord),
+        time: getRecordTime(tableRecord),
       };
     }),
 );

@@ -6,11 +6,12 @@ import {
   type TenantConfig,
 } from '@toeboard/shared';
 import { findDraftTitle, type Draft } from '../../store';
+import type { RecordRow } from './recordRows';
 
 /** Memoised, so a record is split into terms on its first search and not on each keystroke. */
-export const getRecordTerms = weakMapMemoize(listRecordTerms);
+const getRecordTerms = weakMapMemoize(listRecordTerms);
 
-export function listDraftTerms(
+function listDraftTerms(
   draft: Draft,
   target: TableRecord | undefined,
   config: TenantConfig | null,
@@ -23,4 +24,10 @@ export function listDraftTerms(
     fields.description,
     fields.completion_note,
   ]);
+}
+
+export function listRowTerms(row: RecordRow, config: TenantConfig | null): string[] {
+  return row.type === 'draft'
+    ? listDraftTerms(row.draft, row.target, config)
+    : getRecordTerms(row.tableRecord);
 }

@@ -1,4 +1,5 @@
 import type { TableRecord } from '@toeboard/shared';
+import { sortRecordsByKey } from '../../store';
 
 /** A schedule creates an inspection weeks ahead, so its `created_at` means nothing to the user. */
 function getRelevantTime({ table, record }: TableRecord): string {
@@ -6,10 +7,8 @@ function getRelevantTime({ table, record }: TableRecord): string {
   return record.completed_at ?? record.cancelled_at ?? record.scheduled_for ?? record.created_at;
 }
 
-function compareOldestFirst(first: TableRecord, second: TableRecord): number {
-  const [firstTime, secondTime] = [getRelevantTime(first), getRelevantTime(second)];
-  if (firstTime === secondTime) return 0;
-  return firstTime < secondTime ? -1 : 1;
+function getRelevantTimeMs(tableRecord: TableRecord): number {
+  return Date.parse(getRelevantTime(tableRecord));
 }
 
 function isFutureInspection({ table, record }: TableRecord, today: string): boolean {
@@ -22,13 +21,15 @@ function isFutureInspection({ table, record }: TableRecord, today: string): bool
 
 /** Newest first, then the inspections dated after `today`, which would otherwise fill the screen. */
 export function sortRecords(records: TableRecord[], today: string): TableRecord[] {
-  const futureInspections = records
-    .filter((tableRecord) => isFutureInspection(tableRecord, today))
-    .sort(compareOldestFirst);
+  const futureInspections = sortRecordsByKey(
+    records.filter((tableRecord) => isFutureInspection(tableRecord, today)),
+    getRelevantTimeMs,
+  );
   return [
-    ...records
-      .filter((tableRecord) => !isFutureInspection(tableRecord, today))
-      .sort((first, second) => compareOldestFirst(second, first)),
+    ...sortRecordsByKey(
+      records.filter((tableRecord) => !isFutureInspection(tableRecord, today)),
+      (tableRecord) => -getRelevantTimeMs(tableRecord),
+    ),
     ...futureInspections.filter(({ record }) => record.status !== 'cancelled'),
     ...futureInspections.filter(({ record }) => record.status === 'cancelled'),
   ];

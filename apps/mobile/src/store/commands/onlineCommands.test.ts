@@ -4,6 +4,7 @@ import { seedOldAction, seedOldReport } from '../../../../../test/support/archiv
 import { startSignedInApp, type HeadlessApp } from '../../../../../test/support/runtime';
 import { refreshApp } from '../../../../../test/support/runtime/inspectionFlows';
 import { getUserId, seedAction } from '../../../../../test/support/workFixtures';
+import { compareNewestFirst } from '../selectors/lists';
 import { selectLinkedActions, selectRecord, selectRecords } from '../selectors/recordSelectors';
 import { callBackend, loadRecordWithLinks, pinRecord } from './onlineCommands';
 
@@ -22,7 +23,8 @@ async function startAppWithOldReport() {
 }
 
 function listCachedIds(app: HeadlessApp) {
-  return selectRecords(app.state).map(({ record }) => record.id);
+  const records = selectRecords(app.state).map(({ record }) => record);
+  return records.sort(compareNewestFirst).map(({ id }) => id);
 }
 
 describe('callBackend', () => {

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasDraftContent, type Draft, type DraftOfKind } from '../drafts';
 import type { RootState } from '../rootReducer';
+import { STABLE_LIST } from './lists';
 
 export function selectDraft(state: RootState, draftId: string): Draft | undefined {
   return state.drafts.entities[draftId];
@@ -47,10 +48,6 @@ export function selectIsDraftSubmitted(state: RootState, draftId: string): boole
   return !draft || Date.parse(draft.updated_at) <= Date.parse(record.created_at);
 }
 
-function areDraftsEqual(first: Draft[], second: Draft[]): boolean {
-  return first.length === second.length && first.every((draft, index) => draft === second[index]);
-}
-
 /** What users count as drafts, most recently changed first. An inspection run is one. */
 export const selectDrafts = createSelector(
   [(state: RootState) => state.drafts.entities],
@@ -60,7 +57,7 @@ export const selectDrafts = createSelector(
       .filter(hasDraftContent)
       .sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at)),
   // Answering a checklist item changes no listed draft, so it must not re-render the lists.
-  { memoizeOptions: { resultEqualityCheck: areDraftsEqual } },
+  STABLE_LIST,
 );
 
 export const selectReportDrafts = createSelector([selectDrafts], (drafts) =>

@@ -11,6 +11,7 @@ import { isItemRefused } from '../../sync/retryPolicy';
 import { buildAdHocInput } from '../drafts';
 import type { RootState } from '../rootReducer';
 import { classifyRunConflict, type RunConflict } from './inspectionRunSelectors';
+import { STABLE_LIST } from './lists';
 import { selectQueueItemsByRecordId, selectRecordQueueItems } from './queueSelectors';
 import { selectUser } from './sessionSelectors';
 
@@ -73,6 +74,7 @@ export const selectRefusedRuns = createSelector(
       const adHocId = draft_id === record_id ? completionItem.id : draft_id;
       return [{ ...adHocRun, conflict: classifyRunConflict(inspection), completionItem, adHocId }];
     }),
+  STABLE_LIST,
 );
 
 /** The result of a queued run, for a scheduled inspection whose cached copy was lost. */

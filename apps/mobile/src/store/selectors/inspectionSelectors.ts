@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   addDays,
   findLatestChecklist,
@@ -11,7 +11,8 @@ import type { RootState } from '../rootReducer';
 import { selectDraftOfKind } from './draftSelectors';
 import { selectRefusedRuns } from './failedRunSelectors';
 import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
-import { selectRecords } from './recordSelectors';
+import { compareNewestFirst, STABLE_LIST } from './lists';
+import { selectActionsBySourceId, selectRecords } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 import { getWaitStartTime } from './workSelectors';
 
@@ -36,11 +37,13 @@ export interface AnswerSource {
   itemText: string;
 }
 
+const getLastSoonDate = lruMemoize((today: string) => addDays(today, DUE_SOON_DAY_COUNT));
+
 export function getDueGroup(inspection: Inspection, today: string): DueGroup {
   if (isInspectionOverdue(inspection, today)) return 'overdue';
   const dueDate = inspection.scheduled_for ?? today;
   if (dueDate === today) return 'today';
-  return dueDate <= addDays(today, DUE_SOON_DAY_COUNT) ? 'soon' : 'later';
+  return dueDate <= getLastSoonDate(today) ? 'soon' : 'later';
 }
 
 /** The status that users see. The server stores `planned` for all three unfinished ones. */
@@ -58,8 +61,18 @@ function compareDueDates(first: Inspection, second: Inspection): number {
   return (first.scheduled_for ?? '') < (second.scheduled_for ?? '') ? -1 : 1;
 }
 
-const selectInspections = createSelector([selectRecords], (records) =>
-  records.flatMap(({ table, record }) => (table === 'inspections' ? [record] : [])),
+function compareCompletionTimes(first: Inspection, second: Inspection): number {
+  if (first.completed_at === second.completed_at) return compareNewestFirst(first, second);
+  return (first.completed_at ?? '') < (second.completed_at ?? '') ? 1 : -1;
+}
+
+const selectInspections = createSelector(
+  [selectRecords],
+  (records) =>
+    records
+      .filter((tableRecord) => tableRecord.table === 'inspections')
+      .map(({ record }) => record),
+  STABLE_LIST,
 );
 
 /** Everyone's inspections that are still to be run, earliest due date first. */
@@ -74,9 +87,7 @@ export const selectPlannedInspections = createSelector(
 
 /** Most recently completed first. */
 export const selectCompletedInspections = createSelector([selectInspections], (inspections) =>
-  inspections
-    .filter(({ status }) => status === 'completed')
-    .sort((first, second) => ((first.completed_at ?? '') < (second.completed_at ?? '') ? 1 : -1)),
+  inspections.filter(({ status }) => status === 'completed').sort(compareCompletionTimes),
 );
 
 /** The latest version of each checklist that can be scheduled or run ad hoc. */
@@ -103,23 +114,19 @@ export const selectDueInspections = createSelector(
  * would hide a run that synced late, or one from a phone whose clock is behind.
  */
 export const selectUnactionedFailures = createSelector(
-  [selectInspections, selectRecords, (_state: RootState, today: string) => today],
-  (inspections, records, today): UnactionedFailure[] => {
+  [selectInspections, selectActionsBySourceId, (_state: RootState, today: string) => today],
+  (inspections, actionsBySourceId, today): UnactionedFailure[] => {
     const cutoff = dayjs(today).subtract(RECENT_FAILURE_DAY_COUNT, 'day').toISOString();
-    const sourceIds = new Set(
-      records.map(({ table, record }) =>
-        table === 'corrective_actions' ? record.source_id : null,
-      ),
-    );
     return inspections
       .filter((inspection) => getWaitStartTime(inspection) >= cutoff)
       .map((inspection) => ({
         inspection,
         itemCount: inspection.answers.filter(
-          ({ id, result }) => result === 'fail' && !sourceIds.has(id),
+          ({ id, result }) => result === 'fail' && !actionsBySourceId.has(id),
         ).length,
       }))
-      .filter(({ itemCount }) => itemCount > 0);
+      .filter(({ itemCount }) => itemCount > 0)
+      .sort((first, second) => compareNewestFirst(first.inspection, second.inspection));
   },
 );
 

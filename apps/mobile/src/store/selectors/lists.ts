@@ -1,3 +1,5 @@
+import type { RecordBase, TableRecord } from '@toeboard/shared';
+
 function areListsEqual(first: unknown[], second: unknown[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
@@ -5,14 +7,21 @@ function areListsEqual(first: unknown[], second: unknown[]): boolean {
 /** `createSelector` options that keep a list's identity while its items stay the same. */
 export const STABLE_LIST = { memoizeOptions: { resultEqualityCheck: areListsEqual } };
 
-/** Returns a copy in ascending order. It computes each key once, and not for every comparison. */
-export function sortByKey<Item>(
+export function compareNewestFirst(first: RecordBase, second: RecordBase): number {
+  if (first.created_at === second.created_at) return first.id < second.id ? 1 : -1;
+  return first.created_at < second.created_at ? 1 : -1;
+}
+
+/** Returns a copy by ascending key, then newest first. Each key is computed once. */
+export function sortRecordsByKey<Item extends TableRecord>(
   items: Item[],
   getKey: (item: Item) => number,
-  compareTiedItems: (first: Item, second: Item) => number = () => 0,
 ): Item[] {
   return items
     .map((item) => ({ item, key: getKey(item) }))
-    .sort((first, second) => first.key - second.key || compareTiedItems(first.item, second.item))
+    .sort(
+      (first, second) =>
+        first.key - second.key || compareNewestFirst(first.item.record, second.item.record),
+    )
     .map(({ item }) => item);
 }

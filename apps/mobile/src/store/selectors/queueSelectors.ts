@@ -3,6 +3,7 @@ import { isWriteItem, type QueueItem } from '../../sync/queueItem';
 import { sortQueueItems } from '../../sync/queueOrder';
 import { isItemFailed, isItemRefused } from '../../sync/retryPolicy';
 import type { RootState } from '../rootReducer';
+import { STABLE_LIST } from './lists';
 
 export type SyncState = 'queued' | 'syncing' | 'synced' | 'failed';
 
@@ -16,6 +17,7 @@ export const selectQueueItems = createSelector(
   ],
   (itemsById, uncommittedItemIds) =>
     sortQueueItems(Object.values(itemsById).filter(({ id }) => !uncommittedItemIds.includes(id))),
+  STABLE_LIST,
 );
 
 /** The map's keys are in sending order. */
@@ -42,6 +44,7 @@ export const selectFailedRecordIds = createSelector(
     [...itemsByRecordId]
       .filter(([, items]) => items.some(isItemFailed))
       .map(([recordId]) => recordId),
+  STABLE_LIST,
 );
 
 export const selectPendingRecordIds = createSelector(
@@ -50,6 +53,7 @@ export const selectPendingRecordIds = createSelector(
     [...itemsByRecordId]
       .filter(([, items]) => !items.some(isItemFailed))
       .map(([recordId]) => recordId),
+  STABLE_LIST,
 );
 
 /** The item that is in flight. */

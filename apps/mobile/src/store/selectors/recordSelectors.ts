@@ -4,19 +4,29 @@ import { applyQueueItem } from '../../sync/applyQueueItem';
 import { isWriteItem } from '../../sync/queueItem';
 import { isItemRefused } from '../../sync/retryPolicy';
 import type { RootState } from '../rootReducer';
+import { compareNewestFirst, STABLE_LIST } from './lists';
 import { selectQueueItems } from './queueSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 
 /** Keeps each unchanged record's identity, so that its row does not re-render. */
 const applyQueueItemMemoized = weakMapMemoize(applyQueueItem);
 
+/** A finished upload leaves this list as it was, so it rebuilds no list of records. */
+const selectWriteItems = createSelector(
+  [selectQueueItems],
+  (items) => items.filter(isWriteItem),
+  STABLE_LIST,
+);
+
 /** The cached server copies with the queue applied on top. Screens read records only from here. */
 export const selectRecordsById = createSelector(
-  [(state: RootState) => state.records.entities, selectQueueItems, selectUser, selectConfig],
+  [(state: RootState) => state.records.entities, selectWriteItems, selectUser, selectConfig],
   (serverCopies, items, actor, config) => {
-    const recordsById = new Map(Object.entries(serverCopies));
+    const recordsById = new Map<string, TableRecord>();
+    for (const id of Object.keys(serverCopies))
+      recordsById.set(id, serverCopies[id] as TableRecord);
     const refusedRecordIds = new Set<string>();
-    for (const item of items.filter(isWriteItem)) {
+    for (const item of items) {
       // A refused transition did not happen, so neither did anything queued after it.
       if (item.op === 'transition' && isItemRefused(item)) refusedRecordIds.add(item.record_id);
       if (refusedRecordIds.has(item.record_id)) continue;
@@ -32,18 +42,10 @@ export const selectRecordsById = createSelector(
   },
 );
 
-function compareNewestFirst(
-  { record: first }: TableRecord,
-  { record: second }: TableRecord,
-): number {
-  if (first.created_at === second.created_at) return first.id < second.id ? 1 : -1;
-  return first.created_at < second.created_at ? 1 : -1;
-}
-
-/** Every record on the phone, newest first. */
-export const selectRecords = createSelector([selectRecordsById], (recordsById) =>
-  [...recordsById.values()].sort(compareNewestFirst),
-);
+/** Every record on the phone, unordered. Each list sorts only the records that it shows. */
+export const selectRecords = createSelector([selectRecordsById], (recordsById) => [
+  ...recordsById.values(),
+]);
 
 export function selectRecord(state: RootState, recordId: string): TableRecord | undefined {
   return selectRecordsById(state).get(recordId);
@@ -68,10 +70,11 @@ export const selectActionsBySourceId = createSelector([selectRecords], (records)
   const actionsBySourceId = new Map<string, CorrectiveAction[]>();
   for (const { table, record } of records) {
     if (table !== 'corrective_actions' || record.source_id === null) continue;
-    actionsBySourceId.set(record.source_id, [
-      record,
-      ...(actionsBySourceId.get(record.source_id) ?? []),
-    ]);
+    const otherActions = actionsBySourceId.get(record.source_id) ?? [];
+    actionsBySourceId.set(
+      record.source_id,
+      [...otherActions, record].sort(compareNewestFirst).reverse(),
+    );
   }
   return actionsBySourceId;
 });

@@ -9,6 +9,7 @@ import {
   type RecordBase,
   type TableRecord,
 } from '@toeboard/shared';
+import { compareNewestFirst, sortRecordsByKey, STABLE_LIST } from './lists';
 import { selectQueueItemsByRecordId } from './queueSelectors';
 import { selectActionsBySourceId, selectRecords } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
@@ -22,10 +23,11 @@ const selectViewableRecords = createSelector(
     records.filter((tableRecord) => !config || canViewRecord(user, config.tenant, tableRecord)),
 );
 
-/** The viewable records and any with unsent work, newest first. */
+/** The viewable records and any with unsent work. */
 export const selectListedRecords = createSelector(
   [selectRecords, selectViewableRecords, selectQueueItemsByRecordId],
   (records, viewableRecords, itemsByRecordId) => {
+    if (viewableRecords.length === records.length) return records;
     const viewableIds = new Set(viewableRecords.map(({ record }) => record.id));
     return records.filter(
       ({ record }) => viewableIds.has(record.id) || itemsByRecordId.has(record.id),
@@ -33,12 +35,16 @@ export const selectListedRecords = createSelector(
   },
 );
 
-const selectReports = createSelector([selectViewableRecords], (records) =>
-  records.filter((tableRecord) => tableRecord.table === 'reports'),
+const selectReports = createSelector(
+  [selectViewableRecords],
+  (records) => records.filter((tableRecord) => tableRecord.table === 'reports'),
+  STABLE_LIST,
 );
 
-const selectActions = createSelector([selectViewableRecords], (records) =>
-  records.filter((tableRecord) => tableRecord.table === 'corrective_actions'),
+const selectActions = createSelector(
+  [selectViewableRecords],
+  (records) => records.filter((tableRecord) => tableRecord.table === 'corrective_actions'),
+  STABLE_LIST,
 );
 
 /** The time at which the record reached its current status or approval step. */
@@ -46,36 +52,38 @@ export function getWaitStartTime({ status_events, received_at }: RecordBase): st
   return status_events.at(-1)?.received_at ?? received_at;
 }
 
-function compareWaitStartTimes(first: TableRecord, second: TableRecord): number {
-  return Date.parse(getWaitStartTime(first.record)) - Date.parse(getWaitStartTime(second.record));
+function sortByWaitStart<Item extends TableRecord>(records: Item[]): Item[] {
+  return sortRecordsByKey(records, ({ record }) => Date.parse(getWaitStartTime(record)));
 }
 
 /** Earliest due date first. */
 export const selectMyOpenActions = createSelector([selectActions, selectUser], (actions, user) =>
-  actions
-    .filter(({ record }) => record.owner_id === user.id && record.status !== 'closed')
-    .sort(
-      (first, second) => Date.parse(first.record.due_date) - Date.parse(second.record.due_date),
-    ),
+  sortRecordsByKey(
+    actions.filter(({ record }) => record.owner_id === user.id && record.status !== 'closed'),
+    ({ record }) => Date.parse(record.due_date),
+  ),
 );
 
 export const selectMyRejectedReports = createSelector(
   [selectReports, selectUser],
   (reports, user) =>
-    reports.filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.resubmit)),
+    reports
+      .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.resubmit))
+      .sort((first, second) => compareNewestFirst(first.record, second.record)),
 );
 
 export const selectReportsToReview = createSelector([selectReports, selectUser], (reports, user) =>
-  reports
-    .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.approve))
-    .sort(compareWaitStartTimes),
+  sortByWaitStart(
+    reports.filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.approve)),
+  ),
 );
 
 export const selectActionsToVerify = createSelector([selectActions, selectUser], (actions, user) =>
-  actions
-    .filter(({ record }) => record.status === 'done_pending_verification')
-    .filter(({ record }) => canTransition(user, record, ACTION_TRANSITIONS.close))
-    .sort(compareWaitStartTimes),
+  sortByWaitStart(
+    actions
+      .filter(({ record }) => record.status === 'done_pending_verification')
+      .filter(({ record }) => canTransition(user, record, ACTION_TRANSITIONS.close)),
+  ),
 );
 
 export const selectCloseOutRole = createSelector([selectConfig, selectUser], (config, { role }) =>
@@ -85,14 +93,15 @@ export const selectCloseOutRole = createSelector([selectConfig, selectUser], (co
 export const selectReportsToClose = createSelector(
   [selectReports, selectActionsBySourceId, selectUser, selectCloseOutRole],
   (reports, actionsBySourceId, user, closeOutRole) =>
-    (closeOutRole === user.role ? reports : [])
-      .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.close))
-      .filter(({ record }) => countOpenActions(actionsBySourceId.get(record.id) ?? []) === 0)
-      .sort(compareWaitStartTimes),
+    sortByWaitStart(
+      (closeOutRole === user.role ? reports : [])
+        .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.close))
+        .filter(({ record }) => countOpenActions(actionsBySourceId.get(record.id) ?? []) === 0),
+    ),
 );
 
 /** Everything that awaits the user's decision, longest wait first. */
 export const selectApprovals = createSelector(
   [selectReportsToReview, selectActionsToVerify, selectReportsToClose],
-  (...sections): TableRecord[] => sections.flat().sort(compareWaitStartTimes),
+  (...sections) => sortByWaitStart<TableRecord>(sections.flat()),
 );

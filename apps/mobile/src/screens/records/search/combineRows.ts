@@ -24,19 +24,22 @@ export function combineRows({
   serverRecords,
   onDemandIds,
 }: RowSources): ListRow[] {
+  const serverIds = new Set(serverRecords.map(({ record }) => record.id));
   const cachedIds = new Set(
-    cachedRows.map((row) => (row.type === 'draft' ? row.draft.record_id : row.id)),
+    cachedRows
+      .map((row) => (row.type === 'draft' ? row.draft.record_id : row.id))
+      .filter((id) => serverIds.has(id)),
   );
-  const matchingRowsById = new Map(matchingRows.map((row) => [row.id, row]));
 
   const olderRows = serverRecords.flatMap((tableRecord): ListRow | [] => {
     const { id } = tableRecord.record;
     if (!cachedIds.has(id)) return { id, type: tableRecord.table, tableRecord };
     // Opening an older record caches it, which must not move its row.
-    return (onDemandIds.includes(id) && matchingRowsById.get(id)) || [];
+    return (onDemandIds.includes(id) && matchingRows.find((row) => row.id === id)) || [];
   });
+  if (olderRows.length === 0) return matchingRows;
 
   const olderIds = new Set(olderRows.map(({ id }) => id));
   const recentRows = matchingRows.filter(({ id }) => !olderIds.has(id));
-  return olderRows.length > 0 ? [...recentRows, OLDER_HEADING, ...olderRows] : recentRows;
+  return [...recentRows, OLDER_HEADING, ...olderRows];
 }
