@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import {
+  selectActiveSentBytes,
   selectDrafts,
   selectIsCacheIncomplete,
   selectRecords,
@@ -24,6 +25,37 @@ describe('saving', () => {
     await app.createDraft({ title: 'Half typed' });
     await vi.advanceTimersByTimeAsync(1_000);
     expect([...app.phone.durableStore.rows.values()].join()).toContain('Half typed');
+  });
+
+  it('writes nothing for upload progress', async () => {
+    const app = await startSignedInApp();
+    const { durableStore, cacheStore } = app.phone;
+    const upload = vi.spyOn(app.backend, 'uploadMedia').mockReturnValue(createDeferred().promise);
+    await app.submitReport({ media: ['photo'] });
+    await app.setForeground(false);
+    const initialLength = durableStore.writtenLength + cacheStore.writtenLength;
+
+    const [, , { onProgress }] = upload.mock.lastCall;
+    onProgress(512);
+    await app.setForeground(false);
+
+    const writtenLength = durableStore.writtenLength + cacheStore.writtenLength - initialLength;
+    expect([selectActiveSentBytes(app.state), writtenLength]).toEqual([512, 0]);
+  });
+
+  it('stores a burst of keystrokes with one write of one row', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const app = await startSignedInApp();
+    await app.createDraft();
+    const draftId = await app.createDraft();
+    await vi.advanceTimersByTimeAsync(1_000);
+    const multiSet = vi.spyOn(app.phone.durableStore, 'multiSet');
+
+    for (const title of ['L', 'Lo', 'Loo'])
+      app.store.dispatch(updateReportDraft(draftId, { title }));
+    await vi.advanceTimersByTimeAsync(1_000);
+
+    expect(multiSet.mock.calls.map(([rows]) => rows.length)).toEqual([1]);
   });
 
   it('restores 5 MB of state from a store with a 2 MB row limit', async () => {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListCard, LoadingState, SectionHeading } from '../../components';
-import { useAppSelector, useToday } from '../../hooks';
+import { useAppSelector, useFocusedSelector, useToday } from '../../hooks';
 import { selectIsRefreshing, selectMetadata, type RootState } from '../../store';
 import { selectUpNextItems } from './upNextItems';
 import { UpNextRow } from './UpNextRow';
@@ -15,7 +15,7 @@ function selectIsFirstRefreshRunning(state: RootState): boolean {
 export function UpNextList(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const items = useAppSelector((state) => selectUpNextItems(state, today));
+  const items = useFocusedSelector((state) => selectUpNextItems(state, today));
   const isFirstRefreshRunning = useAppSelector(selectIsFirstRefreshRunning);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 

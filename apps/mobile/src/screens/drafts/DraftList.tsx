@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, SectionHeading } from '../../components';
-import { useAppSelector } from '../../hooks';
+import { useFocusedSelector } from '../../hooks';
 import { selectReportDrafts } from '../../store';
 import { spacing } from '../../theme';
 import { DraftRow } from './DraftRow';
@@ -14,12 +13,7 @@ interface DraftListProps {
 
 export function DraftList({ onOpen }: DraftListProps): ReactElement | null {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  // The list stays mounted under the form, where it would otherwise re-render on each keystroke.
-  const drafts = useAppSelector(
-    selectReportDrafts,
-    (previous, next) => !isFocused || previous === next,
-  );
+  const drafts = useFocusedSelector(selectReportDrafts);
 
   if (drafts.length === 0) return null;
   return (

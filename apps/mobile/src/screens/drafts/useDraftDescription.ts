@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector, useRecordTitles } from '../../hooks';
+import { useAppSelector, useFocusedSelector, useRecordTitles } from '../../hooks';
 import { joinDetails, listMediaCounts, useFormatters } from '../../i18n';
 import {
   findDraftKind,
@@ -8,6 +8,7 @@ import {
   selectRecord,
   type Draft,
   type RecordKind,
+  type RootState,
 } from '../../store';
 
 interface DraftDescription {
@@ -20,6 +21,10 @@ interface DraftDescription {
   contentSummary: string;
 }
 
+function selectAnswers(state: RootState, draft: Draft): Draft[] {
+  return selectDraftWithAnswers(state, draft.id).filter(({ id }) => id !== draft.id);
+}
+
 export function useDraftDescription(draft: Draft): DraftDescription {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -27,19 +32,20 @@ export function useDraftDescription(draft: Draft): DraftDescription {
   const kind = useAppSelector((state) =>
     findDraftKind(draft, selectRecord(state, draft.record_id)),
   );
-  const answers = useAppSelector(
-    (state) => selectDraftWithAnswers(state, draft.id).filter(({ id }) => id !== draft.id),
+  const answerCount = useAppSelector((state) => selectAnswers(state, draft).length);
+  const media = useAppSelector(
+    (state) => [draft, ...selectAnswers(state, draft)].flatMap((part) => part.media),
     shallowEqual,
   );
-  const parts = [draft, ...answers];
-  const media = parts.flatMap((part) => part.media);
-  const savedTimeMs = Math.max(...parts.map((part) => Date.parse(part.updated_at)));
+  const savedTimeMs = useFocusedSelector((state) =>
+    Math.max(...[draft, ...selectAnswers(state, draft)].map((part) => Date.parse(part.updated_at))),
+  );
   return {
     kind,
     title: getDraftTitle(draft),
     savedAt: t('drafts.savedAt', { time: formatDateTime(savedTimeMs, { isInline: true }) }),
     contentSummary: joinDetails([
-      answers.length > 0 && t('drafts.answerCount', { count: answers.length }),
+      answerCount > 0 && t('drafts.answerCount', { count: answerCount }),
       ...listMediaCounts(t, media),
     ]),
   };

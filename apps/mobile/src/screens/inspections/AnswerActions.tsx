@@ -18,14 +18,15 @@ interface RaiseActionButtonProps {
   answerId: string;
   siteId: string;
   itemText: string;
-  note: string;
+  /** A function, so that the button need not re-render while the note is typed. */
+  getNote: () => string;
 }
 
 export function RaiseActionButton({
   answerId,
   siteId,
   itemText,
-  note,
+  getNote,
 }: RaiseActionButtonProps): ReactElement {
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();
@@ -42,7 +43,7 @@ export function RaiseActionButton({
           sourceId: answerId,
           siteId,
           title: truncateTitle(t('inspections.actionTitle', { itemText })),
-          description: note,
+          description: getNote(),
         })
       }
     />

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
-import { useAppSelector } from '../../hooks';
-import { selectRunProgress } from '../../store';
 import { spacing } from '../../theme';
 import { RunProgressBar } from './RunProgressBar';
+import { useRunProgress } from './useRunProgress';
 
 /** A run's progress, sized for the end of a card's line of chips. */
 export function CardProgress({ runId }: { runId: string }): ReactElement {
   const { t } = useTranslation();
-  const progress = useAppSelector((state) => selectRunProgress(state, runId));
+  const progress = useRunProgress(runId);
   const { answeredCount, itemCount } = progress;
   return (
     <View style={styles.row}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useRecordTitles } from '../../hooks';
+import { useAppSelector, useFocusedSelector, useRecordTitles } from '../../hooks';
 import { selectDrafts, selectQueueItemsByRecordId, selectUnreadableWorkCount } from '../../store';
 
 /** Describes everything that exists only on this phone, one line each. */
@@ -7,7 +7,7 @@ export function useUnsentWork(): string[] {
   const { t } = useTranslation();
   const { getRecordTitle, getDraftTitle } = useRecordTitles();
   const queuedRecordIds = [...useAppSelector(selectQueueItemsByRecordId).keys()];
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useFocusedSelector(selectDrafts);
   const unreadableCount = useAppSelector(selectUnreadableWorkCount);
 
   const lines: string[] = [

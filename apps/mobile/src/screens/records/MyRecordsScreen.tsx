@@ -3,7 +3,7 @@ import { isReviewer } from '@toeboard/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingState, Screen, SectionHeading } from '../../components';
-import { useAppSelector, useToday } from '../../hooks';
+import { useAppSelector, useFocusedSelector, useToday } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectHasModule, selectUser, type Draft } from '../../store';
 import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
@@ -26,7 +26,7 @@ import { TableRecordCard } from './TableRecordCard';
 export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const cachedRows = useAppSelector((state) => selectRecordRows(state, today));
+  const cachedRows = useFocusedSelector((state) => selectRecordRows(state, today));
   const canReport = useAppSelector((state) => selectHasModule(state, 'reports'));
   const canSeeEveryone = useAppSelector((state) => isReviewer(selectUser(state).role));
   const listRef = useRef<FlashListRef<ListRow>>(null);

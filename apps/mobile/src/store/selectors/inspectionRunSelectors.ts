@@ -18,6 +18,7 @@ import {
   selectIsDraftSubmitted,
   selectMediaProcessingCount,
 } from './draftSelectors';
+import { STABLE_LIST } from './lists';
 import { selectInspection } from './recordSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 
@@ -64,8 +65,10 @@ export function selectRunChecklist(state: RootState, runId: string): Checklist |
 }
 
 /** The runs that have at least one answer. */
-export const selectUnfinishedRuns = createSelector([selectDrafts], (drafts) =>
-  drafts.filter((draft) => draft.kind === 'inspection_run'),
+export const selectUnfinishedRuns = createSelector(
+  [selectDrafts],
+  (drafts) => drafts.filter((draft) => draft.kind === 'inspection_run'),
+  STABLE_LIST,
 );
 
 export function selectUnfinishedRun(
@@ -91,6 +94,10 @@ const selectAnswersByInspectionId = createSelector(
 export function selectRunAnswers(state: RootState, runId: string): AnswersByItemId {
   const run = selectRun(state, runId);
   return (run && selectAnswersByInspectionId(state).get(run.record_id)) ?? NO_ANSWERS;
+}
+
+export function selectAnswerNote(state: RootState, answerId: string): string {
+  return selectDraftOfKind(state, answerId, 'inspection_answer')?.values.note ?? '';
 }
 
 export function countResults(answers: { result: AnswerResult }[]): ResultCounts {

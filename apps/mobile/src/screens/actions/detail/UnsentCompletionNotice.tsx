@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useFocusedSelector } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { hasDraftContent, selectAction, selectRecordDraft, selectUser } from '../../../store';
 import { findCompletionConflict } from '../completion/completionConflict';
@@ -14,7 +14,9 @@ export function UnsentCompletionNotice({ actionId }: { actionId: string }): Reac
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   const action = useAppSelector((state) => selectAction(state, actionId));
-  const draft = useAppSelector((state) => selectRecordDraft(state, actionId, 'action_completion'));
+  const draft = useFocusedSelector((state) =>
+    selectRecordDraft(state, actionId, 'action_completion'),
+  );
   if (!draft || !hasDraftContent(draft)) return null;
 
   // Mark done resumes the draft at the version on screen.

@@ -51,7 +51,7 @@ export function InspectionResult({
                 answerId={row.item.id}
                 siteId={inspection.site_id}
                 itemText={row.item.text}
-                note={row.item.note ?? ''}
+                getNote={() => row.item.note ?? ''}
               />
             )}
           </Card>

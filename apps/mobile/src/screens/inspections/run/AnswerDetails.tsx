@@ -1,44 +1,58 @@
-import { isFailNoteMissing, noteSchema } from '@toeboard/shared';
+import type { AnswerResult } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppPressable, AppText, Button, ButtonRow, LimitedTextField } from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../hooks';
-import { selectHasModule, updateAnswerNote, type InspectionAnswerDraft } from '../../../store';
+import { AppPressable, AppText, Button, ButtonRow } from '../../../components';
+import { useAppSelector, useAppStore } from '../../../hooks';
+import {
+  selectAnswerNote,
+  selectDraft,
+  selectHasModule,
+  updateAnswerNote,
+  type RootState,
+} from '../../../store';
 import { sizes } from '../../../theme';
 import { useMediaSources } from '../../media/attachment/useMediaSources';
 import { RaiseActionButton } from '../AnswerActions';
 import { AnswerMedia } from './AnswerMedia';
+import { NoteField } from './NoteField';
 
 interface AnswerDetailsProps {
-  answer: InspectionAnswerDraft;
+  answerId: string;
+  result: AnswerResult;
   itemNumber: number;
   itemText: string;
   siteId: string;
 }
 
+function selectHasDetails(state: RootState, answerId: string): boolean {
+  const mediaCount = selectDraft(state, answerId)?.media.length ?? 0;
+  return mediaCount > 0 || selectAnswerNote(state, answerId) !== '';
+}
+
 /** An answer's note and media. They stay behind a link until they are required or present. */
 export function AnswerDetails({
-  answer,
+  answerId,
+  result,
   itemNumber,
   itemText,
   siteId,
 }: AnswerDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { openCamera } = useMediaSources(answer.id);
+  const store = useAppStore();
+  const { openCamera } = useMediaSources(answerId);
   const hasActionsModule = useAppSelector((state) => selectHasModule(state, 'actions'));
+  const hasDetails = useAppSelector((state) => selectHasDetails(state, answerId));
   const [isExpanded, setIsExpanded] = useState(false);
-  const { result, note } = answer.values;
   const hasFailed = result === 'fail';
 
   function changeNote(text: string): void {
     // Deleting the last character must not hide the field.
     setIsExpanded(true);
-    dispatch(updateAnswerNote(answer.id, text));
+    store.dispatch(updateAnswerNote(answerId, text));
   }
 
-  if (!isExpanded && !hasFailed && note === '' && answer.media.length === 0) {
+  if (!isExpanded && !hasFailed && !hasDetails) {
     return (
       <AppPressable onPress={() => setIsExpanded(true)} style={styles.link}>
         <AppText variant="label" tone="info">
@@ -50,19 +64,13 @@ export function AnswerDetails({
 
   return (
     <>
-      <LimitedTextField
-        multiline
-        isCompact
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        schema={noteSchema}
-        label={t('inspections.run.note', { number: itemNumber })}
-        placeholder={t(`inspections.run.${hasFailed ? 'failPlaceholder' : 'notePlaceholder'}`)}
-        error={isFailNoteMissing(answer.values) ? t('inspections.run.noteRequired') : undefined}
-        value={note}
+      <NoteField
+        answerId={answerId}
+        result={result}
+        itemNumber={itemNumber}
         onChangeText={changeNote}
       />
-      <AnswerMedia answerId={answer.id} />
+      <AnswerMedia answerId={answerId} />
       <ButtonRow>
         <Button
           isCompact
@@ -72,7 +80,12 @@ export function AnswerDetails({
           onPress={openCamera}
         />
         {hasFailed && hasActionsModule && (
-          <RaiseActionButton answerId={answer.id} siteId={siteId} itemText={itemText} note={note} />
+          <RaiseActionButton
+            answerId={answerId}
+            siteId={siteId}
+            itemText={itemText}
+            getNote={() => selectAnswerNote(store.getState(), answerId)}
+          />
         )}
       </ButtonRow>
     </>

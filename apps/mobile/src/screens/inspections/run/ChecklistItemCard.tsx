@@ -2,6 +2,7 @@ import type { AnswerResult, ChecklistItem } from '@toeboard/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText, Card } from '../../../components';
 import { useAppDispatch, useAppSelector, useDevice } from '../../../hooks';
 import { answerChecklistItem, selectRunAnswers } from '../../../store';
@@ -30,7 +31,10 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
-  const answer = useAppSelector((state) => selectRunAnswers(state, runId).get(item.id));
+  const answer = useAppSelector((state) => {
+    const draft = selectRunAnswers(state, runId).get(item.id);
+    return draft && { id: draft.id, result: draft.values.result };
+  }, shallowEqual);
   const title = t('inspections.itemTitle', { number: index + 1, text: item.text });
 
   function saveResult(result: AnswerResult): void {
@@ -46,13 +50,14 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   return (
     <Card role="listitem" style={styles.card}>
       <AppText variant="bodyStrong">{title}</AppText>
-      <ResultButtons label={title} value={answer?.values.result} onChange={saveResult} />
+      <ResultButtons label={title} value={answer?.result} onChange={saveResult} />
       {answer && (
         <>
           {/* The key stops a recycled row from keeping another item's focus, text or open state. */}
           <AnswerDetails
             key={answer.id}
-            answer={answer}
+            answerId={answer.id}
+            result={answer.result}
             itemNumber={index + 1}
             itemText={item.text}
             siteId={siteId}

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Button, DoubleTapGuard } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import {
-  selectIsRunProcessingMedia,
-  selectRunConflict,
-  selectRunProgress,
-  type RunProgress,
-} from '../../../store';
+import { selectIsRunProcessingMedia, selectRunConflict, type RunProgress } from '../../../store';
 import { sizes, spacing } from '../../../theme';
 import type { DraftSubmission } from '../../forms';
+import { useRunProgress } from '../useRunProgress';
 
 interface RunSummaryProps {
   progress: RunProgress;
@@ -58,7 +54,7 @@ interface RunFooterProps {
 
 export function RunFooter({ runId, submission, onGoToNext }: RunFooterProps): ReactElement {
   const { t } = useTranslation();
-  const progress = useAppSelector((state) => selectRunProgress(state, runId));
+  const progress = useRunProgress(runId);
   const hasConflict = useAppSelector((state) => selectRunConflict(state, runId) !== null);
   const isProcessingMedia = useAppSelector((state) => selectIsRunProcessingMedia(state, runId));
   const { isSubmitting, failureMessage, submitDraft } = submission;

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { selectRunProgress, selectSitesById } from '../../../store';
+import { selectSitesById } from '../../../store';
 import { createThemedStyles, spacing } from '../../../theme';
 import { RunProgressBar } from '../RunProgressBar';
+import { useRunProgress } from '../useRunProgress';
 
 interface RunProgressHeaderProps {
   runId: string;
@@ -16,7 +17,7 @@ export function RunProgressHeader({ runId, siteId }: RunProgressHeaderProps): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const site = useAppSelector(selectSitesById).get(siteId);
-  const progress = useAppSelector((state) => selectRunProgress(state, runId));
+  const progress = useRunProgress(runId);
   const { answeredCount, itemCount } = progress;
   return (
     <View style={styles.header}>
