@@ -105,24 +105,21 @@ export function createReminderScheduler({
     await saveHistory({ ...history, delivery_times_ms });
   }
 
-  async function markWorkAsSeen(work: PendingWork): Promise<void> {
+  async function markWorkAsKnown({ state, work }: Reconciliation): Promise<void> {
     const history = await loadHistory();
-    if (!history.known_work_keys) return;
-    const known_work_keys = [...new Set([...history.known_work_keys, ...listWorkKeys(work)])];
-    await saveHistory({ ...history, known_work_keys: known_work_keys.sort() });
+    const retainedKeys = selectIsRefreshed(state) ? [] : history.known_work_keys;
+    if (!retainedKeys) return;
+    const known_work_keys = [...new Set([...retainedKeys, ...listWorkKeys(work)])];
+    await saveHistory({ ...history, known_work_keys });
   }
 
-  async function announceNewWork({
-    state,
-    work,
-    nowMs,
-    isPermitted,
-  }: Reconciliation): Promise<void> {
-    const history = await loadHistory();
+  async function announceNewWork(reconciliation: Reconciliation): Promise<void> {
+    const { state, work, nowMs, isPermitted } = reconciliation;
+    const { known_work_keys: knownKeys } = await loadHistory();
     // Saved first, so that a kill can lose an announcement but never repeat one.
-    await saveHistory({ ...history, known_work_keys: listWorkKeys(work).sort() });
-    if (!history.known_work_keys || !isPermitted) return;
-    for (const reminder of listNewWorkReminders(work, history.known_work_keys, userId, nowMs)) {
+    await markWorkAsKnown(reconciliation);
+    if (!knownKeys || !isPermitted) return;
+    for (const reminder of listNewWorkReminders(work, knownKeys, userId, nowMs)) {
       await scheduleReminder(reminder, state);
     }
   }
@@ -137,8 +134,8 @@ export function createReminderScheduler({
     const isPermitted = permission === 'granted';
     const reconciliation = { state, work, nowMs: clock.getTimeMs(), isPermitted };
     await updateSchedule(reconciliation).catch(logError);
-    if (isSeen) await markWorkAsSeen(work);
-    if (selectIsRefreshed(state)) await announceNewWork(reconciliation);
+    if (isSeen) await markWorkAsKnown(reconciliation);
+    else if (selectIsRefreshed(state)) await announceNewWork(reconciliation);
   }
 
   return {

@@ -8,7 +8,11 @@ const OVERDUE_WEEK_COUNT = 4;
 const UNSENT_DELAY_MS = 24 * 60 * 60 * 1000;
 
 /** iOS keeps 64 scheduled notifications. The remainder is for those that are delivered at once. */
-export const MAX_PLANNED_REMINDER_COUNT = 60;
+const MAX_PLANNED_REMINDER_COUNT = 60;
+
+function getMorningTimeMs(date: string): number {
+  return dayjs(date).hour(MORNING_HOUR).valueOf();
+}
 
 function listNextMondays(today: string): string[] {
   return Array.from({ length: OVERDUE_WEEK_COUNT }, (_, index) =>
@@ -24,17 +28,20 @@ function planDueReminders(
   work: PendingWork,
   kind: RecordReminderKind,
   table: RecordTable,
-  today: string,
+  nowMs: number,
 ): PlannedReminder[] {
+  const today = getLocalDate(nowMs);
   const dueDates = new Set(listAssignments(work, table).flatMap(({ dueDate }) => dueDate ?? []));
   const firstOverdueDates = [...dueDates].map((dueDate) => addDays(dueDate, 1));
   return [...new Set([...dueDates, ...firstOverdueDates, ...listNextMondays(today)])]
-    .filter((date) => date >= today)
+    .filter((date) => date >= today && getMorningTimeMs(date) > nowMs)
+    .sort()
+    .slice(0, MAX_PLANNED_REMINDER_COUNT)
     .map((date) => {
       const records = listPendingRecords(work, kind, date);
       return {
         id: `${kind}.${date}`,
-        timeMs: dayjs(date).hour(MORNING_HOUR).valueOf(),
+        timeMs: getMorningTimeMs(date),
         subject: createSubject(kind, records),
         recordCount: records.length,
         overdueCount: listPendingRecords(work, kind, addDays(date, -1)).length,
@@ -59,10 +66,9 @@ function planUnsentReminders({ queueItems }: PendingWork): PlannedReminder[] {
 
 /** The reminders that should be scheduled at `nowMs`, earliest first. */
 export function planReminders(work: PendingWork, nowMs: number): PlannedReminder[] {
-  const today = getLocalDate(nowMs);
   return [
-    ...planDueReminders(work, 'due_actions', 'corrective_actions', today),
-    ...planDueReminders(work, 'due_inspections', 'inspections', today),
+    ...planDueReminders(work, 'due_actions', 'corrective_actions', nowMs),
+    ...planDueReminders(work, 'due_inspections', 'inspections', nowMs),
     ...planUnsentReminders(work),
   ]
     .filter(({ timeMs }) => timeMs > nowMs)

@@ -26,6 +26,7 @@ export function createHistoryStorage(
 ): HistoryStorage {
   const key = `${getUserKeyPrefix(userId)}reminder_history`;
   let storedHistory: ReminderHistory | undefined;
+  let storedRow: string | undefined;
 
   async function readHistory(): Promise<ReminderHistory> {
     const row = (await cacheStore.multiGet([key]))[0]?.[1];
@@ -39,14 +40,16 @@ export function createHistoryStorage(
 
   async function loadHistory(): Promise<ReminderHistory> {
     storedHistory ??= await readHistory();
+    storedRow ??= encodeRow(storedHistory);
     return storedHistory;
   }
 
   async function saveHistory(history: ReminderHistory): Promise<void> {
     const row = encodeRow(history);
-    if (row === encodeRow(storedHistory)) return;
+    if (row === storedRow) return;
     await cacheStore.multiSet([[key, row]]);
     storedHistory = history;
+    storedRow = row;
   }
 
   return { loadHistory, saveHistory };
