@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,12 +27,13 @@ export function FullScreenLayout({
   trailing,
   children,
 }: FullScreenLayoutProps): ReactElement {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   useToastClearance(CONTROLS_HEIGHT);
   const padding = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
     <View style={[styles.screen, padding]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton
           icon="close"

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 import { buildReportInput } from '../../../../../../test/support/builders';
 import { pressButton } from '../../../../../../test/support/jest';
 import { openMediaForm, type MediaForm } from '../../../../../../test/support/jest/mediaForm';
@@ -7,13 +8,20 @@ import {
   loadPhoto,
   performGesture,
 } from '../../../../../../test/support/jest/mediaGestures';
-import { selectConfig, submitReportDraft } from '../../../store';
+import { selectConfig, selectUser, submitReportDraft } from '../../../store';
 
 let form: MediaForm;
 
 const swipeLeft = () => performGesture('Pan', [{ translationX: -500, velocityX: 0 }]);
 const tapTwice = () => performGesture('Tap', [{ x: 100, y: 100 }]);
 const pinchOut = () => performGesture('Pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+
+async function tapReminder() {
+  const { phone, getStore } = form.app;
+  const data = { user_id: selectUser(getStore().getState()).id, subject: { kind: 'due_actions' } };
+  const notification = { id: 'reminder', timeMs: 0, title: '', body: '', data };
+  await act(async () => phone.notifications.tapNotification(notification));
+}
 
 beforeEach(async () => {
   form = await openMediaForm();
@@ -76,6 +84,22 @@ describe('viewing', () => {
     await pressButton('Photo 3 of 3');
 
     expect(screen.queryByLabelText('Video player', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('stops a video when a reminder opens another screen', async () => {
+    await pressButton(/^Video 2 of 3/);
+
+    await tapReminder();
+
+    expect(screen.queryByLabelText('Video player', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('restores the dark status bar when a reminder opens another screen', async () => {
+    await pressButton('Photo 1 of 3');
+
+    await tapReminder();
+
+    expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['dark']);
   });
 
   it('explains a local photo that cannot be opened', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatItemLabel, type MediaItem } from '../display/mediaItem';
@@ -21,6 +22,8 @@ export function MediaViewer<Item extends MediaItem>({
   renderActions,
 }: MediaViewerProps<Item>): ReactElement {
   const { t } = useTranslation();
+  // A reminder can open a screen over the viewer, where a video would keep playing.
+  const isFocused = useIsFocused();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [zoomedItemId, setZoomedItemId] = useState<string | null>(null);
   // Deleting the last item of the list leaves selectedIndex out of range.
@@ -33,7 +36,9 @@ export function MediaViewer<Item extends MediaItem>({
   }
 
   function renderPage(item: Item, index: number): ReactElement {
-    if (item.kind === 'video') return <VideoPage item={item} isCurrent={item === currentItem} />;
+    if (item.kind === 'video') {
+      return <VideoPage item={item} isCurrent={isFocused && item === currentItem} />;
+    }
     return (
       <PhotoPage
         item={item}
