@@ -18,6 +18,7 @@ it.each([
   ['apps/mobile/src/store', 'expo-crypto'],
   ['apps/mobile/src/sync', '../App'],
   ['apps/mobile/src/storage', '../device/storage/fileStore'],
+  ['apps/mobile/src/reminders', 'expo-notifications'],
   ['apps/server/src', '../../../test/support/server'],
   ['apps/server/src', '../../mobile/src/store'],
   ['packages/shared/src', '../../../apps/server/src'],
