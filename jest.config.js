@@ -38,10 +38,7 @@ function createProject(platform, testMatch) {
         },
       ],
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
-      '/lib/commonjs/',
-    ],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
   };
 }

@@ -9,8 +9,9 @@ const DATABASE_TESTS = [
 // Vitest runs every *.test.ts file, in Node. Jest runs the *.test.tsx files, under React Native.
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // The crash, upload and simulation tests take up to a minute on a busy machine.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
     maxWorkers: DATABASE_WORKER_COUNT,
     // The files of a worker share its modules, so a test must restore any global that it changes.

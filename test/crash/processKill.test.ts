@@ -35,8 +35,7 @@ async function killDuringUpload(route: 'multipart' | 'tus') {
   return { ...deployment, id: upload.id };
 }
 
-// Each test starts the server several times, which is slow on a busy machine.
-describe('SIGKILL', { timeout: 180_000 }, () => {
+describe('SIGKILL', () => {
   it('loses and duplicates nothing that was acknowledged', async () => {
     const { worker, killAndRestart } = await startDeployment();
 

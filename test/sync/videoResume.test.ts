@@ -29,4 +29,4 @@ it('delivers a 100 MB video intact over a slow link, with two cuts and a restart
   expect(resentByteCounts).toHaveLength(3);
   expect(Math.max(...resentByteCounts)).toBeLessThanOrEqual(MEBIBYTE);
   expect(serverSha256).toBe(video.sha256);
-}, 120_000);
+});
