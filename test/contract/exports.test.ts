@@ -7,7 +7,7 @@ import { BACKENDS, createTestTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
 function buildTemplates(key: string, label: string) {
-  const near_miss = [{ key, label, kind: 'text' as const }];
+  const near_miss = [{ key, label, kind: 'text' as const, required: false }];
   return { form_templates: { incident: [], near_miss, observation: [] } };
 }
 
