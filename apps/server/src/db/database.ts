@@ -7,7 +7,7 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 

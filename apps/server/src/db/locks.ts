@@ -1,5 +1,5 @@
 import type { Media } from '@toeboard/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from './database';
 import { PREPARED } from './preparedStatements';
 
@@ -7,15 +7,23 @@ import { PREPARED } from './preparedStatements';
 // row that does not exist yet.
 
 /** Sorting the keys keeps two transactions from waiting for each other. */
-async function acquireLocks(transaction: Transaction, keys: string[]): Promise<void> {
-  await sql`${PREPARED}
-    select pg_advisory_xact_lock(hashtextextended(key, 0))
+export function buildLockQuery(keys: string[]): RawBuilder<unknown> {
+  return sql`
+    select count(pg_advisory_xact_lock(hashtextextended(key, 0)))
     from unnest(${[...new Set(keys)].sort()}::text[]) as key
-  `.execute(transaction);
+  `;
+}
+
+async function acquireLocks(transaction: Transaction, keys: string[]): Promise<void> {
+  await sql`${buildLockQuery(keys)} ${PREPARED}`.execute(transaction);
+}
+
+export function getRecordLockKeys(recordId: string): string[] {
+  return [`record:${recordId}`];
 }
 
 export function lockRecord(transaction: Transaction, recordId: string): Promise<void> {
-  return acquireLocks(transaction, [`record:${recordId}`]);
+  return acquireLocks(transaction, getRecordLockKeys(recordId));
 }
 
 type MediaKey = Pick<Media, 'id' | 'uploader_id' | 'parent_type'>;
@@ -34,14 +42,14 @@ function getAttachmentKey(item: MediaKey): string {
     : getFileKey(item);
 }
 
-/** Taken to list files. It excludes `lockMediaFile`, so whichever comes second sees the first. */
+/** Taken to list files. It excludes their uploads, so whichever comes second sees the first. */
 export function lockMedia(transaction: Transaction, items: MediaKey[]): Promise<void> {
   return acquireLocks(transaction, items.map(getAttachmentKey));
 }
 
-/** Taken to store a file. It also excludes another upload of the same id, for any parent. */
-export function lockMediaFile(transaction: Transaction, file: MediaKey): Promise<void> {
-  return acquireLocks(transaction, [getFileKey(file), getAttachmentKey(file)]);
+/** Held to store a file. They also exclude another upload of the same id, for any parent. */
+export function getUploadLockKeys(file: MediaKey): string[] {
+  return [getFileKey(file), getAttachmentKey(file)];
 }
 
 export function lockSchedule(transaction: Transaction, scheduleId: string): Promise<void> {

@@ -10,6 +10,7 @@ import type {
   ReportType,
   Site,
   StatusEvent,
+  TableRecord,
   Tenant,
   User,
 } from '@toeboard/shared';
@@ -98,10 +99,9 @@ export interface Tables {
   inspections: RecordRow<Omit<Inspection, 'answers'>>;
   inspection_answers: InspectionAnswer & { tenant_id: string };
   corrective_actions: RecordRow<CorrectiveAction>;
-  idempotency_keys: RecordLink & { user_id: string; key: string; record: JsonColumn };
+  idempotency_keys: RecordLink & { user_id: string; key: string; record: TableRecord['record'] };
   status_events: RecordLink & StatusEvent;
-  field_changes: RecordLink &
-    Omit<FieldChange, 'old_value' | 'new_value'> & { old_value: JsonColumn; new_value: JsonColumn };
+  field_changes: RecordLink & FieldChange;
   media: RecordLink & Media & { listed_at: Generated<string> };
   media_files: MediaUpload & {
     tenant_id: string;

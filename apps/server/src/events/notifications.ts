@@ -7,9 +7,7 @@ import {
 } from '@toeboard/shared';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Transaction } from '../db/database';
-import { PREPARED } from '../db/preparedStatements';
-import { enqueueEvent, HAS_WEBHOOKS } from '../webhooks/enqueueEvent';
+import type { BatchStatement } from '../db/batches';
 
 export const NOTIFICATION_CHANNEL = 'toeboard_events';
 
@@ -30,27 +28,15 @@ export const notificationSchema = z.discriminatedUnion('type', [
 export type Notification = z.infer<typeof notificationSchema>;
 
 /**
- * PostgreSQL delivers the notification when `transaction` commits. The participants of `previous`
- * get it too, so that a user who has just lost the record drops it. The change is also enqueued for
- * the tenant's webhooks. `previous` is undefined for a new record.
+ * PostgreSQL delivers the notification when its transaction commits. The participants of `previous`
+ * get it too, so that a user who has just lost the record drops it.
  */
-export async function notifyRecordChanged(
-  transaction: Transaction,
-  current: TableRecord,
-  previous: TableRecord | undefined,
-): Promise<void> {
-  const participantIds = new Set([current, previous ?? current].flatMap(getParticipantIds));
+export function buildRecordNotification(current: TableRecord, previous = current): BatchStatement {
+  const participantIds = new Set([current, previous].flatMap(getParticipantIds));
   const notification: Notification = {
     type: 'record_changed',
     record_id: current.record.id,
     audience: { ...getRecordAudience(current), participant_ids: [...participantIds] },
   };
-  const payload = JSON.stringify(notification);
-  // One statement does both, so a tenant without webhooks needs no further round trip.
-  const { rows } = await sql<{ has_webhooks: boolean }>`${PREPARED}
-    select pg_notify(${NOTIFICATION_CHANNEL}, ${payload}), ${HAS_WEBHOOKS} as has_webhooks
-  `.execute(transaction);
-  if (!rows[0]?.has_webhooks) return;
-  const eventType = previous ? 'record.updated' : 'record.created';
-  await enqueueEvent(transaction, eventType, current.table, current.record.id);
+  return sql`select pg_notify(${NOTIFICATION_CHANNEL}, ${JSON.stringify(notification)})`;
 }

@@ -63,7 +63,7 @@ it('logs the code, constraint and stack frames of a database error', () => {
   const errors = logLines.flatMap((line) => JSON.parse(line).err ?? []);
 
   expect(errors).toMatchObject([
-    { code: '23514', constraint: 'fault', stack: expect.stringContaining('insertRecordRow') },
+    { code: '23514', constraint: 'fault', stack: expect.stringContaining('saveRecord') },
     { code: '22P02' },
   ]);
 });

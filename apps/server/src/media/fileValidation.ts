@@ -1,21 +1,35 @@
 import { assertMediaSize, createApiError, type MediaKind } from '@toeboard/shared';
-import type { FileTypeResult } from 'file-type';
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 
 const CONTENT_TYPES_BY_KIND: Record<MediaKind, string[]> = {
   photo: ['image/jpeg', 'image/png'],
   video: ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm', 'video/3gpp', 'video/3gpp2'],
 };
 
-/** Passes `content` through, and throws as soon as it exceeds the limit for `kind`. */
-export async function* enforceSizeLimit(
-  content: AsyncIterable<Uint8Array>,
-  kind: MediaKind,
-): AsyncIterable<Uint8Array> {
-  let sizeBytes = 0;
-  for await (const chunk of content) {
-    sizeBytes += chunk.length;
-    assertMediaSize(kind, sizeBytes);
-    yield chunk;
+/** The sample that file-type itself takes from a stream. */
+const HEADER_BYTES = 4100;
+
+/** Learns a file's size and type as it streams to disk, so that it need not be read back. */
+export class FileInspector {
+  sizeBytes = 0;
+  private header = Buffer.alloc(0);
+
+  /** Passes `content` through, and throws as soon as it exceeds the limit for `kind`. */
+  async *inspectContent(
+    content: AsyncIterable<Uint8Array>,
+    kind: MediaKind,
+  ): AsyncIterable<Uint8Array> {
+    for await (const chunk of content) {
+      const headerPart = chunk.subarray(0, HEADER_BYTES - this.header.length);
+      if (headerPart.length > 0) this.header = Buffer.concat([this.header, headerPart]);
+      this.sizeBytes += chunk.length;
+      assertMediaSize(kind, this.sizeBytes);
+      yield chunk;
+    }
+  }
+
+  detectFileType(): Promise<FileTypeResult | undefined> {
+    return fileTypeFromBuffer(this.header);
   }
 }
 

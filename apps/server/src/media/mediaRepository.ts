@@ -1,13 +1,13 @@
-import { mediaSchema, mediaUploadSchema, type Media } from '@toeboard/shared';
+import { mediaSchema, type Media } from '@toeboard/shared';
 import { sql } from 'kysely';
+import { buildInsert, executeBatch, type BatchStatement } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { PREPARED } from '../db/preparedStatements';
 import type { RecordLink, Tables } from '../db/tables';
 
-/** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
-
-const UPLOAD_COLUMNS = mediaUploadSchema.keyof().options;
+const FILE_COLUMNS = sql`
+  id, tenant_id, uploader_id, parent_type, parent_id, kind, remote_key, content_type, size_bytes
+`;
 const MEDIA_COLUMNS = mediaSchema.keyof().options.map((name) => `media.${name}` as const);
 
 export type StoredFile = Omit<Tables['media_files'], 'received_at'>;
@@ -16,27 +16,34 @@ export type StoredFile = Omit<Tables['media_files'], 'received_at'>;
 export type MediaListing = RecordLink & Media & { content_type: string | null };
 
 /** Returns the files that any user of the tenant uploaded under one of `ids`. */
-export function selectFiles(transaction: Transaction, ids: string[]): Promise<StoredFile[]> {
-  return transaction.selectFrom('media_files').selectAll().where('id', 'in', ids).execute();
+export async function selectFiles(transaction: Transaction, ids: string[]): Promise<StoredFile[]> {
+  const { rows } = await sql<StoredFile>`${PREPARED}
+    select ${FILE_COLUMNS} from media_files where id = any(${ids})
+  `.execute(transaction);
+  return rows;
 }
 
-export function findFile(
+export async function findFile(
   transaction: Transaction,
   id: string,
   uploaderId: string,
 ): Promise<StoredFile | undefined> {
-  return transaction
-    .selectFrom('media_files')
-    .select(UPLOAD_COLUMNS)
-    .select(['tenant_id', 'uploader_id', 'remote_key', 'content_type', 'size_bytes'])
-    .where('id', '=', id)
-    .where('uploader_id', '=', uploaderId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const { rows } = await sql<StoredFile>`${PREPARED}
+    select ${FILE_COLUMNS} from media_files where id = ${id} and uploader_id = ${uploaderId}
+  `.execute(transaction);
+  return rows[0];
 }
 
-export async function insertFile(transaction: Transaction, file: StoredFile): Promise<void> {
-  await transaction.insertInto('media_files').values(file).modifyEnd(PREPARED).execute();
+/** `isListed` is true when a record's media list already has the file's id. */
+export async function insertFile(
+  transaction: Transaction,
+  file: StoredFile,
+): Promise<{ isListed: boolean }> {
+  const rowCounts = await executeBatch(transaction, {
+    file: buildInsert('media_files', [file]),
+    listings: sql`select from media where id = ${file.id}`,
+  });
+  return { isListed: Boolean(rowCounts.listings) };
 }
 
 /** Devices choose ids, so several records can list one. The first to have used it comes first. */
@@ -58,16 +65,10 @@ export function selectListings(transaction: Transaction, id: string): Promise<Me
     .execute();
 }
 
-export async function insertMediaItems(
-  transaction: Transaction,
-  link: RecordLink,
-  items: Media[],
-): Promise<void> {
+/** Only a record of another tenant can conflict, and `saveRecord` refuses the use of its id. */
+export function buildMediaInsert(link: RecordLink, items: Media[]): BatchStatement {
   const rows = items.map((item) => ({ ...item, ...link }));
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
-    await transaction.insertInto('media').values(batch).execute();
-  }
+  return buildInsert('media', rows, { skipConflicts: true });
 }
 
 export async function updateUploadState(
@@ -81,16 +82,15 @@ export async function updateUploadState(
     .execute();
 }
 
-export async function deleteMediaItems(
-  transaction: Transaction,
+export function buildMediaDelete(
   { record_type, record_id }: RecordLink,
   items: Media[],
-): Promise<void> {
-  if (items.length === 0) return;
+): BatchStatement {
+  if (items.length === 0) return undefined;
   const ids = items.map(({ id }) => id);
-  await transaction
-    .deleteFrom('media')
-    .where((where) => where.and({ record_type, record_id }))
-    .where('id', 'in', ids)
-    .execute();
+  return sql`
+    delete from media
+    where record_type = ${record_type} and record_id = ${record_id} and id = any(${ids})
+    returning 1
+  `;
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, stat, truncate, unlink } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+/** Chunks that arrive during a write are written together, up to this size. */
+const WRITE_BUFFER_BYTES = 512 * 1024;
 
 /** Subdirectories of the media directory. They share a file system, so a rename is atomic. */
 export interface MediaDirectories {
@@ -23,6 +27,10 @@ export async function createMediaDirectories(mediaDirectory: string): Promise<Me
   return directories;
 }
 
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
+
 /** Writes and fsyncs `content`, then runs `operation`. Deletes the file unless it was published. */
 export async function withTemporaryFile<Result>(
   directories: MediaDirectories,
@@ -32,15 +40,13 @@ export async function withTemporaryFile<Result>(
   const temporaryPath = path.join(directories.temporary, randomUUID());
   try {
     const file = await open(temporaryPath, 'wx');
-    try {
-      await writeFile(file, content);
-      await file.sync();
-    } finally {
-      await file.close();
-    }
+    await pipeline(
+      content instanceof Uint8Array ? [content] : content,
+      file.createWriteStream({ highWaterMark: WRITE_BUFFER_BYTES, flush: true }),
+    );
     return await operation(temporaryPath);
   } finally {
-    await rm(temporaryPath, { force: true });
+    await unlink(temporaryPath).catch(ignoreMissingFile);
   }
 }
 
@@ -78,12 +84,7 @@ export function replaceWithSparseFile(
 
 /** Returns undefined when `filePath` does not exist. */
 export async function getModifiedTimeMs(filePath: string): Promise<number | undefined> {
-  try {
-    return (await stat(filePath)).mtimeMs;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-    throw error;
-  }
+  return (await stat(filePath).catch(ignoreMissingFile))?.mtimeMs;
 }
 
 export function isStorageWritable(directories: MediaDirectories): Promise<boolean> {

@@ -1,4 +1,3 @@
-import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import {
   assertCanUploadMedia,
@@ -6,13 +5,12 @@ import {
   type MediaUpload,
   type MediaUploadResult,
 } from '@toeboard/shared';
-import { fileTypeFromFile } from 'file-type';
 import type { Session } from '../auth/session';
-import { lockMediaFile } from '../db/locks';
-import { withTenantTransaction } from '../db/tenantTransaction';
+import { getUploadLockKeys } from '../db/locks';
+import { withLockedTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
-import { attachNewFile } from './attachment';
-import { assertFileType, enforceSizeLimit } from './fileValidation';
+import { attachNewFile } from './attachNewFile';
+import { assertFileType, FileInspector } from './fileValidation';
 import { findFile, insertFile, type StoredFile } from './mediaRepository';
 import { publishFile, withTemporaryFile } from './mediaStorage';
 
@@ -45,11 +43,12 @@ async function storeFile(
   { user }: Uploader,
   upload: MediaUpload,
   temporaryPath: string,
+  inspector: FileInspector,
 ): Promise<StoredFile> {
-  const fileType = await fileTypeFromFile(temporaryPath);
-  const { size } = await stat(temporaryPath);
-  return withTenantTransaction(database, user.tenant_id, async (transaction) => {
-    await lockMediaFile(transaction, { ...upload, uploader_id: user.id });
+  const fileType = await inspector.detectFileType();
+  const lockKeys = getUploadLockKeys({ ...upload, uploader_id: user.id });
+  const scope = { tenantId: user.tenant_id, lockKeys };
+  return withLockedTenantTransaction(database, scope, async (transaction) => {
     const existingFile = await findFile(transaction, upload.id, user.id);
     if (existingFile) return existingFile;
 
@@ -60,11 +59,11 @@ async function storeFile(
       uploader_id: user.id,
       remote_key: `${user.tenant_id}/${user.id}_${upload.id}.${fileType.ext}`,
       content_type: fileType.mime,
-      size_bytes: size,
+      size_bytes: inspector.sizeBytes,
     };
     await publishFile(temporaryPath, path.join(mediaDirectories.files, file.remote_key));
-    await insertFile(transaction, file);
-    await attachNewFile(transaction, file);
+    const { isListed } = await insertFile(transaction, file);
+    if (isListed) await attachNewFile(transaction, file);
     return file;
   });
 }
@@ -76,10 +75,11 @@ export async function receiveFile(
   { upload, minSizeBytes, content }: IncomingFile,
 ): Promise<MediaUploadResult> {
   assertUploadAllowed(session, upload, minSizeBytes);
+  const inspector = new FileInspector();
   const { id, remote_key, size_bytes } = await withTemporaryFile(
     dependencies.mediaDirectories,
-    enforceSizeLimit(content, upload.kind),
-    (temporaryPath) => storeFile(dependencies, session, upload, temporaryPath),
+    inspector.inspectContent(content, upload.kind),
+    (temporaryPath) => storeFile(dependencies, session, upload, temporaryPath, inspector),
   );
   return { id, remote_key, size_bytes };
 }

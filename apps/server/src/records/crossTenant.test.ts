@@ -172,6 +172,15 @@ describe("another tenant's media", () => {
     expect(media).toMatchObject([{ upload_state: 'pending', remote_key: null }]);
   });
 
+  it('does not change the 404 for a report that reuses its id and its parent id', async () => {
+    const upload = buildUpload();
+    const { id } = await createParentReport(foreignUser, upload);
+
+    const input = buildRecordInput(user, 'reports', { media: [upload] });
+
+    expect((await putRecord(user, { table: 'reports', id }, input)).status).toBe(404);
+  });
+
   it('is not attached to an action that lists it', async () => {
     const action = await createRecord(user, 'corrective_actions');
     const upload = buildUpload({ parent_type: 'action', parent_id: action.id });

@@ -1,4 +1,5 @@
 import { tableRecordSchema, type TableRecord } from '@toeboard/shared';
+import { buildInsert, executeBatch, type BatchStatement } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { PREPARED } from '../db/preparedStatements';
 import type { Tables } from '../db/tables';
@@ -19,8 +20,16 @@ export async function findAppliedRequest(
     .selectFrom('idempotency_keys')
     .select(['record_type as table', 'record'])
     .where((expression) => expression.and(key))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return row && { response: tableRecordSchema.safeParse(row).data };
+}
+
+export function buildAppliedRequestInsert(
+  key: IdempotencyKey,
+  record: TableRecord['record'],
+): BatchStatement {
+  return buildInsert('idempotency_keys', [{ record, ...key }]);
 }
 
 export async function insertAppliedRequest(
@@ -28,9 +37,5 @@ export async function insertAppliedRequest(
   key: IdempotencyKey,
   record: TableRecord['record'],
 ): Promise<void> {
-  await transaction
-    .insertInto('idempotency_keys')
-    .values({ ...key, record: JSON.stringify(record) })
-    .modifyEnd(PREPARED)
-    .execute();
+  await executeBatch(transaction, { appliedRequest: buildAppliedRequestInsert(key, record) });
 }

@@ -1,5 +1,4 @@
 import {
-  createRecordNotFoundError,
   getFinishedAt,
   type FieldChange,
   type InspectionAnswer,
@@ -8,8 +7,8 @@ import {
   type TableRecord,
 } from '@toeboard/shared';
 import { sql } from 'kysely';
+import { buildInsert, buildUpdate, type BatchStatement } from '../db/batches';
 import type { Transaction } from '../db/database';
-import { PREPARED } from '../db/preparedStatements';
 import type { RecordLink, Tables } from '../db/tables';
 import { formatSearchVector } from '../reporting/textSearch';
 
@@ -24,88 +23,46 @@ function toRow(tableRecord: TableRecord): Tables[RecordTable] {
   return { ...columns, finished_at, search_terms };
 }
 
-/**
- * Throws `not_found` when the id is in use in any record table, because phones cache by id alone, or
- * by a row that row-level security hides. The caller holds `lockRecord`, which spans the tables.
- */
-export async function insertRecordRow(
-  transaction: Transaction,
-  tableRecord: TableRecord,
-): Promise<void> {
-  const { table, record } = tableRecord;
-  // A subquery does not see the row that its own statement inserts.
-  const isIdUnused = sql<boolean>`not exists (
-    select from reports where id = ${record.id}
-    union all select from inspections where id = ${record.id}
-    union all select from corrective_actions where id = ${record.id}
-  )`;
-  const insertedRow = await transaction
-    .insertInto(table)
-    .values(toRow(tableRecord))
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning(isIdUnused.as('is_id_unused'))
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  if (!insertedRow?.is_id_unused) throw createRecordNotFoundError(table, record.id);
+/** Returns no row when the id is in use in the table, even by a row that the tenant cannot see. */
+export function buildRecordInsert(tableRecord: TableRecord): BatchStatement {
+  return buildInsert(tableRecord.table, [toRow(tableRecord)], { skipConflicts: true });
 }
 
-export async function updateRecordRow(
-  transaction: Transaction,
-  tableRecord: TableRecord,
-): Promise<void> {
+export function buildRecordUpdate(tableRecord: TableRecord): BatchStatement {
   const { id, ...columns } = toRow(tableRecord);
-  await transaction.updateTable(tableRecord.table).set(columns).where('id', '=', id).execute();
+  return buildUpdate(tableRecord.table, id, columns);
 }
 
-export async function setUpdatedAt(
-  transaction: Transaction,
-  table: RecordTable,
-  id: string,
-  updatedAt: string,
-): Promise<void> {
-  await transaction
-    .updateTable(table)
-    .set({ updated_at: updatedAt })
-    .where('id', '=', id)
-    .execute();
+/**
+ * Phones cache by id alone, so a new record's id must be unused in all three tables. The caller holds
+ * the record's lock, which spans them.
+ */
+export function buildSameIdQuery(id: string): BatchStatement {
+  return sql`
+    select from reports where id = ${id}
+    union all select from inspections where id = ${id}
+    union all select from corrective_actions where id = ${id}
+  `;
 }
 
-/** Returns false when another inspection already has an answer with one of the ids. */
-export async function insertInspectionAnswers(
-  transaction: Transaction,
-  tenantId: string,
+/** Returns no row for an answer whose id another inspection has used. */
+export function buildAnswerInsert(
+  { tenant_id }: RecordLink,
   answers: InspectionAnswer[],
-): Promise<boolean> {
-  if (answers.length === 0) return true;
-  const result = await transaction
-    .insertInto('inspection_answers')
-    .values(answers.map((answer) => ({ ...answer, tenant_id: tenantId })))
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === BigInt(answers.length);
+): BatchStatement {
+  const rows = answers.map((answer) => ({ tenant_id, ...answer }));
+  return buildInsert('inspection_answers', rows, { skipConflicts: true });
 }
 
-export async function insertStatusEvents(
-  transaction: Transaction,
-  link: RecordLink,
+export function buildStatusEventInsert(
+  { tenant_id }: RecordLink,
   events: StatusEvent[],
-): Promise<void> {
-  if (events.length === 0) return;
-  const rows = events.map((event) => ({ ...event, ...link }));
-  await transaction.insertInto('status_events').values(rows).modifyEnd(PREPARED).execute();
+): BatchStatement {
+  const rows = events.map((event) => ({ tenant_id, ...event }));
+  return buildInsert('status_events', rows);
 }
 
-export async function insertFieldChanges(
-  transaction: Transaction,
-  link: RecordLink,
-  changes: FieldChange[],
-): Promise<void> {
-  if (changes.length === 0) return;
-  const rows = changes.map((change) => ({
-    ...change,
-    ...link,
-    old_value: JSON.stringify(change.old_value),
-    new_value: JSON.stringify(change.new_value),
-  }));
-  await transaction.insertInto('field_changes').values(rows).execute();
+export function buildFieldChangeInsert(link: RecordLink, changes: FieldChange[]): BatchStatement {
+  const rows = changes.map((change) => ({ ...change, ...link }));
+  return buildInsert('field_changes', rows);
 }

@@ -12,8 +12,8 @@ import {
 } from '@toeboard/shared';
 import type { Session } from '../auth/session';
 import type { Transaction } from '../db/database';
-import { lockRecord } from '../db/locks';
-import { withTenantTransaction } from '../db/tenantTransaction';
+import { getRecordLockKeys } from '../db/locks';
+import { withLockedTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
 import {
   findAppliedRequest,
@@ -55,8 +55,8 @@ function writeRecord(
   target: WriteTarget,
   applyRule: WriteRule,
 ): Promise<TableRecord['record']> {
-  return withTenantTransaction(database, session.user.tenant_id, async (transaction) => {
-    await lockRecord(transaction, target.id);
+  const scope = { tenantId: session.user.tenant_id, lockKeys: getRecordLockKeys(target.id) };
+  return withLockedTenantTransaction(database, scope, async (transaction) => {
     const current = await findRecord(transaction, target.table, target.id);
     const key = buildIdempotencyKey(session, target);
     const appliedRequest = current && key && (await findAppliedRequest(transaction, key));
@@ -74,10 +74,9 @@ function writeRecord(
       generateId: randomUUID,
     };
     const next = await applyRule(current, context, transaction);
-    const isChanged = next.record !== current?.record;
-    const record = isChanged ? await saveRecord(transaction, current, next) : next.record;
-    if (key) await insertAppliedRequest(transaction, key, record);
-    return record;
+    if (next.record !== current?.record) return saveRecord(transaction, current, next, key);
+    if (key) await insertAppliedRequest(transaction, key, next.record);
+    return next.record;
   });
 }
 

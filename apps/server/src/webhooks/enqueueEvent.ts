@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RecordTable, TableRecord } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
+import { PREPARED } from '../db/preparedStatements';
 import { findRecord } from '../records/recordReadRepository';
 
 /** The body of a webhook request. */
@@ -12,7 +13,7 @@ export interface WebhookEvent {
 }
 
 /** Row-level security limits it to the transaction's tenant. */
-export const HAS_WEBHOOKS = sql<boolean>`exists (select id from webhooks where active)`;
+export const ACTIVE_WEBHOOKS_QUERY = sql`select id from webhooks where active`;
 
 /** Adds a delivery of the record, as `transaction` has stored it, for each webhook of its tenant. */
 export async function enqueueEvent(
@@ -29,7 +30,7 @@ export async function enqueueEvent(
     timestamp: record.updated_at,
     data: { record_type: table, record },
   };
-  await sql`
+  await sql`${PREPARED}
     insert into webhook_deliveries (tenant_id, webhook_id, event_id, record_type, record_id, payload)
     select tenant_id, id, ${randomUUID()}, ${table}, ${recordId}, ${JSON.stringify(event)}
     from webhooks

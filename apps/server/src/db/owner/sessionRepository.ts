@@ -1,7 +1,7 @@
 import type { User } from '@toeboard/shared';
+import { sql } from 'kysely';
 import type { Database } from '../database';
 import { PREPARED } from '../preparedStatements';
-import { USER_COLUMNS } from './userRepository';
 
 export interface SessionState {
   user: User;
@@ -15,19 +15,15 @@ export async function findSessionState(
   userId: string,
   sessionId: string,
 ): Promise<SessionState | undefined> {
-  const row = await database
-    .selectFrom('users')
-    .innerJoin('tenants', 'tenants.id', 'users.tenant_id')
-    .leftJoin('sessions', (join) =>
-      join.onRef('sessions.user_id', '=', 'users.id').on('sessions.id', '=', sessionId),
-    )
-    .select([...USER_COLUMNS, 'sessions.id as session_id', 'tenants.config_version'])
-    .where('users.id', '=', userId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  if (!row) return undefined;
-  const { session_id, config_version, ...user } = row;
-  return { user, isSessionOpen: session_id !== null, configVersion: config_version };
+  // Every request runs this, and the query builder would cost more CPU time than its round trip.
+  const { rows } = await sql<SessionState>`${PREPARED}
+    select
+      to_json(account) as "user",
+      exists (select from sessions where id = ${sessionId} and user_id = account.id) as "isSessionOpen",
+      (select config_version from tenants where id = account.tenant_id) as "configVersion"
+    from (select id, tenant_id, name, email, role, active from users where id = ${userId}) as account
+  `.execute(database);
+  return rows[0];
 }
 
 /** Returns the new session's id. */
