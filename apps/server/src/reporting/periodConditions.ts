@@ -29,8 +29,12 @@ export function buildPeriodCondition(table: RecordTable, period: Period, timeZon
     return sql`${time} >= ${startDate}::timestamp at time zone ${timeZone}
       and ${time} < (${endDate} + 1)::timestamp at time zone ${timeZone}`;
   }
-  // The UTC range, widened by a day to cover every time zone, lets an index apply.
-  return sql`${time} >= (${startDate} - 1)::timestamp at time zone 'UTC'
-    and ${time} < (${endDate} + 2)::timestamp at time zone 'UTC'
-    and ${buildInspectionDate(timeZone)} between ${startDate} and ${endDate}`;
+  const buildUtcRange = (marginDays: number): Sql => sql`
+    ${time} >= (${startDate} - ${marginDays}::int)::timestamp at time zone 'UTC'
+    and ${time} < (${endDate} + 1 + ${marginDays}::int)::timestamp at time zone 'UTC'
+  `;
+  // The time zone matters only within a day of either end. The outer range lets an index apply.
+  // The inner one gives the planner a row estimate, without which it sorts the whole period.
+  const isDateInPeriod = sql`${buildInspectionDate(timeZone)} between ${startDate} and ${endDate}`;
+  return sql`${buildUtcRange(1)} and (${buildUtcRange(-1)} or ${isDateInPeriod})`;
 }
