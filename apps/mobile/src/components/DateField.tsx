@@ -21,6 +21,14 @@ interface DateFieldProps extends FormFieldProps {
   clearAction?: { label: string; onPress: () => void };
 }
 
+/**
+ * A date opens at noon, because the picker keeps the time of day. Hermes stays in its old time zone
+ * until a restart, so after travel a time near midnight would be read as another date.
+ */
+function getInitialSelection(mode: DateFieldProps['mode'], value: string | Date): Date {
+  return (mode === 'date' ? dayjs(value).hour(12) : dayjs(value)).toDate();
+}
+
 export function DateField({
   mode,
   value,
@@ -69,8 +77,7 @@ export function DateField({
           <DateTimePicker
             mode={mode}
             title={fieldProps.label}
-            // dayjs reads `YYYY-MM-DD` as local midnight, whereas `new Date` reads it as UTC.
-            value={dayjs(value ?? pickerOpenedAt).toDate()}
+            value={getInitialSelection(mode, value ?? pickerOpenedAt)}
             minimumDate={isPastAllowed ? undefined : dayjs(pickerOpenedAt).startOf('day').toDate()}
             maximumDate={isFutureAllowed ? undefined : pickerOpenedAt}
             onConfirm={confirmSelection}

@@ -122,12 +122,12 @@ describe('a date field', () => {
     expect((await submitReport(app)).answers).toEqual({ answer: '2027-03-15' });
   });
 
-  it('reopens the picker on the same local date', async () => {
+  it('reopens the picker at local noon on the chosen date', async () => {
     const app = await renderWithDate(new Date(2027, 2, 15, 23));
 
     await pressButton('Question');
 
-    expect(app.device.dateTimePicker.getProps()?.value).toEqual(new Date(2027, 2, 15));
+    expect(app.device.dateTimePicker.getProps()?.value).toEqual(new Date(2027, 2, 15, 12));
   });
 
   it('can be cleared when it is optional', async () => {
