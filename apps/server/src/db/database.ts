@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
-import { enablePreparedStatements } from './preparedStatements';
+import { createPoolAdapter } from './poolAdapter';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -75,7 +75,7 @@ export function openDatabase(
   });
   ignoreErrorEvents(pool);
   pool.on('connect', ignoreErrorEvents);
-  return new Kysely({ dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: createPoolAdapter(pool) }) });
 }
 
 /** Rejects when the database does not answer. */

@@ -1,21 +1,21 @@
 import type { Media } from '@toeboard/shared';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import pg from 'pg';
 import type { Transaction } from './database';
-import { PREPARED } from './preparedStatements';
 
 // These are advisory locks, held until the transaction ends. Unlike a row lock, one also covers a
 // row that does not exist yet.
 
 /** Sorting the keys keeps two transactions from waiting for each other. */
-export function buildLockQuery(keys: string[]): RawBuilder<unknown> {
-  return sql`
-    select count(pg_advisory_xact_lock(hashtextextended(key, 0)))
-    from unnest(${[...new Set(keys)].sort()}::text[]) as key
-  `;
+export function formatLockStatements(keys: string[]): string {
+  return [...new Set(keys)]
+    .sort()
+    .map((key) => `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(key)}, 0));`)
+    .join('');
 }
 
 async function acquireLocks(transaction: Transaction, keys: string[]): Promise<void> {
-  await sql`${buildLockQuery(keys)} ${PREPARED}`.execute(transaction);
+  await sql.raw(formatLockStatements(keys)).execute(transaction);
 }
 
 export function getRecordLockKeys(recordId: string): string[] {

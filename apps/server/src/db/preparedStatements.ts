@@ -1,5 +1,4 @@
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import { sql } from 'kysely';
 
 const MARKER = '/* prepared */';
 
@@ -10,24 +9,11 @@ const MARKER = '/* prepared */';
  */
 export const PREPARED = sql.raw(MARKER);
 
+const nameByText = new Map<string, string>();
+
 /** pg prepares a statement only if it has a name, and Kysely gives it none. */
-export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
-  const nameByText = new Map<string, string>();
-
-  function getStatementName(text: string): string | undefined {
-    if (!text.includes(MARKER)) return undefined;
-    if (!nameByText.has(text)) nameByText.set(text, `statement_${nameByText.size}`);
-    return nameByText.get(text);
-  }
-
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: getStatementName(text), text, values });
-      // The cast covers the overload of `query` for cursors, which this server does not configure.
-      return { query, release: client.release } as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+export function getStatementName(text: string): string | undefined {
+  if (!text.includes(MARKER)) return undefined;
+  if (!nameByText.has(text)) nameByText.set(text, `statement_${nameByText.size}`);
+  return nameByText.get(text);
 }

@@ -15,7 +15,7 @@ import {
   type TestUser,
 } from '../../../../test/support/server/testTenant';
 import { addWebhook } from '../admin/webhooks';
-import { withTenantTransaction } from './tenantTransaction';
+import { withLockedTenantTransaction, withTenantTransaction } from './tenantTransaction';
 
 let server: TestServer;
 let user: TestUser;
@@ -115,6 +115,19 @@ describe('tenant isolation', () => {
     );
 
     expect(rows).toEqual([]);
+  });
+
+  it('treats quotes and backslashes in a tenant id or lock key as text', async () => {
+    const text = `\\'; reset role; --`;
+    const query = sql`select current_user, current_setting('app.tenant_id') as tenant_id`;
+
+    const { rows } = await withLockedTenantTransaction(
+      server.database,
+      { tenantId: text, lockKeys: [text] },
+      (transaction) => query.execute(transaction),
+    );
+
+    expect(rows).toEqual([{ current_user: 'toeboard_app', tenant_id: text }]);
   });
 
   it('leaves neither the role nor the tenant on the pooled connection', async () => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Database, Transaction } from './database';
-import { buildLockQuery } from './locks';
-import { PREPARED } from './preparedStatements';
+import { formatLockStatements } from './locks';
 
 /**
  * Runs `operation` as the unprivileged role, for which row-level security hides every row outside
@@ -21,15 +21,16 @@ export function withLockedTenantTransaction<Result>(
   { tenantId, lockKeys }: { tenantId: string; lockKeys: string[] },
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
+  // Without parameters, these share BEGIN's round trip (see `poolAdapter.ts`). The time zone is
+  // fixed because it decides how timestamps are written in JSON.
+  const openingStatements = sql.raw(`
+    set local role toeboard_app;
+    set local app.tenant_id = ${pg.escapeLiteral(tenantId)};
+    set local timezone = 'UTC';
+    ${formatLockStatements(lockKeys)}
+  `);
   return database.transaction().execute(async (transaction) => {
-    // The time zone is fixed because it decides how timestamps are written in JSON.
-    await sql`${PREPARED}
-      select
-        set_config('role', 'toeboard_app', true),
-        set_config('app.tenant_id', ${tenantId}, true),
-        set_config('timezone', 'UTC', true),
-        (${buildLockQuery(lockKeys)})
-    `.execute(transaction);
+    await openingStatements.execute(transaction);
     return operation(transaction);
   });
 }
