@@ -8,7 +8,7 @@ import { getPendingWork, isSubjectPending, type PendingWork } from './pendingWor
 import { planReminders } from './planReminders';
 import { parseSubject, type NotificationData, type Reminder } from './reminder';
 import { createHistoryStorage } from './reminderHistory';
-import { removeNotifications } from './removeNotifications';
+import { removeNotificationsExcept } from './removeNotifications';
 
 /** Longer than the difference between any two time zones. */
 const DELIVERY_RETENTION_MS = 27 * 60 * 60 * 1000;
@@ -93,7 +93,7 @@ export function createReminderScheduler({
     for (const id of requestJsonById.keys()) {
       if (!plannedTimesMs.has(id)) requestJsonById.delete(id);
     }
-    await removeNotifications(notifications, ({ id, data, isDelivered }) => {
+    await removeNotificationsExcept(notifications, ({ id, data, isDelivered }) => {
       const subject = parseSubject(data, userId);
       if (!subject) return false;
       // Android can deliver late, so a reminder whose time has passed counts as delivered.

@@ -1,7 +1,10 @@
 import { credentialsSchema, parseInput, type Credentials } from '@toeboard/shared';
 import pLimit from 'p-limit';
 import { isUnsentWorkNotification } from '../reminders/reminder';
-import { removeNotifications } from '../reminders/removeNotifications';
+import {
+  removeAllNotifications,
+  removeNotificationsExcept,
+} from '../reminders/removeNotifications';
 import { removeUserData } from '../storage/removeUserData';
 import { createSessionStorage, type StoredSession } from '../storage/sessionStorage';
 import { syncUntilIdle } from '../sync/backgroundSync';
@@ -62,7 +65,7 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
   /** An ended session leaves its queue on the phone, so the reminder for unsent work stays. */
   async function publishSignedOut(endedSession: EndedSession | null): Promise<void> {
     publishSnapshot({ status: 'signed_out', endedSession });
-    await removeNotifications(notifications, isUnsentWorkNotification).catch(logError);
+    await removeNotificationsExcept(notifications, isUnsentWorkNotification).catch(logError);
   }
 
   async function closeUserSession(): Promise<void> {
@@ -119,7 +122,7 @@ export function createRuntime(dependencies: RuntimeDependencies): Runtime {
     const { user } = userSession.store.getState().session;
     const refreshToken = userSession.tokens.getRefreshToken();
     await closeUserSession();
-    await removeNotifications(notifications).catch(logError);
+    await removeAllNotifications(notifications).catch(logError);
     try {
       await removeUserData(user.id, dependencies);
       await sessionStorage.removeSession();
