@@ -1,22 +1,9 @@
 import { LIMITS } from '@toeboard/shared';
-import type { SharedRefType } from 'expo';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { Size } from './MediaDevices';
+import { renderImage } from './renderImage';
 
 const JPEG_QUALITY = 0.8;
-
-export async function renderImage(
-  source: string | SharedRefType<'image'>,
-  size?: Size,
-): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    if (size) context.resize(size);
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}
 
 /** Returns undefined for a photo within the limit, which is never enlarged. */
 function getDownscaledSize({ width, height }: Size): Size | undefined {

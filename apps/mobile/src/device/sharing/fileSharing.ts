@@ -5,7 +5,7 @@ import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileSharing, PhotoSource } from '../../store/dependencies';
-import { renderImage } from '../media/processPhoto';
+import { renderImage } from '../media/renderImage';
 import { CSS_PAGE_MARGINS, PAGE_MARGIN_POINTS, PAGE_SIZE } from './pageLayout';
 
 const JPEG_QUALITY = 0.7;
