@@ -9,7 +9,7 @@ import {
 import type { SimulationTenant } from '../backends/SimulationBackend';
 import type { ExpectedWrite } from '../model/Ledger';
 
-export interface AppliedTransition extends StatusEvent {
+interface AppliedTransition extends StatusEvent {
   /** The number of transitions that the record had before this one. */
   statusVersion: number;
 }

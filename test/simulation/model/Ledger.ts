@@ -13,7 +13,7 @@ export interface ExpectedUpload {
   bytes: Uint8Array;
 }
 
-export interface ExpectedAnswer {
+interface ExpectedAnswer {
   id: string;
   item_id: string;
   result: AnswerResult;
@@ -54,7 +54,7 @@ export function isSameOrigin(first: Origin, second: Origin): boolean {
   return first.phoneIndex === second.phoneIndex && first.userId === second.userId;
 }
 
-export function isItemOfWrite(item: QueueItem, { effect, timeMs }: ExpectedWrite): boolean {
+function isItemOfWrite(item: QueueItem, { effect, timeMs }: ExpectedWrite): boolean {
   const expectedOperation = effect.type === 'transition' ? 'transition' : 'upsert';
   return item.created_at === timeMs && item.op === expectedOperation;
 }

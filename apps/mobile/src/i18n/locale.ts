@@ -2,7 +2,7 @@ export const LANGUAGES = ['en', 'es'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
-export const FALLBACK_LANGUAGE: Language = 'en';
+const FALLBACK_LANGUAGE: Language = 'en';
 
 /** Never translated, so that a user can find their language from any other. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };

@@ -10,7 +10,7 @@ const reminderHistorySchema = z.object({
   delivery_times_ms: z.record(z.string(), z.number()),
 });
 /** What prevents a second announcement of the same work, also after a restart. */
-export type ReminderHistory = z.infer<typeof reminderHistorySchema>;
+type ReminderHistory = z.infer<typeof reminderHistorySchema>;
 
 export interface HistoryStorage {
   loadHistory: () => Promise<ReminderHistory>;

@@ -1,4 +1,4 @@
-export interface LocationFix {
+interface LocationFix {
   lat: number;
   lng: number;
   /** The radius of uncertainty, or null when the platform reports none. */

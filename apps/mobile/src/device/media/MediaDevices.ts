@@ -41,12 +41,10 @@ export interface ViewfinderHandle {
   stopRecording: () => void;
 }
 
-export type CameraFacing = 'back' | 'front';
-
 export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   mode: MediaKind;
-  facing: CameraFacing;
+  facing: 'back' | 'front';
   /** Fires the flash in photo mode, and keeps the torch on in video mode. */
   isFlashOn: boolean;
   /** Must be true unless microphone access is granted. */
