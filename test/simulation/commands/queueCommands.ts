@@ -2,7 +2,7 @@ import {
   discardRecordItems,
   editReportAsDraft,
   retryRecordItems,
-  selectCanEditAsDraft,
+  selectCanEditReportAsDraft,
   selectLinkedActions,
   selectQueueItemsByRecordId,
   selectReport,
@@ -54,7 +54,7 @@ const editAsDraft = defineRecordCommand(
     weight: 50,
     parameters: {},
     listRecordIds: (context) =>
-      listQueuedRecordIds(context).filter((id) => selectCanEditAsDraft(context.state, id)),
+      listQueuedRecordIds(context).filter((id) => selectCanEditReportAsDraft(context.state, id)),
   },
   async (context, recordId) => {
     const { ledger, origin, state } = context;

@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
 import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { findServerAction, raiseAction } from '../../../../test/support/runtime/actionFlows';
-import { discardRecordItems, retryRecordItems, selectCanEditAsDraft, selectReport } from '../store';
+import {
+  discardRecordItems,
+  retryRecordItems,
+  selectCanEditReportAsDraft,
+  selectReport,
+} from '../store';
 
 async function startAppWithRefusedReport() {
   const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
@@ -19,7 +24,10 @@ it('offers Edit as draft after a kill during Retry only if the server lacks the 
   await flushPromises();
   await app.setOnline(false);
   await app.restartApp();
-  expect([selectCanEditAsDraft(app.state, reportId), app.listServerTitles()]).toEqual([true, []]);
+  expect([selectCanEditReportAsDraft(app.state, reportId), app.listServerTitles()]).toEqual([
+    true,
+    [],
+  ]);
 });
 
 it("keeps an action's link when the discard of its report fails", async () => {

@@ -5,7 +5,7 @@ import { AppText } from '../../components';
 import { useAppSelector } from '../../hooks';
 import {
   selectCanEditActionAsDraft,
-  selectCanEditAsDraft,
+  selectCanEditReportAsDraft,
   selectCanSendAsAdHoc,
 } from '../../store';
 import { spacing } from '../../theme';
@@ -41,7 +41,8 @@ export function QueueCardActions({
   const canRetry = useAppSelector((state) => selectCanRetry(state, recordId));
   const canSendFirst = useAppSelector((state) => selectCanSendFirst(state, recordId));
   const canEditAsDraft = useAppSelector(
-    (state) => selectCanEditAsDraft(state, recordId) || selectCanEditActionAsDraft(state, recordId),
+    (state) =>
+      selectCanEditReportAsDraft(state, recordId) || selectCanEditActionAsDraft(state, recordId),
   );
   const canSendAsAdHoc = useAppSelector((state) => selectCanSendAsAdHoc(state, recordId));
   const hasConflict = useAppSelector((state) => selectHasConflict(state, recordId));

@@ -9,7 +9,7 @@ import {
   discardRecordItems,
   editReportAsDraft,
   retryRecordItems,
-  selectCanEditAsDraft,
+  selectCanEditReportAsDraft,
   selectReport,
 } from '..';
 
@@ -56,7 +56,7 @@ describe('Edit as draft', () => {
     delayNextCall(app, 'upsertRecord');
     app.store.dispatch(retryRecordItems(reportId));
     await flushPromises();
-    expect(selectCanEditAsDraft(app.state, reportId)).toBe(false);
+    expect(selectCanEditReportAsDraft(app.state, reportId)).toBe(false);
   });
 
   it('keeps a photo whose upload it interrupts', async () => {

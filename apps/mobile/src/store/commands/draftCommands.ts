@@ -1,11 +1,11 @@
 import { hasDraftContent, type Draft, type DraftOfKind } from '../drafts';
 import type { RootState } from '../rootReducer';
+import { selectMediaProcessingCount } from '../selectors/draftMediaSelectors';
 import {
   selectDraft,
   selectDraftOfKind,
   selectDraftWithAnswers,
   selectIsDraftSubmitted,
-  selectMediaProcessingCount,
 } from '../selectors/draftSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import type { AppThunk } from '../types';

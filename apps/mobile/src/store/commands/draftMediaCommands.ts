@@ -57,7 +57,7 @@ function changeDraftMedia(
     if (media.length > draft.media.length && totalCount > LIMITS.mediaPerParent) {
       throw new CommandError(
         'media_limit_reached',
-        `media must have at most ${LIMITS.mediaPerParent} items`,
+        `media must have at most ${LIMITS.mediaPerParent} items, received ${totalCount}`,
       );
     }
     dispatch(draftActions.draftMediaChanged({ id: draftId, media, updated_at: getTimestamp() }));

@@ -1,5 +1,5 @@
 import { buildDraftBase, buildReportDraftValues } from '../drafts';
-import { selectCanEditAsDraft } from '../selectors/queueSelectors';
+import { selectCanEditReportAsDraft } from '../selectors/queueSelectors';
 import { selectReport } from '../selectors/recordSelectors';
 import type { AppThunk } from '../types';
 import { CommandError } from './CommandError';
@@ -9,7 +9,7 @@ import { listLocalMedia, replaceItemsWithDraft } from './replaceItemsWithDraft';
 export function editReportAsDraft(reportId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { getTimestamp }) => {
     const report = selectReport(getState(), reportId);
-    if (!report || !selectCanEditAsDraft(getState(), reportId)) {
+    if (!report || !selectCanEditReportAsDraft(getState(), reportId)) {
       throw new CommandError('draft_missing', `report ${reportId} is not a refused new report`);
     }
     await dispatch(

@@ -1,8 +1,8 @@
 import type { QueueItem } from '../../sync/queueItem';
 import { buildUpsertOperation } from '../../sync/queueOperations';
 import { selectDraftWithAnswers } from '../selectors/draftSelectors';
-import { selectRefusedRun, type RefusedRun } from '../selectors/failedRunSelectors';
-import { selectRecordQueueItems } from '../selectors/queueSelectors';
+import { selectNextSequenceNumber, selectRecordQueueItems } from '../selectors/queueSelectors';
+import { selectRefusedRun, type RefusedRun } from '../selectors/refusedRunSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { drainActions } from '../slices/drainSlice';
 import { queueActions } from '../slices/queueSlice';
@@ -55,17 +55,14 @@ export function sendAsAdHoc(inspectionId: string): AppThunk<Promise<string | nul
     const runItems = selectRecordQueueItems(getState(), inspectionId).filter(
       (item) => item.draft_id === completionItem.draft_id,
     );
-    const lastSequenceNumber = Object.values(getState().queue.entities).reduce(
-      (maximum, item) => Math.max(maximum, item.sequence_number),
-      0,
-    );
+    const firstSequenceNumber = selectNextSequenceNumber(getState());
     const creationItemId = generateId();
     const movedItems = insertCreationItem(runItems, refusedRun, creationItemId).map(
       (item, index) => ({
         ...item,
         record_id: adHocId,
         partition_key: adHocId,
-        sequence_number: lastSequenceNumber + 1 + index,
+        sequence_number: firstSequenceNumber + index,
       }),
     );
 

@@ -1,7 +1,11 @@
 import { getPartitionKey, unlinkActionItems } from '../../sync/partitions';
 import type { QueueItem, QueueOperation } from '../../sync/queueItem';
 import { movePartitionToFront } from '../../sync/queueOrder';
-import { selectQueueItems, selectRecordQueueItems } from '../selectors/queueSelectors';
+import {
+  selectNextSequenceNumber,
+  selectQueueItems,
+  selectRecordQueueItems,
+} from '../selectors/queueSelectors';
 import { selectRecord } from '../selectors/recordSelectors';
 import { draftActions } from '../slices/draftsSlice';
 import { drainActions } from '../slices/drainSlice';
@@ -23,14 +27,11 @@ export function enqueueItems(
   draftId: string | null = null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence, clock, generateId }) => {
-    const lastSequenceNumber = Object.values(getState().queue.entities).reduce(
-      (maximum, item) => Math.max(maximum, item.sequence_number),
-      0,
-    );
+    const firstSequenceNumber = selectNextSequenceNumber(getState());
     const items = operations.map((operation, index) => ({
       ...operation,
       id: generateId(),
-      sequence_number: lastSequenceNumber + 1 + index,
+      sequence_number: firstSequenceNumber + index,
       partition_key: getPartitionKey(
         operation.record_id,
         selectRecord(getState(), operation.record_id),

@@ -6,11 +6,8 @@ import {
   buildUpsertOperation,
 } from '../../sync/queueOperations';
 import type { Draft, DraftOfKind } from '../drafts';
-import {
-  selectDraftWithAnswers,
-  selectIsDraftSubmitted,
-  selectMediaProcessingCount,
-} from '../selectors/draftSelectors';
+import { selectMediaProcessingCount } from '../selectors/draftMediaSelectors';
+import { selectDraftWithAnswers, selectIsDraftSubmitted } from '../selectors/draftSelectors';
 import type { AppThunk } from '../types';
 import { CommandError } from './CommandError';
 import { deleteDraft, requireDraftOfKind } from './draftCommands';
@@ -50,7 +47,7 @@ export function submitDraft<Kind extends Draft['kind']>(
   };
 }
 
-/** Queues a change of some fields. `upsert.fields` holds only what the user changed. */
+/** Queues an upsert that has no draft. For an existing record, pass only the changed fields. */
 export function enqueueUpdate(upsert: RecordUpsert): AppThunk<Promise<void>> {
   return async (dispatch) => dispatch(enqueueItems([buildUpsertOperation(upsert)]));
 }

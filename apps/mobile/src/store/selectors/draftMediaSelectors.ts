@@ -14,6 +14,10 @@ export function selectDraftRecordMedia(state: RootState, draftId: string): Media
   return media.filter(({ id }) => !removedIds.includes(id));
 }
 
+export function selectMediaProcessingCount(state: RootState, draftId: string): number {
+  return state.localMedia.processingCountByDraftId[draftId] ?? 0;
+}
+
 export function selectMediaFailureCount(state: RootState, draftId: string): number {
   return state.localMedia.failureCountByDraftId[draftId] ?? 0;
 }

@@ -67,7 +67,3 @@ export const selectReportDrafts = createSelector([selectDrafts], (drafts) =>
 export function selectDraftWithOpenGallery(state: RootState): Draft | undefined {
   return Object.values(state.drafts.entities).find((draft) => draft.is_gallery_open);
 }
-
-export function selectMediaProcessingCount(state: RootState, draftId: string): number {
-  return state.localMedia.processingCountByDraftId[draftId] ?? 0;
-}

@@ -1,8 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  canTransition,
   findChecklist,
-  INSPECTION_TRANSITIONS,
   isAnswered,
   isFailNoteMissing,
   noteSchema,
@@ -10,20 +8,12 @@ import {
   type Checklist,
   type Inspection,
 } from '@toeboard/shared';
-import { isAdHocRun, type InspectionAnswerDraft, type InspectionRunDraft } from '../drafts';
+import type { InspectionAnswerDraft, InspectionRunDraft } from '../drafts';
 import type { RootState } from '../rootReducer';
-import {
-  selectDraftOfKind,
-  selectDrafts,
-  selectIsDraftSubmitted,
-  selectMediaProcessingCount,
-} from './draftSelectors';
+import { selectMediaProcessingCount } from './draftMediaSelectors';
+import { selectDraftOfKind, selectDrafts } from './draftSelectors';
 import { STABLE_LIST } from './lists';
-import { selectInspection } from './recordSelectors';
-import { selectConfig, selectUser } from './sessionSelectors';
-
-/** Why a run can no longer complete the inspection that it was started on. */
-export type RunConflict = 'reassigned' | 'cancelled' | 'completed';
+import { selectConfig } from './sessionSelectors';
 
 export type ResultCounts = Record<AnswerResult, number>;
 
@@ -140,35 +130,4 @@ export const selectIncompleteItemIndexes = createSelector(
 export function selectIsRunProcessingMedia(state: RootState, runId: string): boolean {
   const answers = [...selectRunAnswers(state, runId).values()];
   return answers.some(({ id }) => selectMediaProcessingCount(state, id) > 0);
-}
-
-/** A worker stops receiving an inspection once it is reassigned, so `inspection` can be missing. */
-export function classifyRunConflict(inspection: Inspection | undefined): RunConflict {
-  const status = inspection?.status;
-  return status === 'cancelled' || status === 'completed' ? status : 'reassigned';
-}
-
-export function selectRunConflict(state: RootState, runId: string): RunConflict | null {
-  const run = selectRun(state, runId);
-  if (!run || isAdHocRun(run)) return null;
-  // Between queueing a run and deleting its draft, the inspection is completed by this very run.
-  if (selectIsDraftSubmitted(state, runId)) return null;
-  const inspection = selectInspection(state, run.record_id);
-  // The cache can lose a row without a trace, so only a refresh proves that the server withdrew it.
-  // Until then the run is sent as planned, and the server refuses it if it has to.
-  const isAbsenceConfirmed =
-    run.is_inspection_unlisted || state.refresh.lastOutcome === 'succeeded';
-  if (!inspection && !isAbsenceConfirmed) return null;
-  const canComplete =
-    inspection && canTransition(selectUser(state), inspection, INSPECTION_TRANSITIONS.complete);
-  return canComplete ? null : classifyRunConflict(inspection);
-}
-
-/** The inspection's unfinished run, provided that finishing it would complete the inspection. */
-export function selectOpenRun(
-  state: RootState,
-  inspectionId: string,
-): InspectionRunDraft | undefined {
-  const run = selectUnfinishedRun(state, inspectionId);
-  return run && selectRunConflict(state, run.id) === null ? run : undefined;
 }

@@ -12,7 +12,6 @@ import {
 import { DAY_MS } from '../../../../../test/support/runtime';
 import { raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import {
-  getFirstAnswerId,
   refreshApp,
   startAppWithInspection,
 } from '../../../../../test/support/runtime/inspectionFlows';
@@ -21,12 +20,9 @@ import {
   getDueGroup,
   getInspectionStatus,
   selectActiveChecklists,
-  selectAnswerSource,
   selectDueInspections,
-  selectIncompleteItemIndexes,
   selectInspection,
   selectUnactionedFailures,
-  updateAnswerNote,
 } from '..';
 
 const TODAY = getLocalDate(Date.now());
@@ -64,14 +60,6 @@ it('offers only the latest version of each active checklist', async () => {
   await refreshApp(app);
 
   expect(selectActiveChecklists(app.state)).toMatchObject([{ name: CHECKLIST_NAME, version: 2 }]);
-});
-
-it('counts an unanswered item and a failed item without a note as incomplete', async () => {
-  const { app, inspection } = await startAppWithInspection();
-  const runId = await app.store.dispatch(startAnsweredRun(inspection, ['fail', 'pass']));
-  app.store.dispatch(updateAnswerNote(getFirstAnswerId(app, runId), ''));
-
-  expect(selectIncompleteItemIndexes(app.state, runId)).toEqual([0, 2]);
 });
 
 describe('selectDueInspections', () => {
@@ -151,34 +139,5 @@ describe('selectUnactionedFailures', () => {
     const { app } = await startAppWithFailures();
 
     expect(selectUnactionedFailures(app.state, addDays(TODAY, 15))).toEqual([]);
-  });
-});
-
-describe('selectAnswerSource', () => {
-  it('names the run of an unfinished answer', async () => {
-    const { app, inspection } = await startAppWithInspection();
-    const runId = await app.store.dispatch(startAnsweredRun(inspection));
-
-    expect(selectAnswerSource(app.state, getFirstAnswerId(app, runId))).toEqual({
-      inspectionId: inspection.id,
-      runId,
-      checklistName: CHECKLIST_NAME,
-      itemNumber: 1,
-      itemText: 'Item 1',
-    });
-  });
-
-  it('names only the inspection once the run is finished', async () => {
-    const { app, inspection } = await startAppWithInspection();
-    const runId = await app.store.dispatch(startAnsweredRun(inspection));
-    const answerId = getFirstAnswerId(app, runId);
-
-    await app.store.dispatch(finishInspectionRun(runId));
-
-    expect(selectAnswerSource(app.state, answerId)).toMatchObject({
-      inspectionId: inspection.id,
-      runId: null,
-      itemNumber: 1,
-    });
   });
 });

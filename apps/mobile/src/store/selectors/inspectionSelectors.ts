@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
   addDays,
   findLatestChecklist,
@@ -8,11 +8,9 @@ import {
 } from '@toeboard/shared';
 import dayjs from 'dayjs';
 import type { RootState } from '../rootReducer';
-import { selectDraftOfKind } from './draftSelectors';
-import { selectRefusedRuns } from './failedRunSelectors';
-import { selectChecklist, selectUnfinishedRun } from './inspectionRunSelectors';
 import { compareNewestFirst, STABLE_LIST } from './lists';
 import { selectActionsBySourceId, selectRecords } from './recordSelectors';
+import { selectRefusedRuns } from './refusedRunSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 import { getWaitStartTime } from './workSelectors';
 
@@ -25,16 +23,6 @@ export interface UnactionedFailure {
   inspection: Inspection;
   /** The number of failed items that have no action. */
   itemCount: number;
-}
-
-export interface AnswerSource {
-  inspectionId: string;
-  /** Set while the answer belongs to an unfinished run on this phone. */
-  runId: string | null;
-  checklistName: string;
-  /** Starts at 1. */
-  itemNumber: number;
-  itemText: string;
 }
 
 const getLastSoonDate = lruMemoize((today: string) => addDays(today, DUE_SOON_DAY_COUNT));
@@ -66,7 +54,7 @@ function compareCompletionTimes(first: Inspection, second: Inspection): number {
   return (first.completed_at ?? '') < (second.completed_at ?? '') ? 1 : -1;
 }
 
-const selectInspections = createSelector(
+export const selectInspections = createSelector(
   [selectRecords],
   (records) =>
     records
@@ -129,33 +117,3 @@ export const selectUnactionedFailures = createSelector(
       .sort((first, second) => compareNewestFirst(first.inspection, second.inspection));
   },
 );
-
-const selectFinishedAnswersById = createSelector(
-  [selectInspections, selectRefusedRuns],
-  (inspections, refusedRuns) =>
-    new Map(
-      [...inspections, ...refusedRuns.map(({ result }) => result)].flatMap((inspection) =>
-        inspection.answers.map(({ id, item_id }) => [id, { inspection, item_id }] as const),
-      ),
-    ),
-);
-
-function findAnswerSource(state: RootState, answerId: string): AnswerSource | undefined {
-  const draft = selectDraftOfKind(state, answerId, 'inspection_answer');
-  const run = draft && selectUnfinishedRun(state, draft.record_id);
-  const finishedAnswer = run ? undefined : selectFinishedAnswersById(state).get(answerId);
-  const parent = run ?? finishedAnswer?.inspection;
-  const checklist = parent && selectChecklist(state, parent);
-  const item = checklist?.items.find(({ id }) => id === (finishedAnswer ?? draft)?.item_id);
-  if (!parent || !checklist || !item) return undefined;
-  return {
-    inspectionId: run?.record_id ?? parent.id,
-    runId: run?.id ?? null,
-    checklistName: checklist.name,
-    itemNumber: checklist.items.indexOf(item) + 1,
-    itemText: item.text,
-  };
-}
-
-/** The inspection and item of an answer. Undefined while the answer has not reached this phone. */
-export const selectAnswerSource = weakMapMemoize(findAnswerSource);

@@ -12,6 +12,10 @@ export function compareNewestFirst(first: RecordBase, second: RecordBase): numbe
   return first.created_at < second.created_at ? 1 : -1;
 }
 
+export function compareOldestFirst(first: RecordBase, second: RecordBase): number {
+  return compareNewestFirst(second, first);
+}
+
 /** Returns a copy by ascending key, then newest first. Each key is computed once. */
 export function sortRecordsByKey<Item extends TableRecord>(
   items: Item[],

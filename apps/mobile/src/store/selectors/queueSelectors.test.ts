@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { startSignedInApp } from '../../../../../test/support/runtime';
-import { selectCanEditAsDraft } from '..';
+import { selectCanEditReportAsDraft } from '..';
 
 it('does not offer Edit as draft for a refused update whose cached report is lost', async () => {
   const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
@@ -11,5 +11,5 @@ it('does not offer Edit as draft for a refused update whose cached report is los
   await app.setOnline(false);
   app.phone.cacheStore.rows.clear();
   await app.restartApp();
-  expect(selectCanEditAsDraft(app.state, reportId)).toBe(false);
+  expect(selectCanEditReportAsDraft(app.state, reportId)).toBe(false);
 });

@@ -20,6 +20,14 @@ export const selectQueueItems = createSelector(
   STABLE_LIST,
 );
 
+/** It also counts the items whose first write has not finished. */
+export function selectNextSequenceNumber(state: RootState): number {
+  return Object.values(state.queue.entities).reduce(
+    (nextNumber, item) => Math.max(nextNumber, item.sequence_number + 1),
+    1,
+  );
+}
+
 /** The map's keys are in sending order. */
 export const selectQueueItemsByRecordId = createSelector([selectQueueItems], (items) => {
   const itemsByRecordId = new Map<string, QueueItem[]>();
@@ -86,7 +94,7 @@ export function selectRefusedCreation(state: RootState, recordId: string): Queue
 }
 
 /** True for a report that the server refused to create. */
-export function selectCanEditAsDraft(state: RootState, recordId: string): boolean {
+export function selectCanEditReportAsDraft(state: RootState, recordId: string): boolean {
   return selectRefusedCreation(state, recordId)?.table === 'reports';
 }
 

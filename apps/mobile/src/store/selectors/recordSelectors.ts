@@ -4,7 +4,7 @@ import { applyQueueItem } from '../../sync/applyQueueItem';
 import { isWriteItem } from '../../sync/queueItem';
 import { isItemRefused } from '../../sync/retryPolicy';
 import type { RootState } from '../rootReducer';
-import { compareNewestFirst, STABLE_LIST } from './lists';
+import { compareOldestFirst, STABLE_LIST } from './lists';
 import { selectQueueItems } from './queueSelectors';
 import { selectConfig, selectUser } from './sessionSelectors';
 
@@ -71,11 +71,9 @@ export const selectActionsBySourceId = createSelector([selectRecords], (records)
   for (const { table, record } of records) {
     if (table !== 'corrective_actions' || record.source_id === null) continue;
     const otherActions = actionsBySourceId.get(record.source_id) ?? [];
-    actionsBySourceId.set(
-      record.source_id,
-      [...otherActions, record].sort(compareNewestFirst).reverse(),
-    );
+    actionsBySourceId.set(record.source_id, [...otherActions, record]);
   }
+  for (const actions of actionsBySourceId.values()) actions.sort(compareOldestFirst);
   return actionsBySourceId;
 });
 

@@ -10,9 +10,9 @@ import {
 import { isItemRefused } from '../../sync/retryPolicy';
 import { buildAdHocInput } from '../drafts';
 import type { RootState } from '../rootReducer';
-import { classifyRunConflict, type RunConflict } from './inspectionRunSelectors';
 import { STABLE_LIST } from './lists';
 import { selectQueueItemsByRecordId, selectRecordQueueItems } from './queueSelectors';
+import { classifyRunConflict, type RunConflict } from './runConflictSelectors';
 import { selectUser } from './sessionSelectors';
 
 /** A finished run that the server refused, because its inspection changed meanwhile. */
