@@ -35,8 +35,11 @@ describe('createValidationError', () => {
 });
 
 describe('assertNoFieldErrors', () => {
-  it('throws only when a field has an error', () => {
+  it('accepts an empty set of errors', () => {
     expect(() => assertNoFieldErrors({})).not.toThrow();
+  });
+
+  it('throws when a field has an error', () => {
     expect(() => assertNoFieldErrors({ title: 'is required' })).toThrow('title: is required');
   });
 });

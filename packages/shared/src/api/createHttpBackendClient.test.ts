@@ -14,6 +14,7 @@ import { createHttpBackendClient, type BackendClient, type RequestOptions } from
 type Call = (client: BackendClient, options: RequestOptions) => Promise<unknown>;
 
 const INVALID_RESPONSE = { name: 'TransportError', code: 'invalid_response' };
+const APPROVAL = { table: 'reports', transition: 'approve', status_version: 0 } as const;
 const id = generateId();
 const upload = buildMediaUpload({ id });
 const file = buildMediaFile(buildMediaBytes('photo'));
@@ -25,6 +26,12 @@ const USER_CALLS = {
   getRecord: (client, options) => client.getRecord('reports', id, options),
   upsertRecord: (client, options) =>
     client.upsertRecord({ table: 'reports', id, fields: {} }, options),
+  transitionRecord: (client, options) => client.transitionRecord({ id, body: APPROVAL }, options),
+  searchRecords: (client, options) => client.searchRecords('reports', {}, options),
+  getInsights: (client, options) => client.getInsights({}, options),
+  exportCsv: (client, options) => client.exportCsv('reports', {}, options),
+  changePassword: (client, options) =>
+    client.changePassword({ current_password: generateId(), new_password: generateId() }, options),
   uploadMedia: (client, options) => client.uploadMedia(upload, file, options),
   uploadMediaResumable: (client, options) => client.uploadMediaResumable(upload, file, options),
 } satisfies Record<string, Call>;

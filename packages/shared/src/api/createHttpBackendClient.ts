@@ -21,7 +21,8 @@ import { sendResumableUpload } from './resumableUpload';
 const DEFAULT_TIMEOUT_MS = 30_000;
 /** A failed health check makes the phone count as offline, so a slow link must still pass it. */
 const HEALTH_TIMEOUT_MS = 15_000;
-const EXPORT_TIMEOUT_MS = 5 * 60_000;
+/** An export is far larger than a JSON response, so it gets this multiple of `timeoutMs`. */
+const EXPORT_TIMEOUT_FACTOR = 10;
 
 export interface HttpBackendClientOptions {
   baseUrl: string;
@@ -130,7 +131,8 @@ export function createHttpBackendClient(clientOptions: HttpBackendClientOptions)
     },
 
     async exportCsv(table, params, options) {
-      const request = { url: `/exports/${table}.csv`, params, timeout: EXPORT_TIMEOUT_MS };
+      const timeout = timeoutMs * EXPORT_TIMEOUT_FACTOR;
+      const request = { url: `/exports/${table}.csv`, params, timeout };
       return parseCsv(await transport.sendRequest(request, options));
     },
 

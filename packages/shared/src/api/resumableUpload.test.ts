@@ -81,6 +81,13 @@ it('reports progress from the stored offset to the file size', async () => {
   await sendFile();
 
   expect([progress[0], progress.at(-1)]).toEqual([1234, bytes.length]);
+});
+
+it('never reports decreasing progress', async () => {
+  const { progress, sendFile } = await createTusStub({ storedBytes: 1234 });
+
+  await sendFile();
+
   expect(progress).toEqual(progress.toSorted((first, second) => first - second));
 });
 

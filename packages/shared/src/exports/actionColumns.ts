@@ -1,5 +1,5 @@
 import { isActionOverdue } from '../rules/overdue';
-import { getRecordDate } from '../rules/recordFacts';
+import { getRecordDate } from '../rules/recordAccessors';
 import { formatReference } from '../rules/reference';
 import type { CorrectiveAction } from '../schemas/correctiveAction';
 import {

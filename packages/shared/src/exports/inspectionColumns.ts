@@ -1,5 +1,5 @@
 import { isInspectionOverdue } from '../rules/overdue';
-import { getRecordDate } from '../rules/recordFacts';
+import { getRecordDate } from '../rules/recordAccessors';
 import { formatReference } from '../rules/reference';
 import { findChecklist } from '../rules/templates';
 import type { TenantConfig } from '../schemas/config';

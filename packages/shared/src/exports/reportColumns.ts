@@ -1,4 +1,5 @@
-import { getRecordDate } from '../rules/recordFacts';
+import { getAnswer } from '../rules/answers';
+import { getRecordDate } from '../rules/recordAccessors';
 import { reportTypeSchema, type ReportType, type TenantConfig } from '../schemas/config';
 import type { Report } from '../schemas/report';
 import {
@@ -19,8 +20,7 @@ function createTemplateColumns(config: TenantConfig, reportType: ReportType): Co
   const labelByKey = new Map(fields.map(({ key, label }) => [key, label]));
   return [...labelByKey].map(([key, label]) => [
     `${label} (${reportType}.${key})`,
-    ({ type, answers }) =>
-      type === reportType && Object.hasOwn(answers, key) ? answers[key] : null,
+    ({ type, answers }) => (type === reportType ? getAnswer(answers, key) : null),
   ]);
 }
 

@@ -1,8 +1,15 @@
 import dayjs from 'dayjs';
 
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** The calendar date at `timeMs` in the device's time zone, as `YYYY-MM-DD`. */
+export function getLocalDate(timeMs: number): string {
+  return dayjs(timeMs).format(DATE_FORMAT);
+}
+
 /** Moves a `YYYY-MM-DD` date by whole calendar days. `dayCount` can be negative. */
 export function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
 }
 
 /** The Monday of the week that holds `date`. */

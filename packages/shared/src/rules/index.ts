@@ -13,7 +13,7 @@ export * from './media';
 export * from './modules';
 export * from './numberInput';
 export * from './overdue';
-export * from './recordFacts';
+export * from './recordAccessors';
 export * from './recordTransition';
 export * from './recordUpsert';
 export * from './reference';

@@ -1,5 +1,5 @@
 import { createApiError } from '../errors';
-import type { ReportType, TenantConfig } from '../schemas/config';
+import type { ChecklistItem, ReportType, TenantConfig } from '../schemas/config';
 import type { InspectionInsights, ReportInsights } from '../schemas/insights';
 import type { Role } from '../schemas/user';
 import { isReviewer } from './visibility';
@@ -64,15 +64,17 @@ export function summarizeReports(groups: ReportGroup[]): ReportInsights {
   };
 }
 
-/** Takes the wording from the latest version of the checklist that has the item. */
+/** Takes the name and text from the latest version of the checklist that has the item. */
 function describeFailedItem(count: ItemFailCount, config: TenantConfig): FailedItem {
-  const [wording] = config.checklists
-    .filter(({ id }) => id === count.checklist_id)
-    .sort((first, second) => second.version - first.version)
-    .flatMap(({ name, items }) =>
-      items.filter(({ id }) => id === count.item_id).map(({ text }) => ({ name, text })),
-    );
-  return { ...count, checklist_name: wording?.name ?? '', item_text: wording?.text ?? '' };
+  const isFailedItem = ({ id }: ChecklistItem): boolean => id === count.item_id;
+  const [checklist] = config.checklists
+    .filter(({ id, items }) => id === count.checklist_id && items.some(isFailedItem))
+    .sort((first, second) => second.version - first.version);
+  return {
+    ...count,
+    checklist_name: checklist?.name ?? '',
+    item_text: checklist?.items.find(isFailedItem)?.text ?? '',
+  };
 }
 
 export function rankFailedItems(counts: ItemFailCount[], config: TenantConfig): FailedItem[] {

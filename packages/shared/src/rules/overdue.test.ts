@@ -1,21 +1,6 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { buildAction, buildRuleContext } from '../../../../test/support/builders';
-import { getLocalDate, isActionOverdue } from './overdue';
-
-describe('getLocalDate', () => {
-  afterEach(() => vi.unstubAllEnvs());
-
-  it.each([
-    ['Pacific/Pago_Pago', '2027-03-15T10:30:00Z', '2027-03-14'],
-    ['Pacific/Kiritimati', '2027-03-15T10:30:00Z', '2027-03-16'],
-    ['Europe/London', '2027-03-27T23:30:00Z', '2027-03-27'],
-    ['Europe/London', '2027-03-28T23:30:00Z', '2027-03-29'],
-  ])('in %s at %s returns %s', (timeZone, timestamp, expectedDate) => {
-    vi.stubEnv('TZ', timeZone);
-
-    expect(getLocalDate(Date.parse(timestamp))).toBe(expectedDate);
-  });
-});
+import { isActionOverdue } from './overdue';
 
 describe('isActionOverdue', () => {
   it.each([

@@ -40,10 +40,10 @@ function assertRule<Current extends TableRecord>(
   actor: Actor,
 ): void {
   const { id, status } = current.record;
-  if (!rule.from.includes(status)) {
+  if (!rule.fromStatuses.includes(status)) {
     throw new ConflictError(`transition ${transition} is not valid from status ${status}`, current);
   }
-  if (!rule.by(actor, current.record)) {
+  if (!rule.isPermitted(actor, current.record)) {
     throw createApiError(
       'forbidden',
       `user ${actor.id} with role ${actor.role} cannot ${transition} record ${id}`,

@@ -1,6 +1,6 @@
 import type { TenantConfig } from '../schemas/config';
 import type { TableRecord } from '../schemas/records';
-import { getOwnerId } from './recordFacts';
+import { getOwnerId } from './recordAccessors';
 import { splitWords } from './searchWords';
 
 // A record's terms are its words, its reference after `#`, and the ids of its site, owner and

@@ -87,7 +87,7 @@ function completeInspection(
 }
 
 /** What the user wrote. A completion note goes into the history too, so a second one replaces nothing. */
-export function getTransitionNote(request: RecordTransition): string | null {
+function getTransitionNote(request: RecordTransition): string | null {
   if ('completion_note' in request) return request.completion_note;
   return ('reason' in request && request.reason) || null;
 }

@@ -11,8 +11,8 @@ import { isAwaitingApprovalBy } from './reportPermissions';
 import { isReviewer } from './visibility';
 
 export interface TransitionRule<Target extends { status: string }> {
-  from: Target['status'][];
-  by: (actor: Actor, record: Target) => boolean;
+  fromStatuses: Target['status'][];
+  isPermitted: (actor: Actor, record: Target) => boolean;
 }
 
 function hasReviewerRole(actor: Actor): boolean {
@@ -30,28 +30,40 @@ function isIndependentVerifier(actor: Actor, action: CorrectiveAction): boolean 
 }
 
 export const REPORT_TRANSITIONS: Record<ReportTransition['transition'], TransitionRule<Report>> = {
-  approve: { from: ['in_review'], by: isAwaitingApprovalBy },
-  reject: { from: ['in_review'], by: isAwaitingApprovalBy },
-  resubmit: { from: ['rejected'], by: (actor, report) => actor.id === report.author_id },
+  approve: { fromStatuses: ['in_review'], isPermitted: isAwaitingApprovalBy },
+  reject: { fromStatuses: ['in_review'], isPermitted: isAwaitingApprovalBy },
+  resubmit: {
+    fromStatuses: ['rejected'],
+    isPermitted: (actor, report) => actor.id === report.author_id,
+  },
   // Also needs every linked action to be closed: see `countOpenActions`.
-  close: { from: ['approved'], by: hasReviewerRole },
+  close: { fromStatuses: ['approved'], isPermitted: hasReviewerRole },
 };
 
 export const ACTION_TRANSITIONS: Record<
   ActionTransition['transition'],
   TransitionRule<CorrectiveAction>
 > = {
-  complete: { from: ['open', 'reopened'], by: (actor, action) => actor.id === action.owner_id },
-  close: { from: ['open', 'reopened', 'done_pending_verification'], by: isIndependentVerifier },
-  reopen: { from: ['done_pending_verification'], by: isRaiserOrReviewer },
+  complete: {
+    fromStatuses: ['open', 'reopened'],
+    isPermitted: (actor, action) => actor.id === action.owner_id,
+  },
+  close: {
+    fromStatuses: ['open', 'reopened', 'done_pending_verification'],
+    isPermitted: isIndependentVerifier,
+  },
+  reopen: { fromStatuses: ['done_pending_verification'], isPermitted: isRaiserOrReviewer },
 };
 
 export const INSPECTION_TRANSITIONS: Record<
   InspectionTransition['transition'],
   TransitionRule<Inspection>
 > = {
-  complete: { from: ['planned'], by: (actor, inspection) => actor.id === inspection.assignee_id },
-  cancel: { from: ['planned'], by: hasReviewerRole },
+  complete: {
+    fromStatuses: ['planned'],
+    isPermitted: (actor, inspection) => actor.id === inspection.assignee_id,
+  },
+  cancel: { fromStatuses: ['planned'], isPermitted: hasReviewerRole },
 };
 
 /** For example, `canTransition(actor, report, REPORT_TRANSITIONS.approve)`. */
@@ -60,7 +72,7 @@ export function canTransition<Target extends { status: string }>(
   record: Target,
   rule: TransitionRule<Target>,
 ): boolean {
-  return rule.from.includes(record.status) && rule.by(actor, record);
+  return rule.fromStatuses.includes(record.status) && rule.isPermitted(actor, record);
 }
 
 /** A report can be closed only when this is zero for the actions raised from it. */

@@ -23,7 +23,7 @@ export type TerminologyKey = z.infer<typeof terminologyKeySchema>;
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export const tenantSchema = z.object({
+const tenantSchema = z.object({
   id: idSchema,
   slug: z.string(),
   name: z.string(),
@@ -34,7 +34,7 @@ export const tenantSchema = z.object({
 });
 export type Tenant = z.infer<typeof tenantSchema>;
 
-export const siteSchema = z.object({
+const siteSchema = z.object({
   id: idSchema,
   key: z.string(),
   name: z.string(),
@@ -47,7 +47,7 @@ export type Site = z.infer<typeof siteSchema>;
 export const fieldKindSchema = z.enum(['text', 'number', 'choice', 'date', 'bool']);
 export type FieldKind = z.infer<typeof fieldKindSchema>;
 
-export const templateFieldSchema = z.object({
+const templateFieldSchema = z.object({
   key: z.string(),
   label: z.string(),
   kind: fieldKindSchema,
@@ -64,7 +64,7 @@ export const formTemplateSchema = z.object({
 });
 export type FormTemplate = z.infer<typeof formTemplateSchema>;
 
-export const severityBandSchema = z.object({
+const severityBandSchema = z.object({
   min: z.int(),
   max: z.int(),
   label: z.string(),
@@ -79,13 +79,13 @@ export const severityMatrixSchema = z.object({
 });
 export type SeverityMatrix = z.infer<typeof severityMatrixSchema>;
 
-export const approvalChainSchema = z.object({
+const approvalChainSchema = z.object({
   report_type: reportTypeSchema,
   steps: z.array(roleSchema),
 });
 export type ApprovalChain = z.infer<typeof approvalChainSchema>;
 
-export const checklistItemSchema = z.object({ id: z.string(), text: z.string(), order: z.int() });
+const checklistItemSchema = z.object({ id: z.string(), text: z.string(), order: z.int() });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
 /** Every version of a checklist has the same `id`. */

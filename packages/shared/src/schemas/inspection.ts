@@ -31,7 +31,7 @@ export type InspectionInput = z.infer<typeof inspectionInputSchema>;
 export const inspectionPatchSchema = inspectionInputSchema.partial();
 export type InspectionPatch = z.infer<typeof inspectionPatchSchema>;
 
-export const inspectionAnswerSchema = z.object({
+const inspectionAnswerSchema = z.object({
   id: idSchema,
   inspection_id: idSchema,
   item_id: z.string(),

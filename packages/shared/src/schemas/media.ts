@@ -5,11 +5,11 @@ import { idSchema } from './primitives';
 export const mediaKindSchema = z.enum(['photo', 'video']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
-export const mediaParentTypeSchema = z.enum(['report', 'inspection_answer', 'action']);
+const mediaParentTypeSchema = z.enum(['report', 'inspection_answer', 'action']);
 export type MediaParentType = z.infer<typeof mediaParentTypeSchema>;
 
 /** One entry of the `media` list in a request. */
-export const mediaReferenceSchema = z.object({
+const mediaReferenceSchema = z.object({
   id: idSchema,
   kind: mediaKindSchema,
   duration_ms: z.int32().min(0).nullish(),

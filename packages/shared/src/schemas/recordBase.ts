@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from './primitives';
 export const recordTableSchema = z.enum(['reports', 'inspections', 'corrective_actions']);
 export type RecordTable = z.infer<typeof recordTableSchema>;
 
-export const statusEventSchema = z.object({
+const statusEventSchema = z.object({
   id: idSchema,
   record_type: recordTableSchema,
   record_id: idSchema,
@@ -25,7 +25,7 @@ export type StatusEvent = z.infer<typeof statusEventSchema>;
 export const fieldValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
 export type FieldValue = z.infer<typeof fieldValueSchema>;
 
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   id: idSchema,
   /** A field name, `answers.<key>` for a template answer, or `media` with a media id as value. */
   field: z.string(),

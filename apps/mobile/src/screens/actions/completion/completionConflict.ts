@@ -19,8 +19,8 @@ export function findCompletionConflict(
   const rule = ACTION_TRANSITIONS.complete;
   if (!action) return 'missing';
   if (action.status === 'closed') return 'closed';
-  if (!rule.by(actor, action)) return 'reassigned';
-  if (!rule.from.includes(action.status)) return 'completed';
+  if (!rule.isPermitted(actor, action)) return 'reassigned';
+  if (!rule.fromStatuses.includes(action.status)) return 'completed';
   return action.status_version === statusVersion ? null : 'changed';
 }
 

@@ -1,18 +1,10 @@
 import type { TableRecord } from '../schemas/records';
 import { getDateInTimeZone } from './calendar';
-import { isActionOverdue, isInspectionOverdue } from './overdue';
 
 /** A report's author, an action's owner or an inspection's assignee. */
 export function getOwnerId({ table, record }: TableRecord): string {
   if (table === 'reports') return record.author_id;
   return table === 'inspections' ? record.assignee_id : record.owner_id;
-}
-
-export function isRecordOverdue({ table, record }: TableRecord, today: string): boolean {
-  if (table === 'reports') return false;
-  return table === 'inspections'
-    ? isInspectionOverdue(record, today)
-    : isActionOverdue(record, today);
 }
 
 /** The time that orders search results: a timestamp, or the date of a planned inspection. */
