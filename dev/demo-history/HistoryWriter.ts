@@ -44,12 +44,12 @@ export interface DemoFile {
 /** Applies the shared rules at past times, and collects the records and files that result. */
 export class HistoryWriter {
   readonly files: DemoFile[] = [];
-  private readonly entriesById = new Map<string, TableRecord>();
+  private readonly recordsById = new Map<string, TableRecord>();
 
   constructor(readonly environment: HistoryEnvironment) {}
 
   listRecords(): TableRecord[] {
-    return [...this.entriesById.values()];
+    return [...this.recordsById.values()];
   }
 
   getDate(day: number): string {
@@ -92,12 +92,12 @@ export class HistoryWriter {
       const next = step.transition
         ? this.applyTransition(table, id, step)
         : this.applyUpsert(table, id, step);
-      this.entriesById.set(id, next);
+      this.recordsById.set(id, next);
     }
   }
 
   private applyUpsert(table: RecordTable, id: string, step: DemoStep): TableRecord {
-    const current = this.entriesById.get(id);
+    const current = this.recordsById.get(id);
     const upsert = parseRecordUpsert(table, id, step.fields);
     const actionSource = findActionSource(
       this.listRecords(),
@@ -109,7 +109,7 @@ export class HistoryWriter {
   }
 
   private applyTransition(table: RecordTable, id: string, step: DemoStep): TableRecord {
-    const current = this.entriesById.get(id);
+    const current = this.recordsById.get(id);
     const request = parseInput(recordTransitionSchema, {
       table,
       transition: step.transition,

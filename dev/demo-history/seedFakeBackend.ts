@@ -60,7 +60,7 @@ export function seedFakeBackend(
     for (const { upload, uploader, fixtureName } of files) {
       backend.seedFile(upload, uploader, bytesByFixtureName[fixtureName]);
     }
-    for (const entry of records) backend.seedRecord(entry);
+    for (const tableRecord of records) backend.seedRecord(tableRecord);
     seedScheduledInspections(backend, history, now, generateId);
   }
 }

@@ -11,7 +11,7 @@ import type { FakeNetwork } from './FakeNetwork';
 import type { SessionStore } from './SessionStore';
 
 interface BrokerEvents {
-  recordChanged: [entry: TableRecord, previousEntry: TableRecord];
+  recordChanged: [tableRecord: TableRecord, previous: TableRecord];
   accessChanged: [];
 }
 
@@ -24,9 +24,9 @@ export class EventBroker {
     private readonly sessions: SessionStore,
   ) {}
 
-  /** A user who could see `previousEntry` is told too, so that their phone drops the record. */
-  publishChange(entry: TableRecord, previousEntry = entry): void {
-    this.emitter.emit('recordChanged', entry, previousEntry);
+  /** A user who could see `previous` is told too, so that their phone drops the record. */
+  publishChange(tableRecord: TableRecord, previous = tableRecord): void {
+    this.emitter.emit('recordChanged', tableRecord, previous);
   }
 
   /** Closes each connection that is unreachable or whose token is no longer accepted. */
@@ -51,12 +51,17 @@ export class EventBroker {
       if (!context) sendEvent({ type: 'closed' });
       return context;
     };
-    const sendChange = (entry: TableRecord, previousEntry: TableRecord): void => {
+    const sendChange = (tableRecord: TableRecord, previous: TableRecord): void => {
       const context = verifyAccess();
       if (!context) return;
       const { actor, config } = context;
-      if (![entry, previousEntry].some((copy) => canViewRecord(actor, config.tenant, copy))) return;
-      sendEvent({ type: 'record_changed', record_type: entry.table, record_id: entry.record.id });
+      if (![tableRecord, previous].some((copy) => canViewRecord(actor, config.tenant, copy)))
+        return;
+      sendEvent({
+        type: 'record_changed',
+        record_type: tableRecord.table,
+        record_id: tableRecord.record.id,
+      });
     };
     const sendPing = (): void => {
       if (verifyAccess()) sendEvent({ type: 'pong' });

@@ -36,8 +36,8 @@ export class FakeBackend extends InMemoryBackend {
   }
 
   /** Stores a record in any state without validation, and publishes the change. */
-  seedRecord(entry: TableRecord): void {
-    this.records.saveRecord(copyJson(entry));
+  seedRecord(tableRecord: TableRecord): void {
+    this.records.saveRecord(copyJson(tableRecord));
   }
 
   /** Stores a file without a request. A record that is seeded later gets it attached. */

@@ -55,8 +55,8 @@ export class InMemoryBackend implements BackendClient {
     this.tenants = new TenantStore(environment);
     this.sessions = new SessionStore(environment, this.tenants);
     this.events = new EventBroker(this.network, this.sessions);
-    this.records = new RecordStore(this.media, (entry, previousEntry) =>
-      this.events.publishChange(entry, previousEntry),
+    this.records = new RecordStore(this.media, (tableRecord, previous) =>
+      this.events.publishChange(tableRecord, previous),
     );
   }
 

@@ -1,21 +1,20 @@
 import {
   assertCanUploadMedia,
   assertMediaSize,
-  isFileForMedia,
+  attachFiles,
   mediaUploadSchema,
   parseInput,
   UPLOAD_CHUNK_BYTES,
   type Actor,
   type Media,
   type MediaFile,
-  type MediaOwner,
   type MediaUpload,
-  type MediaUploadResult,
   type RuleContext,
+  type UploadedFile,
 } from '@toeboard/shared';
 import { encodeDataUrl } from './dataUrl';
 
-export interface StoredMedia extends MediaUpload, MediaOwner, MediaUploadResult {
+export interface StoredMedia extends UploadedFile {
   bytes: Uint8Array;
 }
 
@@ -71,12 +70,7 @@ export class MediaStore {
 
   /** Returns `media` with each item whose file has arrived marked as uploaded. */
   attachFiles(media: Media[]): Media[] {
-    return media.map((item) => {
-      const file = this.listFiles().find((candidate) => isFileForMedia(candidate, item));
-      if (!file) return item;
-      const { remote_key, size_bytes } = file;
-      return { ...item, remote_key, size_bytes, upload_state: 'uploaded' };
-    });
+    return attachFiles(media, this.listFiles());
   }
 
   /** A missing file gives an empty data URL, which fails to load as a 404 would. */

@@ -9,6 +9,7 @@ import {
   recordTransitionSchema,
   transitionRecord,
   upsertRecord,
+  WORKING_SET_PAGE_SIZE,
   type Manifest,
   type RecordTable,
   type RuleContext,
@@ -24,43 +25,43 @@ import type { MediaStore } from './MediaStore';
 import { assertUniqueAnswerIds, findActionSource, listReportActions } from './recordLinks';
 import { buildPage, selectWorkingSet } from './workingSet';
 
-const PAGE_SIZE = 100;
 const idParameterSchema = z.object({ id: idSchema });
 const idsQuerySchema = z.object({ ids: z.array(idSchema).max(LIMITS.idsPerRequest) });
 
 export class RecordStore {
-  private readonly entriesById = new Map<string, TableRecord>();
+  private readonly recordsById = new Map<string, TableRecord>();
   private readonly responsesByRequestKey = new Map<string, TableRecord>();
 
   constructor(
     private readonly media: MediaStore,
-    private readonly onChange: (entry: TableRecord, previousEntry?: TableRecord) => void,
+    private readonly onChange: (tableRecord: TableRecord, previous?: TableRecord) => void,
   ) {}
 
   listRecords(): TableRecord[] {
-    return [...this.entriesById.values()];
+    return [...this.recordsById.values()];
   }
 
-  saveRecord(entry: TableRecord): void {
-    entry.record.media = this.media.attachFiles(entry.record.media);
-    const previousEntry = this.entriesById.get(entry.record.id);
-    this.entriesById.set(entry.record.id, entry);
-    this.onChange(entry, previousEntry);
+  saveRecord(tableRecord: TableRecord): void {
+    tableRecord.record.media = this.media.attachFiles(tableRecord.record.media);
+    const previous = this.recordsById.get(tableRecord.record.id);
+    this.recordsById.set(tableRecord.record.id, tableRecord);
+    this.onChange(tableRecord, previous);
   }
 
   /** Updates each record that lists `mediaId` and was waiting for its file. */
   attachUploadedFile(mediaId: string, now: string): void {
-    for (const entry of this.entriesById.values()) {
-      const items = entry.record.media.filter(({ id }) => id === mediaId);
+    for (const tableRecord of this.recordsById.values()) {
+      const items = tableRecord.record.media.filter(({ id }) => id === mediaId);
       if (isSameJson(items, this.media.attachFiles(items))) continue;
-      entry.record.updated_at = getNextUpdatedAt(entry.record.updated_at, now);
-      this.saveRecord(entry);
+      tableRecord.record.updated_at = getNextUpdatedAt(tableRecord.record.updated_at, now);
+      this.saveRecord(tableRecord);
     }
   }
 
   getRecord(table: RecordTable, id: string, { actor, config }: RuleContext): TableRecord {
-    const entry = this.entriesById.get(parseInput(idParameterSchema, { id }).id);
-    if (entry?.table === table && canViewRecord(actor, config.tenant, entry)) return entry;
+    const tableRecord = this.recordsById.get(parseInput(idParameterSchema, { id }).id);
+    if (tableRecord?.table === table && canViewRecord(actor, config.tenant, tableRecord))
+      return tableRecord;
     throw createRecordNotFoundError(table, id);
   }
 
@@ -95,14 +96,15 @@ export class RecordStore {
   getWorkingSet(query: WorkingSetQuery, context: RuleContext): WorkingSetPage {
     if ('ids' in query) {
       const { ids } = parseInput(idsQuerySchema, query);
-      const entries = this.listVisibleRecords(context).filter(({ record }) =>
+      const tableRecords = this.listVisibleRecords(context).filter(({ record }) =>
         ids.includes(record.id),
       );
-      return buildPage(entries, null);
+      return buildPage(tableRecords, null);
     }
     const { cursor = '' } = query;
-    const entries = this.listWorkingSet(context).filter(({ record }) => record.id >= cursor);
-    return buildPage(entries.slice(0, PAGE_SIZE), entries[PAGE_SIZE]?.record.id ?? null);
+    const tableRecords = this.listWorkingSet(context).filter(({ record }) => record.id >= cursor);
+    const nextCursor = tableRecords[WORKING_SET_PAGE_SIZE]?.record.id ?? null;
+    return buildPage(tableRecords.slice(0, WORKING_SET_PAGE_SIZE), nextCursor);
   }
 
   private writeRecord(
@@ -113,7 +115,7 @@ export class RecordStore {
     applyRule: (current: TableRecord | undefined) => TableRecord,
   ): TableRecord {
     const requestKey = `${actor.id}/${table}/${id}/${idempotencyKey}`;
-    const current = this.entriesById.get(id);
+    const current = this.recordsById.get(id);
     const firstResponse = this.responsesByRequestKey.get(requestKey);
     if (current && firstResponse) {
       return canViewRecord(actor, config.tenant, current) ? current : firstResponse;
@@ -126,11 +128,17 @@ export class RecordStore {
   }
 
   private listVisibleRecords({ actor, config }: RuleContext): TableRecord[] {
-    return this.listRecords().filter((entry) => canViewRecord(actor, config.tenant, entry));
+    return this.listRecords().filter((tableRecord) =>
+      canViewRecord(actor, config.tenant, tableRecord),
+    );
   }
 
   private listWorkingSet(context: RuleContext): TableRecord[] {
-    const entries = selectWorkingSet(this.listVisibleRecords(context), this.listRecords(), context);
-    return entries.sort((first, second) => (first.record.id < second.record.id ? -1 : 1));
+    const tableRecords = selectWorkingSet(
+      this.listVisibleRecords(context),
+      this.listRecords(),
+      context,
+    );
+    return tableRecords.sort((first, second) => (first.record.id < second.record.id ? -1 : 1));
   }
 }

@@ -1,18 +1,21 @@
 import {
   createApiError,
+  createInvalidCredentialsError,
   createWrongCurrentPasswordError,
   credentialsSchema,
   parseInput,
   passwordChangeSchema,
+  TOKEN_LIFETIME_SECONDS,
   type AuthResponse,
   type Credentials,
   type PasswordChange,
   type RuleContext,
+  type TokenType,
   type User,
 } from '@toeboard/shared';
 import { getTimestamp, type FakeEnvironment } from './environment';
 import type { Account, TenantStore } from './TenantStore';
-import { decodeToken, encodeToken, TOKEN_LIFETIME_SECONDS, type TokenType } from './tokens';
+import { decodeToken, encodeToken } from './tokens';
 
 function assertActive(user: User): void {
   if (!user.active) throw createApiError('account_disabled', `user ${user.id} is disabled`);
@@ -31,9 +34,7 @@ export class SessionStore {
   signIn(credentials: Credentials): AuthResponse {
     const { email, password } = parseInput(credentialsSchema, credentials);
     const account = this.tenants.findAccountByEmail(email);
-    if (account?.password !== password) {
-      throw createApiError('invalid_credentials', 'email or password is incorrect');
-    }
+    if (account?.password !== password) throw createInvalidCredentialsError();
     assertActive(account.user);
     return this.issueTokens(account.user, this.environment.generateId());
   }
@@ -48,9 +49,9 @@ export class SessionStore {
     if (claims?.token_type === 'refresh') this.revokedSessionIds.add(claims.sid);
   }
 
-  revokeUserSessions(userId: string, keptSessionId?: string): void {
+  revokeUserSessions(userId: string, excludedSessionId?: string): void {
     for (const [sessionId, sessionUserId] of this.userIdBySessionId) {
-      if (sessionUserId !== userId || sessionId === keptSessionId) continue;
+      if (sessionUserId !== userId || sessionId === excludedSessionId) continue;
       this.revokedSessionIds.add(sessionId);
     }
   }

@@ -14,7 +14,7 @@ export interface Account {
   password: string;
 }
 
-function normaliseEmail(email: string): string {
+function normalizeEmail(email: string): string {
   return credentialsSchema.shape.email.parse(email);
 }
 
@@ -47,7 +47,7 @@ export class TenantStore {
       id: this.environment.generateId(),
       tenant_id: this.getConfig(tenantSlug).tenant.id,
       name,
-      email: normaliseEmail(email),
+      email: normalizeEmail(email),
       role,
       active: true,
     };
@@ -62,8 +62,8 @@ export class TenantStore {
   }
 
   findAccountByEmail(email: string): Account | undefined {
-    const normalisedEmail = normaliseEmail(email);
-    return this.accounts.find(({ user }) => user.email === normalisedEmail);
+    const normalizedEmail = normalizeEmail(email);
+    return this.accounts.find(({ user }) => user.email === normalizedEmail);
   }
 
   findAccountById(userId: string): Account | undefined {

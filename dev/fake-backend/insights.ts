@@ -34,9 +34,9 @@ interface Scope {
 
 function getReportInsights({ config, listRecords }: Scope): ReportInsights {
   return summarizeReports(
-    listRecords('reports').map((entry) => ({
-      ...entry.record,
-      week_start: getWeekStart(getRecordDate(entry, config.tenant.time_zone)),
+    listRecords('reports').map((tableRecord) => ({
+      ...tableRecord.record,
+      week_start: getWeekStart(getRecordDate(tableRecord, config.tenant.time_zone)),
       report_count: 1,
     })),
   );
@@ -47,7 +47,8 @@ function getActionInsights({ config, query, listRecords }: Scope): ActionInsight
   const isOpen = ({ record }: TableRecord): boolean => record.status !== 'closed';
   const listEarlierActions = (filter: SearchFilter): TableRecord[] =>
     listRecords(table, { ...filter, start_date: undefined }).filter(
-      (entry) => getRecordDate(entry, config.tenant.time_zone) < (query.start_date ?? ''),
+      (tableRecord) =>
+        getRecordDate(tableRecord, config.tenant.time_zone) < (query.start_date ?? ''),
     );
   return {
     raised_count: listRecords(table).length,
@@ -74,7 +75,9 @@ function getInspectionInsights({ config, listRecords }: Scope): InspectionInsigh
   const completed = listRecords('inspections', { status: 'completed' });
   const scheduled = completed.filter(({ record }) => record.scheduled_for !== null);
   const onTime = scheduled.filter(
-    (entry) => getRecordDate(entry, config.tenant.time_zone) <= (entry.record.scheduled_for ?? ''),
+    (tableRecord) =>
+      getRecordDate(tableRecord, config.tenant.time_zone) <=
+      (tableRecord.record.scheduled_for ?? ''),
   );
   return {
     completed_count: completed.length,

@@ -44,24 +44,29 @@ function isInRange<Value extends number | string>(
   max?: Value,
 ): boolean {
   if (value === null) return min === undefined && max === undefined;
-  return value >= (min ?? value) && value <= (max ?? value);
+  return (min === undefined || value >= min) && (max === undefined || value <= max);
 }
 
-function matchesFields(entry: TableRecord, filter: SearchFilter, context: RuleContext): boolean {
+function matchesFields(
+  tableRecord: TableRecord,
+  filter: SearchFilter,
+  context: RuleContext,
+): boolean {
   const timeZone = context.config.tenant.time_zone;
-  const report = entry.table === 'reports' ? entry.record : undefined;
-  const isOverdue = isRecordOverdue(entry, getDateInTimeZone(context.now, timeZone));
-  const status = entry.table === 'inspections' && isOverdue ? 'overdue' : entry.record.status;
+  const report = tableRecord.table === 'reports' ? tableRecord.record : undefined;
+  const isOverdue = isRecordOverdue(tableRecord, getDateInTimeZone(context.now, timeZone));
+  const status =
+    tableRecord.table === 'inspections' && isOverdue ? 'overdue' : tableRecord.record.status;
   return (
     (filter.status === 'overdue' ? isOverdue : isUnsetOrEqual(filter.status, status)) &&
     isUnsetOrEqual(filter.type, report?.type) &&
-    isUnsetOrEqual(filter.site_id, entry.record.site_id) &&
-    isUnsetOrEqual(filter.owner_id, getOwnerId(entry)) &&
-    isUnsetOrEqual(filter.is_mine, getParticipantIds(entry).includes(context.actor.id)) &&
+    isUnsetOrEqual(filter.site_id, tableRecord.record.site_id) &&
+    isUnsetOrEqual(filter.owner_id, getOwnerId(tableRecord)) &&
+    isUnsetOrEqual(filter.is_mine, getParticipantIds(tableRecord).includes(context.actor.id)) &&
     isUnsetOrEqual(filter.is_overdue, isOverdue) &&
     isUnsetOrEqual(filter.severity_label, report?.severity_label) &&
     isInRange(report?.risk_score ?? null, filter.min_risk_score, filter.max_risk_score) &&
-    isInRange(getRecordDate(entry, timeZone), filter.start_date, filter.end_date)
+    isInRange(getRecordDate(tableRecord, timeZone), filter.start_date, filter.end_date)
   );
 }
 
@@ -70,8 +75,8 @@ function areLinked(first: TableRecord, second: TableRecord | undefined): boolean
   return isRaisedFrom(first, second) || isRaisedFrom(second, first);
 }
 
-function getSortKey(entry: TableRecord): string {
-  return `${new Date(getRecordTime(entry)).toISOString()}/${entry.record.id}`;
+function getSortKey(tableRecord: TableRecord): string {
+  return `${new Date(getRecordTime(tableRecord)).toISOString()}/${tableRecord.record.id}`;
 }
 
 /** The records of `table` that the caller may see and that match `input`, newest first. */
@@ -84,12 +89,14 @@ export function filterRecords(
   const filter = parseFilter(input);
   assertModule(context.config.tenant, context.actor.role, MODULE_BY_TABLE[table]);
   const pattern = parseSearchPattern(filter.search_text ?? '', context.config);
-  const linkedEntry = allRecords.find(({ record }) => record.id === filter.linked_record_id);
+  const linkedRecord = allRecords.find(({ record }) => record.id === filter.linked_record_id);
   return allRecords
-    .filter((entry) => canViewRecord(context.actor, context.config.tenant, entry))
-    .filter((entry) => !filter.linked_record_id || areLinked(entry, linkedEntry))
-    .filter((entry) => entry.table === table && matchesFields(entry, filter, context))
-    .filter((entry) => matchesSearchPattern(listRecordTerms(entry), pattern))
+    .filter((tableRecord) => canViewRecord(context.actor, context.config.tenant, tableRecord))
+    .filter((tableRecord) => !filter.linked_record_id || areLinked(tableRecord, linkedRecord))
+    .filter(
+      (tableRecord) => tableRecord.table === table && matchesFields(tableRecord, filter, context),
+    )
+    .filter((tableRecord) => matchesSearchPattern(listRecordTerms(tableRecord), pattern))
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 
@@ -102,12 +109,12 @@ export function searchRecords(
   if (cursor !== undefined && !SORT_KEY.test(cursor)) {
     throw createValidationError({ cursor: 'must be the next_cursor of an earlier response' });
   }
-  const entries = filterRecords(allRecords, table, filter, context).filter(
-    (entry) => cursor === undefined || getSortKey(entry) <= cursor,
+  const tableRecords = filterRecords(allRecords, table, filter, context).filter(
+    (tableRecord) => cursor === undefined || getSortKey(tableRecord) <= cursor,
   );
-  const nextEntry = entries[SEARCH_PAGE_SIZE];
+  const nextRecord = tableRecords[SEARCH_PAGE_SIZE];
   return {
-    records: entries.slice(0, SEARCH_PAGE_SIZE),
-    next_cursor: nextEntry ? getSortKey(nextEntry) : null,
+    records: tableRecords.slice(0, SEARCH_PAGE_SIZE),
+    next_cursor: nextRecord ? getSortKey(nextRecord) : null,
   };
 }

@@ -1,4 +1,5 @@
-export type TokenType = 'access' | 'refresh';
+import type { TokenType } from '@toeboard/shared';
+import { jwtDecode } from 'jwt-decode';
 
 export interface TokenClaims {
   /** The user's id. */
@@ -9,11 +10,6 @@ export interface TokenClaims {
   iat: number;
   exp: number;
 }
-
-export const TOKEN_LIFETIME_SECONDS: Record<TokenType, number> = {
-  access: 15 * 60,
-  refresh: 90 * 24 * 60 * 60,
-};
 
 function encodeSegment(value: object): string {
   return btoa(JSON.stringify(value)).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
@@ -26,9 +22,8 @@ export function encodeToken(claims: TokenClaims): string {
 
 /** Returns null when `token` is not a JWT. */
 export function decodeToken(token: string): TokenClaims | null {
-  const [, payload = ''] = token.split('.');
   try {
-    return JSON.parse(atob(payload.replaceAll('-', '+').replaceAll('_', '/')));
+    return jwtDecode<TokenClaims>(token);
   } catch {
     return null;
   }

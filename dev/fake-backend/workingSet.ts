@@ -16,28 +16,32 @@ export function selectWorkingSet(
   allRecords: TableRecord[],
   { actor, now }: RuleContext,
 ): TableRecord[] {
-  const unfinishedRecords = allRecords.filter((entry) => getFinishedAt(entry) === null);
+  const unfinishedRecords = allRecords.filter((tableRecord) => getFinishedAt(tableRecord) === null);
   const latestOwnRecords = visibleRecords
-    .filter((entry) => getParticipantIds(entry).includes(actor.id))
+    .filter((tableRecord) => getParticipantIds(tableRecord).includes(actor.id))
     .sort((first, second) => second.record.received_at.localeCompare(first.record.received_at))
     .slice(0, WORKING_SET.ownRecordCount);
 
-  return visibleRecords.filter((entry) => {
-    const finishedAt = getFinishedAt(entry);
+  return visibleRecords.filter((tableRecord) => {
+    const finishedAt = getFinishedAt(tableRecord);
     return (
       finishedAt === null ||
       Date.parse(now) - Date.parse(finishedAt) <= RETENTION_MS ||
-      latestOwnRecords.includes(entry) ||
-      unfinishedRecords.some((other) => isRaisedFrom(entry, other) || isRaisedFrom(other, entry))
+      latestOwnRecords.includes(tableRecord) ||
+      unfinishedRecords.some(
+        (other) => isRaisedFrom(tableRecord, other) || isRaisedFrom(other, tableRecord),
+      )
     );
   });
 }
 
-export function buildPage(entries: TableRecord[], nextCursor: string | null): WorkingSetPage {
+export function buildPage(tableRecords: TableRecord[], nextCursor: string | null): WorkingSetPage {
   return {
-    reports: entries.flatMap(({ table, record }) => (table === 'reports' ? record : [])),
-    inspections: entries.flatMap(({ table, record }) => (table === 'inspections' ? record : [])),
-    corrective_actions: entries.flatMap(({ table, record }) =>
+    reports: tableRecords.flatMap(({ table, record }) => (table === 'reports' ? record : [])),
+    inspections: tableRecords.flatMap(({ table, record }) =>
+      table === 'inspections' ? record : [],
+    ),
+    corrective_actions: tableRecords.flatMap(({ table, record }) =>
       table === 'corrective_actions' ? record : [],
     ),
     next_cursor: nextCursor,

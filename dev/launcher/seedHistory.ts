@@ -43,7 +43,7 @@ export async function seedHistory(
     await receiveFile(storage, { user: uploader, config }, { upload, minSizeBytes: 0, content });
   }
   await withTenantTransaction(database, config.tenant.id, async (transaction) => {
-    for (const entry of records) await saveRecord(transaction, undefined, entry);
+    for (const tableRecord of records) await saveRecord(transaction, undefined, tableRecord);
   });
   await applyTenant(database, { ...history.tenant, inspection_schedules: history.schedules });
 }

@@ -70,6 +70,11 @@ export function createValidationError(fields: FieldErrors): ApiError {
   return createApiError('validation_failed', message, Object.fromEntries(entries));
 }
 
+/** The same error for an unknown account and a wrong password, so that neither reveals the other. */
+export function createInvalidCredentialsError(): ApiError {
+  return createApiError('invalid_credentials', 'email or password is incorrect');
+}
+
 /** A 400, because a client takes a 401 to mean that its access token has expired. */
 export function createWrongCurrentPasswordError(): ApiError {
   return createValidationError({ current_password: 'is incorrect' });

@@ -84,7 +84,7 @@ function getColumnIndex(header: string[], column: Column): number {
 }
 
 /** Drops zero-width spaces, and turns line breaks and other white space into one plain space. */
-function normaliseCell(cell = ''): string {
+function normalizeCell(cell = ''): string {
   return cell.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim().normalize();
 }
 
@@ -107,10 +107,10 @@ export function parseUserFile(fileText: string): UserFileRow[] {
     } else if (header) {
       rows.push({
         rowNumber: index + 1,
-        name: normaliseCell(cells[header.name]),
+        name: normalizeCell(cells[header.name]),
         // NFKC turns the full-width letters of an East Asian keyboard into ASCII.
-        email: normaliseCell(cells[header.email]).normalize('NFKC'),
-        role: normaliseCell(cells[header.role]).normalize('NFKC'),
+        email: normalizeCell(cells[header.email]).normalize('NFKC'),
+        role: normalizeCell(cells[header.role]).normalize('NFKC'),
         hasExtraCells: cells.slice(header.width).some((cell) => cell !== ''),
       });
     }

@@ -1,8 +1,8 @@
 import type { JWT } from '@fastify/jwt';
 import {
-  createApiError,
+  createInvalidCredentialsError,
   createWrongCurrentPasswordError,
-  type ApiError,
+  TOKEN_LIFETIME_SECONDS,
   type AuthResponse,
   type Credentials,
   type PasswordChange,
@@ -20,7 +20,7 @@ import type { Dependencies } from '../dependencies';
 import { verifyPasswordAttempt } from './passwordAttempts';
 import { hashPassword } from './passwords';
 import { createAccountDisabledError, loadSession, type Session } from './session';
-import { signToken, TOKEN_LIFETIME_SECONDS, verifyToken } from './tokens';
+import { signToken, verifyToken } from './tokens';
 
 function calculateSessionExpiry(): string {
   return new Date(Date.now() + TOKEN_LIFETIME_SECONDS.refresh * 1000).toISOString();
@@ -32,10 +32,6 @@ function issueTokens(jwt: JWT, user: User, sessionId: string): AuthResponse {
     refresh_token: signToken(jwt, { token_type: 'refresh', sub: user.id, sid: sessionId }),
     user,
   };
-}
-
-function createInvalidCredentialsError(): ApiError {
-  return createApiError('invalid_credentials', 'email or password is incorrect');
 }
 
 export async function signIn(

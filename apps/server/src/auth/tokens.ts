@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { JWT } from '@fastify/jwt';
-import { createApiError, idSchema } from '@toeboard/shared';
+import { createApiError, idSchema, TOKEN_LIFETIME_SECONDS, type TokenType } from '@toeboard/shared';
 import { z } from 'zod';
 
 const claimsSchema = z.object({
@@ -12,12 +12,6 @@ const claimsSchema = z.object({
   exp: z.number(),
 });
 export type TokenClaims = z.infer<typeof claimsSchema>;
-type TokenType = TokenClaims['token_type'];
-
-export const TOKEN_LIFETIME_SECONDS: Record<TokenType, number> = {
-  access: 15 * 60,
-  refresh: 90 * 24 * 60 * 60,
-};
 
 export function signToken(jwt: JWT, claims: Omit<TokenClaims, 'exp'>): string {
   const expiresIn = TOKEN_LIFETIME_SECONDS[claims.token_type];

@@ -1,9 +1,8 @@
-import { getNextUpdatedAt, isFileForMedia, type TableRecord } from '@toeboard/shared';
+import { getNextUpdatedAt, isFileForMedia, markUploaded, type TableRecord } from '@toeboard/shared';
 import type { Transaction } from '../db/database';
 import { lockRecord } from '../db/locks';
 import { findRecord } from '../records/recordReadRepository';
 import { saveRecord } from '../records/saveRecord';
-import { markUploaded } from './attachment';
 import { selectListings, updateUploadState, type StoredFile } from './mediaRepository';
 
 /** The file arrived second: updates the record that lists it. The caller holds the file's locks. */

@@ -17,7 +17,7 @@ import {
 } from '../../../../test/support/server/testRecords';
 import { createTestTenant, type TestUser } from '../../../../test/support/server/testTenant';
 import { withTenantTransaction } from '../db/tenantTransaction';
-import { attachStoredFiles } from '../media/attachment';
+import { attachStoredFiles } from '../media/attachStoredFiles';
 
 const ITEMS = Array.from({ length: 500 }, (_, index) => ({ id: `item-${index}`, text: 'Sound' }));
 

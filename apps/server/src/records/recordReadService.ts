@@ -4,7 +4,9 @@ import {
   hasModule,
   MODULE_BY_TABLE,
   recordTableSchema,
+  WORKING_SET_PAGE_SIZE,
   type Manifest,
+  type ManifestEntry,
   type RecordByTable,
   type RecordTable,
   type TableRecord,
@@ -14,11 +16,9 @@ import type { Session } from '../auth/session';
 import type { Transaction } from '../db/database';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
-import { encodeCursor, type Cursor } from './cursor';
+import { encodeCursor } from '../http/cursor';
 import { selectRecords } from './recordReadRepository';
 import { selectWorkingSetEntries } from './workingSetRepository';
-
-const PAGE_SIZE = 100;
 
 function listEnabledTables({ user, config }: Session): RecordTable[] {
   return recordTableSchema.options.filter((table) =>
@@ -81,19 +81,20 @@ export function getRecordsByIds(
 export function getWorkingSetPage(
   { database }: Dependencies,
   session: Session,
-  cursor: Cursor | undefined,
+  after: ManifestEntry | undefined,
 ): Promise<WorkingSetPage> {
   const tables = listEnabledTables(session);
   return withTenantTransaction(database, session.user.tenant_id, async (transaction) => {
     // One extra entry shows whether another page follows.
-    const range = { after: cursor, limit: PAGE_SIZE + 1 };
+    const range = { after, limit: WORKING_SET_PAGE_SIZE + 1 };
     const entries = await selectWorkingSetEntries(transaction, session.user, tables, range);
-    const pageEntries = entries.slice(0, PAGE_SIZE);
-    const nextCursor = entries.length > PAGE_SIZE ? pageEntries.at(-1) : undefined;
+    const pageEntries = entries.slice(0, WORKING_SET_PAGE_SIZE);
+    const lastEntry = pageEntries.at(-1);
+    const hasNextPage = lastEntry && entries.length > pageEntries.length;
     const records = await loadRecordsByTable(transaction, session, (table) =>
       pageEntries.filter((entry) => entry.table === table).map(({ id }) => id),
     );
-    return { ...records, next_cursor: nextCursor ? encodeCursor(nextCursor) : null };
+    return { ...records, next_cursor: hasNextPage ? encodeCursor(lastEntry) : null };
   });
 }
 

@@ -6,6 +6,7 @@ import {
   inspectionPatchSchema,
   inspectionSchema,
   LIMITS,
+  manifestEntrySchema,
   manifestSchema,
   recordTableSchema,
   recordTransitionSchema,
@@ -15,9 +16,9 @@ import {
 } from '@toeboard/shared';
 import { z } from 'zod';
 import { ACCESS_TOKEN_OR_API_KEY } from '../auth/security';
+import { createCursorSchema } from '../http/cursor';
 import { conditionalHeadersSchema } from '../http/etag';
 import { describeJsonResponse, EMPTY_RESPONSE } from '../openapi/responses';
-import { cursorSchema } from './cursor';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
@@ -31,6 +32,8 @@ const idListSchema = z
   .string()
   .transform((text) => (text === '' ? [] : text.split(',')))
   .pipe(z.array(idSchema).max(LIMITS.idsPerRequest));
+
+const cursorSchema = createCursorSchema(manifestEntrySchema);
 
 const workingSetQuerySchema = z
   .object({ cursor: cursorSchema.optional(), ids: idListSchema.optional() })

@@ -7,7 +7,7 @@ import {
 import { executeBatch } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { buildRecordNotification } from '../events/notifications';
-import { attachStoredFiles } from '../media/attachment';
+import { attachStoredFiles } from '../media/attachStoredFiles';
 import { buildMediaDelete, buildMediaInsert } from '../media/mediaRepository';
 import { ACTIVE_WEBHOOKS_QUERY, enqueueEvent } from '../webhooks/enqueueEvent';
 import { buildAppliedRequestInsert, type IdempotencyKey } from './idempotencyRepository';

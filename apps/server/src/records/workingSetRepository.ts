@@ -5,13 +5,12 @@ import {
   type ManifestEntry,
   type RecordTable,
 } from '@toeboard/shared';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
+import type { Sql } from '../db/Sql';
 
 // The working set is a union of small queries, each answered by one index range. None of them
 // visits records that were finished long ago, so the cost does not grow with closed history.
-
-type Sql = RawBuilder<unknown>;
 
 /** The columns that hold `getParticipantIds` of each table. */
 export const PARTICIPANT_COLUMNS: Record<RecordTable, string[]> = {
@@ -93,7 +92,7 @@ export async function selectWorkingSetEntries(
   transaction: Transaction,
   actor: Actor,
   tables: RecordTable[],
-  page?: { after: Pick<ManifestEntry, 'table' | 'id'> | undefined; limit: number },
+  page?: { after: ManifestEntry | undefined; limit: number },
 ): Promise<ManifestEntry[]> {
   if (tables.length === 0) return [];
   const workingSet = buildUnion([

@@ -8,7 +8,8 @@ import type {
 } from '@toeboard/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../db/database';
-import { buildInspectionDate, buildPeriodCondition, type Sql } from './periodConditions';
+import type { Sql } from '../db/Sql';
+import { buildInspectionDate, buildPeriodCondition } from './periodConditions';
 import { buildOverdueCondition } from './searchConditions';
 
 export interface InsightsScope extends InsightsQuery {

@@ -1,7 +1,6 @@
 import type { Period, RecordTable } from '@toeboard/shared';
-import { sql, type RawBuilder } from 'kysely';
-
-export type Sql = RawBuilder<unknown>;
+import { sql } from 'kysely';
+import type { Sql } from '../db/Sql';
 
 /** `getRecordTime` of each table, in the form that the search indexes use. */
 export const RECORD_TIME: Record<RecordTable, Sql> = {

@@ -14,13 +14,13 @@ import {
   createTestTenant,
   type TestUser,
 } from '../../../../test/support/server/testTenant';
-import { encodeSearchCursor } from './searchCursor';
+import { encodeCursor } from '../http/cursor';
 
 const EDGE_VALUES = [
   ...['', '\0', "'", '\\', 'true', '-1', '1e400', '2147483648', 'overdue', randomUUID()],
   ...['0000-01-01', '1000-01-01', '9999-12-30', '9999-12-31'],
   ...['0000', '1000', '9999'].map((year) =>
-    encodeSearchCursor({ time: `${year}-01-01T00:00:00.000000Z`, id: randomUUID() }),
+    encodeCursor({ time: `${year}-01-01T00:00:00.000000Z`, id: randomUUID() }),
   ),
   'x'.repeat(LIMITS.textLength),
 ];

@@ -7,8 +7,9 @@ import {
   type TenantConfig,
 } from '@toeboard/shared';
 import { sql } from 'kysely';
+import type { Sql } from '../db/Sql';
 import { PARTICIPANT_COLUMNS } from '../records/workingSetRepository';
-import { buildPeriodCondition, type Sql } from './periodConditions';
+import { buildPeriodCondition } from './periodConditions';
 import { formatSearchQuery } from './textSearch';
 
 export interface Search {

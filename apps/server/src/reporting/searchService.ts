@@ -1,22 +1,22 @@
 import {
   assertModule,
+  canViewRecord,
   getDateInTimeZone,
   MODULE_BY_TABLE,
   SEARCH_PAGE_SIZE,
   type RecordTable,
   type SearchFilter,
   type TableRecord,
-  canViewRecord,
 } from '@toeboard/shared';
 import type { Session } from '../auth/session';
 import type { Database } from '../db/database';
 import { selectSortKeys, type PageRange, type SortKey } from '../db/owner/searchRepository';
 import { withTenantTransaction } from '../db/tenantTransaction';
 import type { Dependencies } from '../dependencies';
+import { encodeCursor } from '../http/cursor';
 import { selectRecords } from '../records/recordReadRepository';
 import { RECORD_TIME } from './periodConditions';
 import type { Search } from './searchConditions';
-import { encodeSearchCursor } from './searchCursor';
 
 interface RecordPage {
   tableRecords: TableRecord[];
@@ -48,7 +48,9 @@ export async function loadRecordPage(
   const tableRecords = await withTenantTransaction(database, actor.tenant_id, (transaction) =>
     selectRecords(transaction, table, ids),
   );
-  const recordById = new Map(tableRecords.map((entry) => [entry.record.id, entry]));
+  const recordById = new Map(
+    tableRecords.map((tableRecord) => [tableRecord.record.id, tableRecord]),
+  );
   return {
     tableRecords: ids
       .flatMap((id) => recordById.get(id) ?? [])
@@ -68,6 +70,6 @@ export async function searchRecords(
   const { tableRecords, nextKey } = await loadRecordPage(database, search, range);
   return {
     records: tableRecords.map(({ record }) => record),
-    next_cursor: nextKey ? encodeSearchCursor(nextKey) : null,
+    next_cursor: nextKey ? encodeCursor(nextKey) : null,
   };
 }

@@ -7,6 +7,7 @@ import type {
   MediaParentType,
   MediaReference,
   MediaUpload,
+  MediaUploadResult,
 } from '../schemas/media';
 import type { RecordTable } from '../schemas/recordBase';
 import type { Actor } from './context';
@@ -14,6 +15,8 @@ import { assertModule, MODULE_BY_TABLE } from './modules';
 
 /** Who lists a file, and for which parent. */
 export type MediaOwner = Pick<Media, 'parent_type' | 'parent_id' | 'uploader_id'>;
+
+export type UploadedFile = MediaUpload & MediaOwner & MediaUploadResult;
 
 export const TABLE_BY_MEDIA_PARENT_TYPE: Record<MediaParentType, RecordTable> = {
   report: 'reports',
@@ -84,4 +87,17 @@ export function isFileForMedia(file: MediaUpload & MediaOwner, media: Media): bo
     file.parent_type === media.parent_type &&
     file.parent_id === media.parent_id
   );
+}
+
+export function markUploaded<Item extends Media>(item: Item, file: UploadedFile): Item {
+  const { remote_key, size_bytes } = file;
+  return { ...item, remote_key, size_bytes, upload_state: 'uploaded' };
+}
+
+/** Returns `media` with each item whose file is among `files` marked as uploaded. */
+export function attachFiles(media: Media[], files: UploadedFile[]): Media[] {
+  return media.map((item) => {
+    const file = files.find((candidate) => isFileForMedia(candidate, item));
+    return file ? markUploaded(item, file) : item;
+  });
 }

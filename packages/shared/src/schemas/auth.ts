@@ -23,6 +23,9 @@ export const refreshTokenRequestSchema = z.object({
   refresh_token: z.string().min(1).max(LIMITS.textLength),
 });
 
+export const TOKEN_LIFETIME_SECONDS = { access: 15 * 60, refresh: 90 * 24 * 60 * 60 } as const;
+export type TokenType = keyof typeof TOKEN_LIFETIME_SECONDS;
+
 /** Both tokens are JWTs with `iat` and `exp` claims. */
 export const authResponseSchema = z.object({
   access_token: z.string(),

@@ -21,6 +21,8 @@ export type TableRecord<Table extends RecordTable = RecordTable> = {
   [Name in Table]: { table: Name; record: RecordByTable[Name] };
 }[Table];
 
+export const WORKING_SET_PAGE_SIZE = 100;
+
 /** The body of `GET /mine`. */
 export const workingSetPageSchema = z.object({
   reports: z.array(reportSchema),

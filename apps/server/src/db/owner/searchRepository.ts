@@ -1,7 +1,8 @@
 import type { RecordTable } from '@toeboard/shared';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { buildSearchCondition, type Search } from '../../reporting/searchConditions';
 import type { Database } from '../database';
+import type { Sql } from '../Sql';
 
 /** A record's position in a result. `time` keeps PostgreSQL's microseconds. */
 export interface SortKey {
@@ -10,7 +11,7 @@ export interface SortKey {
 }
 
 export interface PageRange {
-  sortTime: RawBuilder<unknown>;
+  sortTime: Sql;
   after: SortKey | undefined;
   limit: number;
 }

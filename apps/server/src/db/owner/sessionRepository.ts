@@ -63,12 +63,12 @@ export async function deleteUserSessions(database: Database, userId: string): Pr
 export async function deleteOtherSessions(
   database: Database,
   userId: string,
-  keptSessionId: string,
+  excludedSessionId: string,
 ): Promise<void> {
   await database
     .deleteFrom('sessions')
     .where('user_id', '=', userId)
-    .where('id', '<>', keptSessionId)
+    .where('id', '<>', excludedSessionId)
     .execute();
 }
 
