@@ -17,17 +17,14 @@ import { createCorsOptions } from './http/cors';
 import { handleError, handleInvalidUrl, handleUnknownRoute } from './http/errorHandlers';
 import { createLoggerOptions } from './http/logging';
 import { compileValidator } from './http/validation';
-import { scheduleMediaCleanup } from './media/cleanup';
+import { registerJobs } from './jobs/registerJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { createMediaDirectories } from './media/mediaStorage';
 import { tusRoutes } from './media/tusRoutes';
 import { registerOpenApi } from './openapi/registerOpenApi';
 import { recordRoutes } from './records/recordRoutes';
 import { reportingRoutes } from './reporting/reportingRoutes';
-import { registerSearchIndexJob } from './reporting/searchIndexJob';
-import { registerScheduleJob } from './schedules/scheduleJob';
 import type { Settings } from './settings';
-import { registerWebhookWorker } from './webhooks/webhookWorker';
 
 export type AppOptions = Omit<Settings, 'host' | 'port'>;
 
@@ -69,10 +66,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const app = await createHttpApp(options);
   const database = openDatabase(options.databaseUrl, { statementTimeoutMs: STATEMENT_TIMEOUT_MS });
   app.addHook('onClose', () => database.destroy());
-  scheduleMediaCleanup(app, mediaDirectories);
-  registerScheduleJob(app, database);
-  registerWebhookWorker(app, database);
-  registerSearchIndexJob(app, database);
 
   const dependencies: Dependencies = {
     database,
@@ -80,6 +73,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     configCache: createConfigCache(database),
     mediaDirectories,
   };
+  registerJobs(app, dependencies);
   await app.register(healthRoutes, dependencies);
   await app.register(authRoutes, dependencies);
   await app.register(eventRoutes, { ...dependencies, databaseUrl: options.databaseUrl });

@@ -1,6 +1,5 @@
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import type { FastifyInstance } from 'fastify';
 import { getModifiedTimeMs, type MediaDirectories } from './mediaStorage';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -23,15 +22,4 @@ async function removeUnmodifiedFiles(directory: string, retentionMs: number): Pr
 export async function removeAbandonedFiles(directories: MediaDirectories): Promise<void> {
   await removeUnmodifiedFiles(directories.uploads, UPLOAD_RETENTION_MS);
   await removeUnmodifiedFiles(directories.temporary, TEMPORARY_FILE_RETENTION_MS);
-}
-
-/** Cleans up when `app` starts and then hourly. Several processes can do so at once. */
-export function scheduleMediaCleanup(app: FastifyInstance, directories: MediaDirectories): void {
-  const runCleanup = (): Promise<void> =>
-    removeAbandonedFiles(directories).catch((error: unknown) =>
-      app.log.error({ err: error }, 'media cleanup failed'),
-    );
-  const timer = setInterval(runCleanup, HOUR_MS).unref();
-  app.addHook('onListen', runCleanup);
-  app.addHook('onClose', async () => clearInterval(timer));
 }

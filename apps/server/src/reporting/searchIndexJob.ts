@@ -1,7 +1,7 @@
 import { recordTableSchema, type RecordTable } from '@toeboard/shared';
-import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { selectUnindexedIds, setMissingSearchTerms } from '../db/owner/searchRepository';
+import type { JobContext } from '../jobs/JobRunner';
 import { selectRecords } from '../records/recordReadRepository';
 import { formatSearchVector } from './textSearch';
 
@@ -21,21 +21,10 @@ async function indexNextBatch(database: Database, table: RecordTable): Promise<b
   return true;
 }
 
-/** When `app` starts listening, indexes the records that a migration left without search terms. */
-export function registerSearchIndexJob(app: FastifyInstance, database: Database): void {
-  let isClosing = false;
-
-  async function indexRecords(): Promise<void> {
-    for (const table of recordTableSchema.options) {
-      let hasMore = true;
-      while (hasMore && !isClosing) hasMore = await indexNextBatch(database, table);
-    }
+/** Indexes the records that a migration left without search terms. */
+export async function indexRecords({ database, signal }: JobContext): Promise<void> {
+  for (const table of recordTableSchema.options) {
+    let hasMore = true;
+    while (hasMore && !signal.aborted) hasMore = await indexNextBatch(database, table);
   }
-
-  app.addHook('onListen', async () => {
-    indexRecords().catch((error: unknown) => app.log.error({ err: error }, 'indexing failed'));
-  });
-  app.addHook('preClose', async () => {
-    isClosing = true;
-  });
 }

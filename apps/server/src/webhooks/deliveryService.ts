@@ -1,6 +1,4 @@
-import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
 import {
   claimDelivery,
   deleteFinishedDeliveries,
@@ -10,6 +8,7 @@ import {
 } from '../db/owner/deliveryRepository';
 import type { Webhook } from '../db/owner/webhookRepository';
 import { addSecondsToNow } from '../db/time';
+import type { JobContext } from '../jobs/JobRunner';
 import { sendDelivery, type AttemptResult } from './sendDelivery';
 
 const MINUTE_SECONDS = 60;
@@ -30,14 +29,7 @@ const RETRY_DELAYS_SECONDS = [
 const RETENTION_SECONDS = 30 * 24 * HOUR_SECONDS;
 const PRUNE_BATCH_SIZE = 1000;
 
-export interface WorkerContext {
-  database: Database;
-  logger: FastifyBaseLogger;
-  /** Aborted when the server stops. */
-  signal: AbortSignal;
-}
-
-function buildUpdate(delivery: Delivery, result: AttemptResult): DeliveryUpdate {
+function buildDeliveryUpdate(delivery: Delivery, result: AttemptResult): DeliveryUpdate {
   const now = sql<string>`now()`;
   // A shutdown is not the receiver's failure, so it only ends the lease.
   if (result.type === 'aborted') return { next_attempt_at: now };
@@ -59,14 +51,14 @@ function buildUpdate(delivery: Delivery, result: AttemptResult): DeliveryUpdate 
 
 /** Attempts the webhook's due deliveries one at a time. No connection is held during a request. */
 export async function drainWebhook(
-  { database, logger, signal }: WorkerContext,
+  { database, logger, signal }: JobContext,
   webhook: Webhook,
 ): Promise<void> {
   while (!signal.aborted) {
     const delivery = await claimDelivery(database, webhook.id, LEASE_SECONDS);
     if (!delivery) return;
     const result = await sendDelivery(webhook, delivery, { timeoutMs: REQUEST_TIMEOUT_MS, signal });
-    await updateClaimedDelivery(database, delivery, buildUpdate(delivery, result));
+    await updateClaimedDelivery(database, delivery, buildDeliveryUpdate(delivery, result));
     if (result.type === 'failure') {
       const { webhook_id, event_id } = delivery;
       logger.warn({ webhook_id, event_id, error: result.error }, 'webhook attempt failed');
@@ -78,7 +70,7 @@ export async function drainWebhook(
 export async function pruneDeliveries({
   database,
   signal,
-}: Pick<WorkerContext, 'database' | 'signal'>): Promise<void> {
+}: Pick<JobContext, 'database' | 'signal'>): Promise<void> {
   while (!signal.aborted) {
     const rowCount = await deleteFinishedDeliveries(database, RETENTION_SECONDS, PRUNE_BATCH_SIZE);
     if (rowCount < PRUNE_BATCH_SIZE) return;
