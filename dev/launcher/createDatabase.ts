@@ -1,14 +1,11 @@
 import pg from 'pg';
-import { describeConnectionError } from '../../apps/server/src';
 import { CommandError } from '../../apps/server/src/commandErrors';
+import {
+  describeConnectionError,
+  formatDatabaseAddress,
+} from '../../apps/server/src/db/connectionErrors';
 import { getConnectionConfig } from '../../apps/server/src/db/database';
-
-const UNKNOWN_DATABASE = '3D000';
-const INSUFFICIENT_PRIVILEGE = '42501';
-
-function hasSqlState(error: unknown, sqlState: string): boolean {
-  return error instanceof pg.DatabaseError && error.code === sqlState;
-}
+import { hasSqlState } from '../../apps/server/src/db/sqlStates';
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(getConnectionConfig(databaseUrl));
@@ -31,13 +28,13 @@ async function createDatabase(databaseUrl: string): Promise<void> {
 }
 
 function describeFailure(databaseUrl: string, error: Error): string {
-  if (!hasSqlState(error, INSUFFICIENT_PRIVILEGE)) {
+  if (!hasSqlState(error, 'insufficient_privilege')) {
     const example = 'DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/toeboard_dev npm run dev';
     return `${describeConnectionError(databaseUrl, error)}\nFor example: ${example}`;
   }
-  const { user = '', host, port, database } = new pg.Client(databaseUrl);
+  const { user = '' } = new pg.Client(databaseUrl);
   return (
-    `Cannot set up the database ${user}@${host}:${port}/${database}: ${error.message}.\n` +
+    `Cannot set up the database ${formatDatabaseAddress(databaseUrl)}: ${error.message}.\n` +
     `As a superuser, run: ALTER ROLE ${pg.escapeIdentifier(user)} CREATEDB CREATEROLE;`
   );
 }
@@ -46,7 +43,7 @@ function describeFailure(databaseUrl: string, error: Error): string {
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   try {
     await runStatement(databaseUrl, 'select 1').catch((error: unknown) => {
-      if (!hasSqlState(error, UNKNOWN_DATABASE)) throw error;
+      if (!hasSqlState(error, 'invalid_catalog_name')) throw error;
       return createDatabase(databaseUrl);
     });
   } catch (error) {

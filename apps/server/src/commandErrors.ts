@@ -5,7 +5,12 @@ export class CommandError extends Error {
   override readonly name = 'CommandError';
 }
 
-/** Parses `input`, or throws a `CommandError` with one line for each mistake and its path. */
+/** Lists each of `issues` on an indented line below `heading`. */
+export function createIssueListError(heading: string, issues: string[]): CommandError {
+  return new CommandError([`${heading}:`, ...issues].join('\n  '));
+}
+
+/** Parses `input`, or throws a `CommandError` with one line for each issue and its path. */
 export function parseCommandInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
@@ -15,8 +20,8 @@ export function parseCommandInput<Schema extends z.ZodType>(
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (result.success) return result.data;
-  const lines = result.error.issues.map(
-    ({ path, message }) => `  ${z.core.toDotPath(path) || '(top level)'}: ${message}`,
+  const issues = result.error.issues.map(
+    ({ path, message }) => `${z.core.toDotPath(path) || '(top level)'}: ${message}`,
   );
-  throw new CommandError([`Invalid ${inputName}:`, ...lines].join('\n'));
+  throw createIssueListError(`Invalid ${inputName}`, issues);
 }

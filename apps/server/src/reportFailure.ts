@@ -1,14 +1,13 @@
-import pg from 'pg';
 import { CommandError } from './commandErrors';
 import { describeConnectionError, isDatabaseUnavailableError } from './db/connectionErrors';
+import { hasSqlState } from './db/sqlStates';
+import { getErrorMessage } from './getErrorMessage';
 import { readDatabaseUrl } from './settings';
-
-const INSUFFICIENT_PRIVILEGE = '42501';
 
 function describeFailure(error: unknown): string {
   if (error instanceof CommandError) return error.message;
-  if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
-    return `${error.message}. The role in DATABASE_URL must own the database and have CREATEROLE.`;
+  if (hasSqlState(error, 'insufficient_privilege')) {
+    return `${getErrorMessage(error)}. The role in DATABASE_URL must own the database and have CREATEROLE.`;
   }
   if (isDatabaseUnavailableError(error)) {
     return describeConnectionError(readDatabaseUrl(process.env), error);

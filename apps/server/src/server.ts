@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { CommandError } from './commandErrors';
+import { getErrorMessage } from './getErrorMessage';
 import type { Settings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 8_000;
@@ -36,9 +37,11 @@ export async function startServer({ host, port, ...options }: Settings): Promise
     return { url, stop: (timeoutMs) => stopApp(app, timeoutMs) };
   } catch (error) {
     await app.close();
-    const reason = error instanceof Error ? error.message : String(error);
-    throw new CommandError(`Cannot listen on HOST ${host} and PORT ${port}: ${reason}`, {
-      cause: error,
-    });
+    throw new CommandError(
+      `Cannot listen on HOST ${host} and PORT ${port}: ${getErrorMessage(error)}`,
+      {
+        cause: error,
+      },
+    );
   }
 }

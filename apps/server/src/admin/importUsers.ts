@@ -1,6 +1,6 @@
 import type { User } from '@toeboard/shared';
 import { generatePassword, hashPassword } from '../auth/passwords';
-import { CommandError } from '../commandErrors';
+import { CommandError, createIssueListError } from '../commandErrors';
 import type { Database } from '../db/database';
 import { selectUsersByEmail, updateUser } from '../db/owner/userRepository';
 import { getTenantId } from './getTenantId';
@@ -35,10 +35,10 @@ export function isUserChanged({ name, role, previous }: MatchedUser): boolean {
 
 function assertNoRowErrors(errors: RowError[]): void {
   if (errors.length === 0) return;
-  const lines = [...errors]
-    .sort((first, second) => first.rowNumber - second.rowNumber)
-    .map(({ rowNumber, message }) => `  row ${rowNumber}: ${message}`);
-  throw new CommandError(['Nothing was imported. Invalid rows:', ...lines].join('\n'));
+  const issues = errors
+    .toSorted((first, second) => first.rowNumber - second.rowNumber)
+    .map(({ rowNumber, message }) => `row ${rowNumber}: ${message}`);
+  throw createIssueListError('Nothing was imported. Invalid rows', issues);
 }
 
 /** Divides the rows into new and existing users, or throws with every invalid row. */

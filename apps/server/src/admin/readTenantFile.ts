@@ -1,5 +1,6 @@
 import { parse as parseYaml } from 'yaml';
 import { CommandError } from '../commandErrors';
+import { getErrorMessage } from '../getErrorMessage';
 import { readTextFile } from './readTextFile';
 
 /** JSON is a subset of YAML, so one parser reads both. */
@@ -8,7 +9,6 @@ export async function readTenantFile(filePath: string): Promise<unknown> {
   try {
     return parseYaml(text, { merge: true });
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
-    throw new CommandError(`Cannot read ${filePath}: ${reason}`, { cause: error });
+    throw new CommandError(`Cannot read ${filePath}: ${getErrorMessage(error)}`, { cause: error });
   }
 }

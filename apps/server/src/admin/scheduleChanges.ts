@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { hasModule, type User } from '@toeboard/shared';
-import { CommandError } from '../commandErrors';
+import { createIssueListError } from '../commandErrors';
 import { selectTenantConfig } from '../config/configRepository';
 import { selectTenantSchedules, upsertSchedule } from '../db/owner/scheduleRepository';
 import { findAccountByEmail } from '../db/owner/userRepository';
@@ -23,21 +23,21 @@ function describeAssigneeProblem(
   return null;
 }
 
-/** Returns the users that the file's schedules name, or throws with each mistake and its path. */
+/** Returns the users that the file's schedules name, or throws with each issue and its path. */
 async function loadAssignees(update: TenantUpdate): Promise<User[]> {
   const assignees: User[] = [];
-  const mistakes: string[] = [];
+  const issues: string[] = [];
   for (const [index, { assignee }] of update.file.inspection_schedules.entries()) {
     const account = await findAccountByEmail(update.transaction, assignee);
     if (account) assignees.push(account.user);
     const problem = describeAssigneeProblem(account?.user, update);
-    if (problem) mistakes.push(`  inspection_schedules[${index}].assignee: ${assignee} ${problem}`);
+    if (problem) issues.push(`inspection_schedules[${index}].assignee: ${assignee} ${problem}`);
   }
-  if (mistakes.length > 0) throw new CommandError(['Invalid tenant file:', ...mistakes].join('\n'));
+  if (issues.length > 0) throw createIssueListError('Invalid tenant file', issues);
   return assignees;
 }
 
-function getIdBy<Row extends { id: string }>(
+function getRowId<Row extends { id: string }>(
   rows: Row[],
   property: keyof Row & string,
   value: string,
@@ -59,9 +59,9 @@ export async function applySchedules(update: TenantUpdate): Promise<void> {
     const schedule = {
       tenant_id: tenantId,
       key,
-      checklist_id: getIdBy(checklists, 'key', checklist),
-      site_id: getIdBy(sites, 'key', site),
-      assignee_id: getIdBy(assignees, 'email', assignee),
+      checklist_id: getRowId(checklists, 'key', checklist),
+      site_id: getRowId(sites, 'key', site),
+      assignee_id: getRowId(assignees, 'email', assignee),
       recurrence,
       active: true,
     };

@@ -1,10 +1,8 @@
-import pg from 'pg';
 import { CommandError } from '../commandErrors';
 import { describeConnectionError } from '../db/connectionErrors';
 import { checkConnection, openDatabase, type Database } from '../db/database';
+import { hasSqlState } from '../db/sqlStates';
 import { readDatabaseUrl } from '../settings';
-
-const UNDEFINED_TABLE = '42P01';
 
 /** Runs one command against the database that DATABASE_URL names. */
 export async function withDatabase<Result>(
@@ -18,7 +16,7 @@ export async function withDatabase<Result>(
     });
     return await operation(database);
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE) {
+    if (hasSqlState(error, 'undefined_table')) {
       throw new CommandError('The database has pending migrations. Run: npm run admin -- migrate');
     }
     throw error;

@@ -19,11 +19,15 @@ export function isDatabaseUnavailableError(error: unknown): error is Error {
   );
 }
 
-/** Names the address that was tried and the cause, without the password in `databaseUrl`. */
-export function describeConnectionError(databaseUrl: string, error: NodeJS.ErrnoException): string {
+/** The address in `databaseUrl`, with pg's defaults and without the password. */
+export function formatDatabaseAddress(databaseUrl: string): string {
   const { user, host, port, database } = new pg.Client(databaseUrl);
+  return `${user}@${host}:${port}/${database}`;
+}
+
+export function describeConnectionError(databaseUrl: string, error: NodeJS.ErrnoException): string {
   return (
-    `Cannot connect to PostgreSQL at ${user}@${host}:${port}/${database}: ` +
+    `Cannot connect to PostgreSQL at ${formatDatabaseAddress(databaseUrl)}: ` +
     `${error.message || error.code}. Check that it is running and that DATABASE_URL is correct.`
   );
 }

@@ -8,6 +8,7 @@ import {
   type MediaUpload,
 } from '@toeboard/shared';
 import type { FastifyRequest } from 'fastify';
+import { getErrorMessage } from '../getErrorMessage';
 import type { IncomingFile } from './uploadService';
 
 /** `receiveFile` enforces the file's size, which depends on its kind. */
@@ -19,8 +20,9 @@ export const MULTIPART_OPTIONS: FastifyMultipartBaseOptions = {
 const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
 
 function createMalformedFormError(cause: unknown): ApiError {
-  const reason = cause instanceof Error ? cause.message : String(cause);
-  return createValidationError({ body: `is not a complete multipart form (${reason})` });
+  return createValidationError({
+    body: `is not a complete multipart form (${getErrorMessage(cause)})`,
+  });
 }
 
 async function readNextPart(parts: AsyncIterator<Multipart>): Promise<Multipart | undefined> {

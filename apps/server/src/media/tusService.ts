@@ -24,9 +24,14 @@ function isMissingUploadError(error: unknown): boolean {
 }
 
 /** @tus/server throws plain objects with a status code and a text body. */
-function convertTusError(error: Error | { status_code: number; body: string }): Error {
+function convertTusError(
+  error: Error | { status_code: number; body: string },
+  mediaId: string,
+): Error {
   if (!('status_code' in error)) return error;
-  if (isMissingUploadError(error)) return createApiError('not_found', 'no upload with this id');
+  if (isMissingUploadError(error)) {
+    return createApiError('not_found', `no upload with id ${mediaId}`);
+  }
   if (error === ERRORS.INVALID_OFFSET || error === ERRORS.ABORTED) {
     return createApiError('upload_conflict', 'Upload-Offset is not current; read it with HEAD');
   }
@@ -96,7 +101,7 @@ export function createTusHandler(dependencies: Dependencies): TusHandler {
       }),
       // Rethrowing hands the error to the app's error handler.
       onResponseError: (_request, error) => {
-        throw convertTusError(error);
+        throw convertTusError(error, mediaId);
       },
     });
     return server.handleWeb(request);

@@ -2,7 +2,7 @@ import type { User } from '@toeboard/shared';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../database';
 
-export const USER_COLUMNS = [
+const USER_COLUMNS = [
   'users.id',
   'users.tenant_id',
   'users.name',
