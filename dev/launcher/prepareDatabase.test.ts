@@ -5,7 +5,7 @@ import { findFreePort } from '../../test/support/loopbackServer';
 import { createTestEnvironment } from '../../test/support/server';
 import { createEmptyDatabase } from '../../test/support/server/testDatabase';
 import { listMediaFiles } from '../../test/support/server/testMedia';
-import { ALL_DEMO_USERS, CONSTRUCTION_TENANT, DEMO_USERS } from '../demo';
+import { ALL_DEMO_USERS, CONSTRUCTION_TENANT, DEMO_TENANTS, DEMO_USERS } from '../demo';
 import { prepareDatabase } from './prepareDatabase';
 
 async function prepareMissingDatabase() {
@@ -32,6 +32,17 @@ it('stores a file for each media item of the demo history', async () => {
 
   const files = await listMediaFiles(environment, 'files');
   expect(rows).toEqual([{ upload_state: 'uploaded', count: files.length }]);
+});
+
+it('adds the demo history to a tenant that an interrupted run left empty', async () => {
+  const { databaseUrl, mediaDirectory, applyTenant, query, destroy } =
+    await createTestEnvironment();
+  onTestFinished(destroy);
+  await applyTenant(CONSTRUCTION_TENANT);
+
+  await prepareDatabase(databaseUrl, mediaDirectory);
+
+  expect(await query('select distinct tenant_id from reports')).toHaveLength(DEMO_TENANTS.length);
 });
 
 it('adds no record on the second run', async () => {

@@ -7,19 +7,33 @@ import {
   type Database,
 } from '../../apps/server/src';
 import { findTenantId } from '../../apps/server/src/db/owner/tenantRepository';
+import { ALL_DEMO_USERS, DEMO_TENANTS } from '../demo';
 import { DEMO_HISTORIES } from '../demo-history';
 import { createDatabaseIfMissing } from './createDatabase';
 import { seedHistory } from './seedHistory';
 
+async function hasReports(database: Database, tenantSlug: string): Promise<boolean> {
+  const report = await database
+    .selectFrom('reports')
+    .innerJoin('tenants', 'tenants.id', 'reports.tenant_id')
+    .select('reports.id')
+    .where('tenants.slug', '=', tenantSlug)
+    .limit(1)
+    .executeTakeFirst();
+  return report !== undefined;
+}
+
 /** Adds only what is missing, so that a developer's changes to the demo data survive a restart. */
 async function seedDemoData(database: Database, mediaDirectory: string): Promise<void> {
+  for (const tenant of DEMO_TENANTS) {
+    if (!(await findTenantId(database, tenant.slug))) await applyTenant(database, tenant);
+  }
+  for (const user of ALL_DEMO_USERS) {
+    if (!(await findAccountByEmail(database, user.email))) await createUser(database, user);
+  }
   for (const history of DEMO_HISTORIES) {
-    const isNewTenant = !(await findTenantId(database, history.tenant.slug));
-    if (isNewTenant) await applyTenant(database, history.tenant);
-    for (const user of Object.values(history.users)) {
-      if (!(await findAccountByEmail(database, user.email))) await createUser(database, user);
-    }
-    if (isNewTenant) await seedHistory(database, mediaDirectory, history);
+    const isSeeded = await hasReports(database, history.tenant.slug);
+    if (!isSeeded) await seedHistory(database, mediaDirectory, history);
   }
 }
 
