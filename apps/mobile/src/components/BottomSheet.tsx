@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { ModalBackdrop } from './ModalBackdrop';
+import { Notice } from './Notice';
 import { SectionHeading } from './SectionHeading';
 
 interface BottomSheetProps {
@@ -13,6 +14,13 @@ interface BottomSheetProps {
   onClose: () => void;
   /** The main action, pinned under content that may scroll. */
   footer?: ReactElement;
+  /**
+   * Makes the content ignore touches. The save closes this sheet, and iOS can freeze if a picker's
+   * modal is open or opening at that moment.
+   */
+  isSaving?: boolean;
+  /** Why the last save failed. It is shown above `footer`, because a sheet hides toasts. */
+  failureMessage?: string | null;
   /** Mounted only while the sheet is visible, so its state resets each time. */
   children: ReactNode;
 }
@@ -22,6 +30,8 @@ export function BottomSheet({
   isVisible,
   onClose,
   footer,
+  isSaving = false,
+  failureMessage = null,
   children,
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
@@ -40,14 +50,25 @@ export function BottomSheet({
               trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
             />
           </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+            {/* Fabric would otherwise reparent the fields when `pointerEvents` changes. */}
+            <View
+              collapsable={false}
+              style={[
+                styles.content,
+                footer && styles.contentAboveFooter,
+                isSaving && styles.locked,
+              ]}
+            >
+              {children}
+            </View>
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
+              {footer}
+            </View>
+          )}
         </View>
       </View>
     </ModalBackdrop>
@@ -65,5 +86,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: spacing.sm, paddingStart: spacing.lg, paddingEnd: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   contentAboveFooter: { paddingBottom: spacing.xs },
+  locked: { pointerEvents: 'none' },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 }));

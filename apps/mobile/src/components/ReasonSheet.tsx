@@ -8,7 +8,6 @@ import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { DiscardPrompt } from './DiscardPrompt';
 import { LimitedTextField } from './LimitedTextField';
-import { Notice } from './Notice';
 
 interface ReasonSheetProps {
   title: string;
@@ -59,24 +58,25 @@ export function ReasonSheet({
     setIsConfirmingDiscard(true);
   }
 
-  const footer = (
-    <>
-      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
-      {isConfirmingDiscard ? (
-        <DiscardPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      ) : (
-        <Button
-          variant={confirmVariant}
-          label={confirmLabel}
-          isLoading={isRunning}
-          onPress={() => void submitReason()}
-        />
-      )}
-    </>
+  const footer = isConfirmingDiscard ? (
+    <DiscardPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+  ) : (
+    <Button
+      variant={confirmVariant}
+      label={confirmLabel}
+      isLoading={isRunning}
+      onPress={() => void submitReason()}
+    />
   );
 
   return (
-    <BottomSheet isVisible title={title} footer={footer} onClose={requestClose}>
+    <BottomSheet
+      isVisible
+      title={title}
+      footer={footer}
+      failureMessage={failureMessage}
+      onClose={requestClose}
+    >
       <LimitedTextField
         multiline
         autoFocus

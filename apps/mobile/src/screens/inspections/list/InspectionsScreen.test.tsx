@@ -101,16 +101,38 @@ describe('scheduling', () => {
     expect(screen.getByText('North Yard · Due today · Demo Worker')).toBeOnTheScreen();
   });
 
-  it('lists an inspection that was scheduled offline, and delivers it', async () => {
+  async function fillScheduleSheet() {
     const { app } = await openInspectionsTab({ user: DEMO_USERS.supervisor });
     await app.setAirplaneMode(true);
     await pressButton('Schedule');
     selectOption('Site', 'Depot');
     selectOption('Assigned to', 'Demo Office');
     await pressRadio('Tomorrow');
+    return app;
+  }
+
+  it('opens no picker while the sheet is saving', async () => {
+    const app = await fillScheduleSheet();
+    app.phone.durableStore.injectDelay('multiSet', new Promise(() => undefined));
+    await pressButton('Save');
+
+    await pressButton('Due');
+
+    expect(app.device.dateTimePicker.getProps()).toBeNull();
+  });
+
+  it('lists an inspection that was scheduled offline', async () => {
+    await fillScheduleSheet();
 
     await pressButton('Save');
-    await screen.findByText('Depot · Due tomorrow · Demo Office');
+
+    expect(await screen.findByText('Depot · Due tomorrow · Demo Office')).toBeOnTheScreen();
+  });
+
+  it('sends an inspection that was scheduled offline on reconnect', async () => {
+    const app = await fillScheduleSheet();
+    await pressButton('Save');
+
     await app.setAirplaneMode(false);
 
     expect(listServerInspections(app.backend, 'scheduled')).toMatchObject([

@@ -2,11 +2,10 @@ import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components';
+import { BottomSheet, Button } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { enqueueUpdate, type ScheduleFields } from '../../../store';
-import { SaveFooter } from './SaveFooter';
 import { AssigneeField, ScheduledDateField } from './scheduleFields';
 
 const FIELD_BY_OPERATION = {
@@ -30,7 +29,7 @@ export function EditScheduleSheet({
 }: EditScheduleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getTerm } = useTerms();
-  const { runCommand, ...commandState } = useQueueCommand();
+  const { runCommand, isRunning, failureMessage } = useQueueCommand();
   const { id, assignee_id, scheduled_for } = inspection;
   const { control, handleSubmit } = useForm<ScheduleFields>({
     defaultValues: { assignee_id, scheduled_for: scheduled_for ?? undefined },
@@ -49,7 +48,15 @@ export function EditScheduleSheet({
       isVisible
       title={t(`inspections.${operation}.label`)}
       onClose={onClose}
-      footer={<SaveFooter {...commandState} onSave={saveChange} />}
+      isSaving={isRunning}
+      failureMessage={failureMessage}
+      footer={
+        <Button
+          label={t('inspections.form.save')}
+          isLoading={isRunning}
+          onPress={() => void saveChange()}
+        />
+      }
     >
       <Field control={control} />
     </BottomSheet>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components';
+import { BottomSheet, Button } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { scheduleInspection } from '../../../store';
-import { SaveFooter } from './SaveFooter';
 import {
   AssigneeField,
   ChecklistAndSiteFields,
@@ -20,7 +19,7 @@ interface ScheduleSheetProps {
 export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getTerm, getInlineTerm } = useTerms();
-  const { runCommand, ...commandState } = useQueueCommand();
+  const { runCommand, isRunning, failureMessage } = useQueueCommand();
   const { control, handleSubmit } = useNewInspectionForm();
 
   const saveSchedule = handleSubmit(async (fields) => {
@@ -33,7 +32,15 @@ export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): Rea
       isVisible
       title={t('inspections.form.scheduleTitle', { inspection: getInlineTerm('inspection') })}
       onClose={onClose}
-      footer={<SaveFooter {...commandState} onSave={saveSchedule} />}
+      isSaving={isRunning}
+      failureMessage={failureMessage}
+      footer={
+        <Button
+          label={t('inspections.form.save')}
+          isLoading={isRunning}
+          onPress={() => void saveSchedule()}
+        />
+      }
     >
       <ChecklistAndSiteFields control={control} />
       <AssigneeField control={control} />

@@ -2,7 +2,7 @@ import type { SeverityMatrix } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, Button, ButtonRow, Notice } from '../../../components';
+import { BottomSheet, Button, ButtonRow } from '../../../components';
 import { useDevice, useIsShortWindow } from '../../../hooks';
 import type { SeverityLevels } from '../../../store';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -24,7 +24,7 @@ interface SeveritySheetProps {
 export function SeveritySheet({
   matrix,
   initialLevels,
-  failureMessage = null,
+  failureMessage,
   onSave,
   onRemove,
   onClose,
@@ -46,23 +46,26 @@ export function SeveritySheet({
   }
 
   const footer = (
-    <>
-      {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
-      <ButtonRow>
-        {onRemove && (
-          <Button variant="danger" label={t('reports.severity.remove')} onPress={onRemove} />
-        )}
-        <Button
-          label={t('reports.severity.save')}
-          isDisabled={!rating}
-          onPress={() => levels && onSave(levels)}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      {onRemove && (
+        <Button variant="danger" label={t('reports.severity.remove')} onPress={onRemove} />
+      )}
+      <Button
+        label={t('reports.severity.save')}
+        isDisabled={!rating}
+        onPress={() => levels && onSave(levels)}
+      />
+    </ButtonRow>
   );
 
   return (
-    <BottomSheet isVisible title={title} footer={footer} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={title}
+      footer={footer}
+      failureMessage={failureMessage}
+      onClose={onClose}
+    >
       <SeverityGrid matrix={matrix} value={levels} onChange={selectLevels} />
       <View accessible aria-live="polite" style={styles.selection}>
         <SeverityRow rating={rating} placeholder={t('reports.severity.noSelection')} />
