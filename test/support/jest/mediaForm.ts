@@ -1,5 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { selectDraft, selectMediaProcessingCount } from '../../../apps/mobile/src/store';
+import {
+  selectDraft,
+  selectMediaProcessingCount,
+  selectUser,
+} from '../../../apps/mobile/src/store';
 import type { PickedMedia } from '../../../apps/mobile/src/device/media/MediaDevices';
 import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
@@ -42,7 +46,26 @@ export async function openMediaForm() {
     );
   }
 
-  return { app, devices, getDraft, getProcessingCount, readAttachedFiles, pickItems, pickPhotos };
+  /** Opens My open actions over the current screen. */
+  async function tapReminder() {
+    const data = {
+      user_id: selectUser(app.getStore().getState()).id,
+      subject: { kind: 'due_actions' },
+    };
+    const notification = { id: 'reminder', timeMs: 0, title: '', body: '', data };
+    await act(async () => app.phone.notifications.tapNotification(notification));
+  }
+
+  return {
+    app,
+    devices,
+    getDraft,
+    getProcessingCount,
+    readAttachedFiles,
+    pickItems,
+    pickPhotos,
+    tapReminder,
+  };
 }
 
 /** A promise for a fake's delay, which a test settles inside `act`. */

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormScreen } from '../../components';
 import { useDevice, useQueueCommand, type QueueCommand } from '../../hooks';
+import { useAutoGoBack } from '../../navigation/useAutoGoBack';
 import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 
 interface EditFormScreenProps<Values extends FieldValues> {
@@ -26,16 +26,13 @@ export function EditFormScreen<Values extends FieldValues>({
   children,
 }: EditFormScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { haptics } = useDevice();
   const { runCommand, isRunning } = useQueueCommand();
   const { isDirty, submitCount } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
   // Leaving waits for the render in which `UnsavedChangesDialog` stops blocking it.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useAutoGoBack(isSaved);
 
   async function saveChanges(values: Values): Promise<void> {
     const command = buildCommand(values);

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components';
+import { useAutoGoBack } from '../../../navigation/useAutoGoBack';
 import { spacing } from '../../../theme';
 import { useDraftMedia } from '../attachment/useDraftMedia';
 import { useMediaSources } from '../attachment/useMediaSources';
@@ -24,15 +24,12 @@ export function CameraUnavailable({
   action,
 }: CameraUnavailableProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { media, processingCount } = useDraftMedia(draftId);
   const { openGallery } = useMediaSources(draftId);
   const [initialMediaCount] = useState(media.length);
   const hasNewMedia = media.length > initialMediaCount;
 
-  useEffect(() => {
-    if (hasNewMedia) navigation.goBack();
-  }, [navigation, hasNewMedia]);
+  useAutoGoBack(hasNewMedia);
 
   return (
     <>

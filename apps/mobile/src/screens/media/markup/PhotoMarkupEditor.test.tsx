@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Path } from 'react-native-svg';
 import { pressButton } from '../../../../../../test/support/jest';
@@ -87,6 +87,28 @@ describe('saving', () => {
     await form.app.restartApp();
 
     expect(await form.readAttachedFiles()).toEqual(['jpeg(photo 1)', 'jpeg(photo 2)']);
+  });
+
+  describe('when a reminder opens another screen during the save', () => {
+    beforeEach(async () => {
+      const delay = createDelay();
+      form.devices.processingDelay = delay.promise;
+      await pressButton('Save mark-up');
+      await form.tapReminder();
+      await delay.resolve();
+      await waitFor(async () => expect((await form.readAttachedFiles())[0]).toContain('marked up'));
+      await form.app.waitForSync();
+    });
+
+    it('keeps that screen open', () => {
+      expect(screen.getByRole('heading', { name: 'My open actions' })).toBeVisible();
+    });
+
+    it('goes back from that screen to the viewer', async () => {
+      await pressButton('Back');
+
+      expect(screen.getByRole('heading', { name: '1 of 2' })).toBeVisible();
+    });
   });
 
   it('keeps the original and the strokes when storage is full', async () => {

@@ -1,11 +1,12 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ConfirmDialog, IconButton } from '../../../components';
 import type { Size } from '../../../device/media/MediaDevices';
 import { useAppDispatch, useDevice } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
+import { useAutoGoBack } from '../../../navigation/useAutoGoBack';
 import { getLocalFileUri } from '../../../store';
 import { mediaColors, sizes, spacing } from '../../../theme';
 import { FullScreenLayout } from '../fullScreen/FullScreenLayout';
@@ -36,9 +37,7 @@ export function PhotoMarkupEditor({
     if (isEditing) setLeaveAction(data.action);
   });
 
-  useEffect(() => {
-    if (status === 'saved') navigation.goBack();
-  }, [navigation, status]);
+  useAutoGoBack(status === 'saved');
 
   return (
     <FullScreenLayout

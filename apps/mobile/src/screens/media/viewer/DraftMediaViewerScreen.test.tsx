@@ -8,20 +8,13 @@ import {
   loadPhoto,
   performGesture,
 } from '../../../../../../test/support/jest/mediaGestures';
-import { selectConfig, selectUser, submitReportDraft } from '../../../store';
+import { selectConfig, submitReportDraft } from '../../../store';
 
 let form: MediaForm;
 
 const swipeLeft = () => performGesture('Pan', [{ translationX: -500, velocityX: 0 }]);
 const tapTwice = () => performGesture('Tap', [{ x: 100, y: 100 }]);
 const pinchOut = () => performGesture('Pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
-
-async function tapReminder() {
-  const { phone, getStore } = form.app;
-  const data = { user_id: selectUser(getStore().getState()).id, subject: { kind: 'due_actions' } };
-  const notification = { id: 'reminder', timeMs: 0, title: '', body: '', data };
-  await act(async () => phone.notifications.tapNotification(notification));
-}
 
 beforeEach(async () => {
   form = await openMediaForm();
@@ -89,7 +82,7 @@ describe('viewing', () => {
   it('stops a video when a reminder opens another screen', async () => {
     await pressButton(/^Video 2 of 3/);
 
-    await tapReminder();
+    await form.tapReminder();
 
     expect(screen.queryByLabelText('Video player', { includeHiddenElements: true })).toBeNull();
   });
@@ -97,7 +90,7 @@ describe('viewing', () => {
   it('restores the dark status bar when a reminder opens another screen', async () => {
     await pressButton('Photo 1 of 3');
 
-    await tapReminder();
+    await form.tapReminder();
 
     expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['dark']);
   });
