@@ -14,7 +14,7 @@ import { ReportDetailScreen } from '../screens/reports/detail/ReportDetailScreen
 import {
   CameraScreen,
   DraftMediaViewerScreen,
-  PhotoMarkupEditor,
+  PhotoMarkupScreen,
   RecordMediaViewerScreen,
   usePendingPickRecovery,
 } from '../screens/media';
@@ -81,7 +81,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="RecordMediaViewer" component={RecordMediaViewerScreen} />
         <Stack.Screen
           name="PhotoMarkup"
-          component={PhotoMarkupEditor}
+          component={PhotoMarkupScreen}
           options={{ gestureEnabled: false }}
         />
       </Stack.Group>

@@ -2,7 +2,7 @@ export { usePendingPickRecovery } from './attachment/usePendingPickRecovery';
 export { usePhotoProcessing } from './attachment/usePhotoProcessing';
 export { CameraScreen } from './camera/CameraScreen';
 export { DraftMediaField } from './DraftMediaField';
-export { PhotoMarkupEditor } from './markup/PhotoMarkupEditor';
+export { PhotoMarkupScreen } from './markup/PhotoMarkupScreen';
 export { MediaGallery } from './MediaGallery';
 export { DraftMediaViewerScreen } from './viewer/DraftMediaViewerScreen';
 export { RecordMediaViewerScreen } from './viewer/RecordMediaViewerScreen';

@@ -16,7 +16,7 @@ import { StrokeLayer } from './StrokeLayer';
 import { extendLastStroke, type Stroke, type StrokeStyle } from './strokes';
 import { useMarkupSave } from './useMarkupSave';
 
-export function PhotoMarkupEditor({
+export function PhotoMarkupScreen({
   navigation,
   route,
 }: RootStackScreenProps<'PhotoMarkup'>): ReactElement {
