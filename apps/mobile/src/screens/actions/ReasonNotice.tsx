@@ -1,17 +1,17 @@
 import type { CorrectiveAction } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { useUserNames } from './useUserNames';
+import { useLabelContext } from '../../hooks';
+import { getUserName } from '../../i18n/labelContext';
 
 /** Why the action was reopened, or closed without being done, while it has that status. */
 export function ReasonNotice({ action }: { action: CorrectiveAction }): ReactElement | null {
-  const { t } = useTranslation();
-  const getUserName = useUserNames();
+  const context = useLabelContext();
+  const { t } = context;
   const lastEvent = action.status_events.at(-1);
   if (!lastEvent?.reason || lastEvent.transition === 'complete') return null;
 
-  const name = getUserName(lastEvent.actor_id);
+  const name = getUserName(context, lastEvent.actor_id);
   return action.status === 'reopened' ? (
     <Notice
       tone="warning"

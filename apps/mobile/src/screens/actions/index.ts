@@ -1,5 +1,4 @@
 export { ActionCard } from './ActionCard';
-export { ActionStatusChip } from './ActionStatusChip';
 export { DueDateField } from './form/DueDateField';
 export { LinkedActionRow } from './LinkedActionRow';
 export { LinkedActionsCard } from './LinkedActionsCard';

@@ -1,10 +1,9 @@
 import type { CorrectiveAction } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '../../../components';
-import { useTerms } from '../../../i18n';
+import { useLabelContext } from '../../../hooks';
+import { getUserName } from '../../../i18n/labelContext';
 import { enqueueTransition } from '../../../store';
-import { useUserNames } from '../useUserNames';
 
 export interface ReasonRequest {
   transition: 'close' | 'reopen';
@@ -22,14 +21,13 @@ export function ActionReasonSheet({
   onClose,
 }: ActionReasonSheetProps): ReactElement {
   const { id, owner_id, status_version } = action;
-  const { t } = useTranslation();
-  const { getTerm, getInlineTerm } = useTerms();
-  const getUserName = useUserNames();
+  const context = useLabelContext();
+  const { t, getTerm, getInlineTerm } = context;
   const terms = { action: getInlineTerm('action') };
   return (
     <ReasonSheet
       title={t(`actions.${transition}.title`, terms)}
-      message={t(`actions.${transition}.message`, { name: getUserName(owner_id) })}
+      message={t(`actions.${transition}.message`, { name: getUserName(context, owner_id) })}
       confirmLabel={t(`actions.${transition}.confirm`, terms)}
       confirmVariant={transition === 'close' ? 'danger' : 'primary'}
       successTitle={t(`actions.${transition}.success`, { action: getTerm('action') })}

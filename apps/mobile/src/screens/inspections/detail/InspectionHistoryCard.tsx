@@ -2,7 +2,7 @@ import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useLabelContext } from '../../../hooks';
 import { HistoryCard } from '../../history';
-import { describeInspectionHistory } from './inspectionLabels';
+import { describeInspectionHistory } from './inspectionHistory';
 
 export function InspectionHistoryCard({ inspection }: { inspection: Inspection }): ReactElement {
   return <HistoryCard {...describeInspectionHistory(useLabelContext(), inspection)} />;

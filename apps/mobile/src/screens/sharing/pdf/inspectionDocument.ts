@@ -8,10 +8,8 @@ import {
 import { joinDetails } from '../../../i18n/formatters';
 import { getSiteName } from '../../../i18n/labelContext';
 import { countResults, getInspectionStatus } from '../../../store';
-import {
-  describeInspectionHistory,
-  listInspectionFacts,
-} from '../../inspections/detail/inspectionLabels';
+import { describeInspectionHistory } from '../../inspections/detail/inspectionHistory';
+import { listInspectionFacts } from '../../inspections/detail/inspectionLabels';
 import { listItemResults, type ItemResult } from '../../inspections/detail/resultRows';
 import { RESULT_APPEARANCE } from '../../inspections/resultAppearance';
 import { TONE_BY_STATUS } from '../../records/statusTones';
