@@ -1,6 +1,6 @@
 import type { CorrectiveAction } from '@toeboard/shared';
 import type { ReactElement } from 'react';
-import { FactColumns } from '../../../components';
+import { SummaryFields } from '../../../components';
 import { useLabelContext } from '../../../hooks';
 import { getUserName } from '../../../i18n/labelContext';
 import { useDueStatus } from '../useDueStatus';
@@ -10,8 +10,8 @@ export function OwnerAndDueDate({ action }: { action: CorrectiveAction }): React
   const { t, formatDayAndDate } = context;
   const { overdueText } = useDueStatus(action);
   return (
-    <FactColumns
-      facts={[
+    <SummaryFields
+      fields={[
         { label: t('actions.form.owner'), value: getUserName(context, action.owner_id) },
         {
           label: t('actions.detail.due'),

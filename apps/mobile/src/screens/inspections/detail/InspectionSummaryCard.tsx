@@ -1,7 +1,7 @@
 import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, FactColumns, Notice } from '../../../components';
+import { Divider, Notice, SummaryFields } from '../../../components';
 import { useAppSelector, useLabelContext, useToday } from '../../../hooks';
 import { joinDetails, useFormatters } from '../../../i18n';
 import { getInspectionStatus, selectOpenRun } from '../../../store';
@@ -9,14 +9,14 @@ import { RecordSummaryCard } from '../../records/RecordSummaryCard';
 import { CardProgress } from '../CardProgress';
 import { InspectionStatusChip } from '../InspectionStatusChip';
 import { useInspectionNames } from '../useInspectionNames';
-import { listInspectionFacts } from './inspectionLabels';
+import { listInspectionSummaryFields } from './listInspectionSummaryFields';
 import { ResultTotals } from './ResultTotals';
 
 export function InspectionSummaryCard({ inspection }: { inspection: Inspection }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const facts = listInspectionFacts(useLabelContext(), inspection);
+  const fields = listInspectionSummaryFields(useLabelContext(), inspection);
   const { checklistName, siteName } = useInspectionNames(inspection);
   const { id, kind, status, scheduled_for, answers, status_events } = inspection;
   const run = useAppSelector((state) => selectOpenRun(state, id));
@@ -38,7 +38,7 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
     >
       {run && <CardProgress runId={run.id} />}
       {status === 'completed' ? <ResultTotals answers={answers} /> : <Divider />}
-      <FactColumns facts={facts} />
+      <SummaryFields fields={fields} />
       {typeof cancelReason === 'string' && (
         <Notice
           tone="neutral"

@@ -9,7 +9,7 @@ import { joinDetails } from '../../../i18n/formatters';
 import { getSiteName } from '../../../i18n/labelContext';
 import { countResults, getInspectionStatus } from '../../../store';
 import { describeInspectionHistory } from '../../inspections/detail/inspectionHistory';
-import { listInspectionFacts } from '../../inspections/detail/inspectionLabels';
+import { listInspectionSummaryFields } from '../../inspections/detail/listInspectionSummaryFields';
 import { listItemResults, type ItemResult } from '../../inspections/detail/resultRows';
 import { RESULT_APPEARANCE } from '../../inspections/resultAppearance';
 import { TONE_BY_STATUS } from '../../records/statusTones';
@@ -85,9 +85,9 @@ export function buildInspectionContent(
     title: checklist?.name ?? getTerm('inspection'),
     chips: html`${renderChip(t(`inspections.status.${status}`), TONE_BY_STATUS[status])}
       <span class="secondary">&nbsp;${summary}</span>`,
-    facts: [
+    summaryFields: [
       { label: getTerm('site'), value: getSiteName(context, inspection.site_id) },
-      ...listInspectionFacts(context, inspection),
+      ...listInspectionSummaryFields(context, inspection),
     ],
     sections: html`${sections}`,
   };

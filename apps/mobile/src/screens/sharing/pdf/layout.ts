@@ -1,5 +1,5 @@
 import { getTenantTimeZone } from '../../../i18n/getTenantTimeZone';
-import type { Fact } from '../../../components';
+import type { SummaryField } from '../../../components';
 import { lightTheme, type Tone } from '../../../theme/colors';
 import { getBandColors } from '../../../theme/contrast';
 import type { DocumentContext } from './documentContext';
@@ -11,7 +11,7 @@ export interface DocumentContent {
   name: string;
   title: string;
   chips: Html;
-  facts: Fact[];
+  summaryFields: SummaryField[];
   sections: Html;
 }
 
@@ -36,7 +36,7 @@ export function renderRows(rows: Html[]): Html {
   </table>`;
 }
 
-function renderFact({ label, value }: Fact): Html {
+function renderSummaryField({ label, value }: SummaryField): Html {
   return html`<td>
     <p class="secondary">${label}</p>
     <p><strong>${value}</strong></p>
@@ -64,7 +64,7 @@ export function renderDocument(context: DocumentContext, content: DocumentConten
         ${STYLESHEET}
       </head>
       <body>
-        <table class="masthead">
+        <table class="header">
           <tr>
             <td class="organisation">${config.tenant.name}</td>
             <td class="end">${content.name}</td>
@@ -72,10 +72,10 @@ export function renderDocument(context: DocumentContext, content: DocumentConten
         </table>
         <h1>${content.title}</h1>
         <div>${content.chips}</div>
-        <div class="facts">
+        <div class="summary">
           <table>
             <tr>
-              ${content.facts.map(renderFact)}
+              ${content.summaryFields.map(renderSummaryField)}
             </tr>
           </table>
         </div>

@@ -49,7 +49,7 @@ export function buildReportContent(context: DocumentContext, report: Report): Do
     title: report.title,
     chips: html`${renderChip(t(`records.status.${status}`), TONE_BY_STATUS[status])}
     ${renderSeverity(context, report)}`,
-    facts: [
+    summaryFields: [
       { label: getTerm('site'), value: getSiteName(context, report.site_id) },
       { label: t('sharing.pdf.reportedBy'), value: getUserName(context, report.author_id) },
       { label: t('reports.form.occurredAt'), value: formatDateTime(report.occurred_at) },

@@ -68,7 +68,7 @@ export const STYLESHEET = html`<style>
   .end {
     text-align: right;
   }
-  .masthead td {
+  .header td {
     padding-bottom: 7pt;
     border-bottom: 3pt solid ${fixedColors.brandYellow};
     font-size: 11pt;
@@ -85,16 +85,16 @@ export const STYLESHEET = html`<style>
     font-size: 8.5pt;
     font-weight: 600;
   }
-  .facts {
+  .summary {
     margin-top: 12pt;
     padding: 9pt 0 9pt 12pt;
     border-radius: 6pt;
     background: ${colors.page};
   }
-  .facts td {
+  .summary td {
     padding-right: 12pt;
   }
-  .facts .secondary {
+  .summary .secondary {
     font-size: 8.5pt;
   }
   .warning {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 
-export interface Fact {
+export interface SummaryField {
   label: string;
   value: string;
   /** Shown in red under the value, as in "2 days overdue". */
@@ -11,10 +11,10 @@ export interface Fact {
 }
 
 /** Labelled values, side by side where they fit and otherwise stacked. */
-export function FactColumns({ facts }: { facts: Fact[] }): ReactElement {
+export function SummaryFields({ fields }: { fields: SummaryField[] }): ReactElement {
   return (
     <View style={styles.columns}>
-      {facts.map(({ label, value, warning }) => (
+      {fields.map(({ label, value, warning }) => (
         <View key={label} accessible style={styles.column}>
           <AppText variant="caption" tone="neutral">
             {label}

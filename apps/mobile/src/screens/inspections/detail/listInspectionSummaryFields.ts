@@ -1,11 +1,11 @@
 import type { Inspection } from '@toeboard/shared';
-import type { Fact } from '../../../components';
+import type { SummaryField } from '../../../components';
 import { getUserName, type LabelContext } from '../../../i18n/labelContext';
 
-export function listInspectionFacts(
+export function listInspectionSummaryFields(
   context: LabelContext,
   { assignee_id, scheduled_for, completed_at }: Inspection,
-): Fact[] {
+): SummaryField[] {
   const { t, formatDayAndDate, formatDateTime } = context;
   const assigneeName = getUserName(context, assignee_id);
   if (completed_at !== null) {
