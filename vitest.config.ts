@@ -6,20 +6,23 @@ const DATABASE_TESTS = [
   'test/{contract,crash,docs,simulation,sync}/**/*.test.ts',
 ];
 
+const PROJECT_OPTIONS = {
+  // The crash, upload and simulation tests take up to a minute on a busy machine.
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
+  expect: { poll: { timeout: 30_000 } },
+  // The files of a worker share its modules, so a test must restore any global that it changes.
+  isolate: false,
+};
+
 // Vitest runs every *.test.ts file, in Node. Jest runs the *.test.tsx files, under React Native.
 export default defineConfig({
   test: {
-    // The crash, upload and simulation tests take up to a minute on a busy machine.
-    testTimeout: 180_000,
-    hookTimeout: 180_000,
-    expect: { poll: { timeout: 30_000 } },
     maxWorkers: DATABASE_WORKER_COUNT,
-    // The files of a worker share its modules, so a test must restore any global that it changes.
-    isolate: false,
     projects: [
       {
-        extends: true,
         test: {
+          ...PROJECT_OPTIONS,
           name: 'database',
           include: DATABASE_TESTS,
           globalSetup: [
@@ -29,8 +32,8 @@ export default defineConfig({
         },
       },
       {
-        extends: true,
         test: {
+          ...PROJECT_OPTIONS,
           name: 'unit',
           include: ['{apps,packages,dev,test}/**/*.test.ts'],
           exclude: [...defaultExclude, ...DATABASE_TESTS],
