@@ -7,7 +7,7 @@ import type { RootStackScreenProps } from '../../navigation/types';
 import { selectConfig } from '../../store';
 import { MissingDraftScreen, useInitialDraft } from '../forms';
 import { ResubmitForm } from './edit/ResubmitForm';
-import { DraftForm } from './form/DraftForm';
+import { NewReportForm } from './form/NewReportForm';
 import { MissingConfigState } from './MissingConfigState';
 
 export function ReportFormScreen({
@@ -32,7 +32,7 @@ export function ReportFormScreen({
     );
   }
 
-  const Form = editDraft ? ResubmitForm : DraftForm;
+  const Form = editDraft ? ResubmitForm : NewReportForm;
   return (
     <Form
       key={draftId}

@@ -10,7 +10,7 @@ import { UnsentContent } from '../../sync/UnsentContent';
 import { useQueuedRecord } from '../../sync/useQueuedRecord';
 import { ActionStatusChip } from '../ActionStatusChip';
 import { ReasonNotice } from '../ReasonNotice';
-import { partitionActionMedia } from './actionProgress';
+import { partitionActionMedia } from './actionCompletion';
 import { OwnerAndDueDate } from './OwnerAndDueDate';
 import { UnsentCompletionNotice } from './UnsentCompletionNotice';
 

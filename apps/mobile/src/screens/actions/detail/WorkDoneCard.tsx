@@ -8,7 +8,7 @@ import { radii, spacing } from '../../../theme';
 import { MediaGallery } from '../../media';
 import { formatItemLabel } from '../../media/display/mediaItem';
 import { MediaThumbnail } from '../../media/thumbnails/MediaThumbnail';
-import { findCurrentCompletion, partitionActionMedia } from './actionProgress';
+import { findCurrentCompletion, partitionActionMedia } from './actionCompletion';
 
 /** A single photo sits beside the note, and several form a grid below it. */
 export function WorkDoneCard({ action }: { action: CorrectiveAction }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { CorrectiveAction, FieldChange, StatusEvent } from '@toeboard/shared';
 import { getSiteName, getUserName, type LabelContext } from '../../../i18n/labelContext';
 import type { EventDescription, FieldDescription, HistorySource } from '../../history';
-import { findCurrentCompletion } from './actionProgress';
+import { findCurrentCompletion } from './actionCompletion';
 
 /** Omits the note that the Work done card shows directly above. */
 function listEvents(action: CorrectiveAction): StatusEvent[] {

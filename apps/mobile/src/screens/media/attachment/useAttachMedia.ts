@@ -4,7 +4,7 @@ import type { PickedMedia } from '../../../device/media/MediaDevices';
 import { useAppDispatch, useAppStore } from '../../../hooks';
 import { recordMediaFailure, selectDraft, trackMediaProcessing } from '../../../store';
 import { attachCapturedMedia, classifyMediaError, type MediaFailure } from './attachmentCommands';
-import { useFailureToast } from './useFailureToast';
+import { useMediaFailureToast } from './useMediaFailureToast';
 import { usePhotoProcessing } from './usePhotoProcessing';
 
 interface AttachmentRequest {
@@ -21,7 +21,7 @@ export function useAttachMedia(): (request: AttachmentRequest) => Promise<number
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const { processOrKeepPhoto, processOrRemovePhoto } = usePhotoProcessing();
-  const { showFailure, showItemFailures } = useFailureToast();
+  const { showFailure, showItemFailures } = useMediaFailureToast();
   // Moving one file at a time preserves the order.
   const [runSerially] = useState(() => pLimit(1));
 

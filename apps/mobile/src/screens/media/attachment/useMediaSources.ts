@@ -5,7 +5,7 @@ import { useAppDispatch, useDevice } from '../../../hooks';
 import { flushDrafts, setDraftGalleryOpen } from '../../../store';
 import { useAttachMedia } from './useAttachMedia';
 import { useDraftMedia } from './useDraftMedia';
-import { useFailureToast } from './useFailureToast';
+import { useMediaFailureToast } from './useMediaFailureToast';
 
 /** Neither function rejects. */
 interface MediaSources {
@@ -18,7 +18,7 @@ export function useMediaSources(draftId: string): MediaSources {
   const navigation = useNavigation();
   const { gallery } = useDevice().media;
   const { freeSlotCount } = useDraftMedia(draftId);
-  const { showFailure } = useFailureToast();
+  const { showFailure } = useMediaFailureToast();
   const attachMedia = useAttachMedia();
   const isGalleryOpenRef = useRef(false);
 

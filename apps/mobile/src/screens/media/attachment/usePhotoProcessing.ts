@@ -11,7 +11,7 @@ import {
   type DraftMedia,
 } from '../../../store';
 import { classifyMediaError, replaceDraftPhoto } from './attachmentCommands';
-import { useFailureToast } from './useFailureToast';
+import { useMediaFailureToast } from './useMediaFailureToast';
 
 /** Each function replaces unprocessed photos of a draft with their processed copies. */
 interface PhotoProcessing {
@@ -30,7 +30,7 @@ export function usePhotoProcessing(): PhotoProcessing {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const { processPhoto } = useDevice().media;
-  const { showProcessingFailure } = useFailureToast();
+  const { showProcessingFailure } = useMediaFailureToast();
   const hasDraft = (draftId: string): boolean =>
     selectDraft(store.getState(), draftId) !== undefined;
 

@@ -7,7 +7,7 @@ import { selectIsForeground } from '../../../store';
 import { requireRecordingSpace } from '../attachment/attachmentCommands';
 import { useAttachMedia } from '../attachment/useAttachMedia';
 import { useDraftMedia } from '../attachment/useDraftMedia';
-import { useFailureToast } from '../attachment/useFailureToast';
+import { useMediaFailureToast } from '../attachment/useMediaFailureToast';
 
 interface Capture {
   /** The kind being captured. It is null again while the result is processed and attached. */
@@ -26,7 +26,7 @@ export function useCapture(
   const { haptics } = useDevice();
   const isForeground = useAppSelector(selectIsForeground);
   const { freeSlotCount } = useDraftMedia(draftId);
-  const { showFailure } = useFailureToast();
+  const { showFailure } = useMediaFailureToast();
   const attachMedia = useAttachMedia();
   const [activeKind, setActiveKind] = useState<MediaKind | null>(null);
   const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAppDispatch, useDevice } from '../../../hooks';
 import { deleteTemporaryFile } from '../../../store';
 import { classifyMediaError, replaceDraftPhoto } from '../attachment/attachmentCommands';
-import { useFailureToast } from '../attachment/useFailureToast';
+import { useMediaFailureToast } from '../attachment/useMediaFailureToast';
 
 interface MarkupSave {
   status: 'editing' | 'saving' | 'saved';
@@ -16,7 +16,7 @@ interface MarkupSave {
 export function useMarkupSave(draftId: string, mediaId: string): MarkupSave {
   const dispatch = useAppDispatch();
   const { processPhoto } = useDevice().media;
-  const { showFailure } = useFailureToast();
+  const { showFailure } = useMediaFailureToast();
   const [status, setStatus] = useState<MarkupSave['status']>('editing');
 
   async function handleSaveError(error: unknown): Promise<void> {

@@ -9,10 +9,10 @@ import { useSeverity } from '../../records/useSeverity';
 import { SeverityCard } from '../severity/SeverityCard';
 import { DetailsCard } from './DetailsCard';
 import { RejectSheet } from './RejectSheet';
-import { hasFooterButtons, ReportFooter } from './ReportFooter';
+import { hasFooterButtons, ReportButtons } from './ReportButtons';
 import { ReportHistoryCard } from './ReportHistoryCard';
 import { ReportSeveritySheet } from './ReportSeveritySheet';
-import { SummaryCard } from './SummaryCard';
+import { ReportSummaryCard } from './ReportSummaryCard';
 import { useReportPermissions } from './useReportPermissions';
 
 interface ReportDetailProps {
@@ -46,7 +46,7 @@ export function ReportDetail({ report, header }: ReportDetailProps): ReactElemen
 
   const footer = (
     <DoubleTapGuard contentKey={`${report.status_version}:${openSheet}`}>
-      <ReportFooter
+      <ReportButtons
         report={report}
         permissions={permissions}
         onReject={() => setOpenSheet('reject')}
@@ -63,7 +63,7 @@ export function ReportDetail({ report, header }: ReportDetailProps): ReactElemen
         footer={hasFooterButtons(permissions) ? footer : undefined}
         refreshControl={refreshControl}
       >
-        <SummaryCard
+        <ReportSummaryCard
           report={report}
           onAddMedia={permissions.canAddMedia ? openMediaForm : undefined}
         />

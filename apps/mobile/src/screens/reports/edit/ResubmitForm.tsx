@@ -9,15 +9,15 @@ import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../..
 import { parseAnswers } from '../fields/answerValues';
 import { ReportFormFields } from '../fields/ReportFormFields';
 import type { ReportFormValues } from '../fields/reportFormValues';
-import { useDraftForm, type DraftFormOptions } from '../form/useDraftForm';
+import { useReportForm, type ReportFormProps } from '../form/useReportForm';
 import { RejectionNotice } from '../RejectionNotice';
 import { ReportMediaField } from './ReportMediaField';
 import { useDraftDisabledReason } from './useDraftDisabledReason';
 import { useInitialReport } from './useInitialReport';
 
 /** The author's edit of a rejected report. */
-export function ResubmitForm(options: DraftFormOptions): ReactElement {
-  const { initialDraft, templateFields, sites } = options;
+export function ResubmitForm(props: ReportFormProps): ReactElement {
+  const { initialDraft, templateFields, sites } = props;
   const draftId = initialDraft.id;
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();
@@ -28,7 +28,7 @@ export function ResubmitForm(options: DraftFormOptions): ReactElement {
   const showQueuedFeedback = useQueuedFeedback();
   const initialReport = useInitialReport(initialDraft.record_id);
   const disabledReason = useDraftDisabledReason(initialDraft, 'content');
-  const form = useDraftForm(options);
+  const form = useReportForm(props);
   useEmptyDraftCleanup(draftId);
 
   async function enqueueResubmission(values: ReportFormValues): Promise<void> {

@@ -6,11 +6,11 @@ import { submitReportDraft } from '../../../store';
 import { useDraftSubmission, type DraftSubmission } from '../../forms';
 import { buildReportFields, type ReportFormValues } from '../fields/reportFormValues';
 import { useDeliveryToasts } from './useDeliveryToasts';
-import type { DraftFormOptions } from './useDraftForm';
+import type { ReportFormProps } from './useReportForm';
 
 export function useReportSubmission(
   form: UseFormReturn<ReportFormValues>,
-  { initialDraft, templateFields }: DraftFormOptions,
+  { initialDraft, templateFields }: ReportFormProps,
 ): DraftSubmission {
   const navigation = useNavigation<RootStackScreenProps<'ReportForm'>['navigation']>();
   const dispatch = useAppDispatch();

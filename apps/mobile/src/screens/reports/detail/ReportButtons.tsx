@@ -8,7 +8,7 @@ import { enqueueTransition, startReportEditDraft } from '../../../store';
 import { useCloseDisabledReason } from './useCloseDisabledReason';
 import type { ReportPermissions } from './useReportPermissions';
 
-interface ReportFooterProps {
+interface ReportButtonsProps {
   report: Report;
   permissions: ReportPermissions;
   onReject: () => void;
@@ -19,7 +19,7 @@ export function hasFooterButtons(permissions: ReportPermissions): boolean {
   return canApprove || canReject || canResubmit || canClose;
 }
 
-export function ReportFooter({ report, permissions, onReject }: ReportFooterProps): ReactElement {
+export function ReportButtons({ report, permissions, onReject }: ReportButtonsProps): ReactElement {
   const { id, status_version } = report;
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import { buildRawAnswers, listAnswerValues } from '../fields/answerValues';
 import type { ReportFormValues } from '../fields/reportFormValues';
 import { findDefaultSite } from '../fields/sitePreselection';
 
-export interface DraftFormOptions {
+export interface ReportFormProps {
   /** The draft as it was when the form opened. */
   initialDraft: ReportDraft | ReportEditDraft;
   templateFields: TemplateField[];
@@ -20,11 +20,11 @@ export interface DraftFormOptions {
 }
 
 /** Creates a form from a draft, and writes each change back to that draft. */
-export function useDraftForm({
+export function useReportForm({
   initialDraft,
   templateFields,
   sites,
-}: DraftFormOptions): UseFormReturn<ReportFormValues> {
+}: ReportFormProps): UseFormReturn<ReportFormValues> {
   const dispatch = useAppDispatch();
   const lastSiteId = useAppSelector((state) => selectMetadata(state).last_site_id);
   const { has_requested_location: isResumed, ...initialValues } = initialDraft.values;

@@ -4,7 +4,7 @@ import { useDevice, useToast } from '../../../hooks';
 import { convertToMegabytes } from '../../../i18n';
 import type { MediaFailure } from './attachmentCommands';
 
-interface FailureToast {
+interface MediaFailureToast {
   /** Explains briefly why an operation had no effect. */
   showFailure: (failure: MediaFailure) => void;
   /** Explains why a photo that stays in its draft cannot be submitted yet. */
@@ -19,7 +19,7 @@ const LIMIT_VALUES = {
   maxMegabytes: convertToMegabytes(LIMITS.videoBytes),
 };
 
-export function useFailureToast(): FailureToast {
+export function useMediaFailureToast(): MediaFailureToast {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { showToast } = useToast();

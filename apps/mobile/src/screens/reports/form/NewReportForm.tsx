@@ -9,10 +9,10 @@ import { DraftFormScreen, useEmptyDraftCleanup } from '../../forms';
 import { DraftMediaField } from '../../media';
 import { ReportFormFields } from '../fields/ReportFormFields';
 import { SeverityField } from '../severity/SeverityField';
-import { useDraftForm, type DraftFormOptions } from './useDraftForm';
+import { useReportForm, type ReportFormProps } from './useReportForm';
 import { useReportSubmission } from './useReportSubmission';
 
-export function DraftForm(props: DraftFormOptions): ReactElement {
+export function NewReportForm(props: ReportFormProps): ReactElement {
   const { initialDraft, templateFields, sites } = props;
   const draftId = initialDraft.id;
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function DraftForm(props: DraftFormOptions): ReactElement {
   const config = useAppSelector(selectConfig);
   const canSetSeverity = isReviewer(useAppSelector(selectUser).role);
   const [isSeverityOpen, setIsSeverityOpen] = useState(false);
-  const form = useDraftForm(props);
+  const form = useReportForm(props);
   const submission = useReportSubmission(form, props);
   useEmptyDraftCleanup(draftId);
 

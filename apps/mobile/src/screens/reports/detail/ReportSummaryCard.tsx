@@ -13,12 +13,12 @@ import { ReportStatusChip } from '../../records/ReportStatusChip';
 import { RejectionNotice } from '../RejectionNotice';
 import { ApprovalProgress } from './ApprovalProgress';
 
-interface SummaryCardProps {
+interface ReportSummaryCardProps {
   report: Report;
   onAddMedia?: () => void;
 }
 
-export function SummaryCard({ report, onAddMedia }: SummaryCardProps): ReactElement {
+export function ReportSummaryCard({ report, onAddMedia }: ReportSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const author = useAppSelector(selectUsersById).get(report.author_id);
@@ -32,7 +32,7 @@ export function SummaryCard({ report, onAddMedia }: SummaryCardProps): ReactElem
     >
       <RejectionNotice report={report} />
       {report.description !== '' && <AppText selectable>{report.description}</AppText>}
-      {report.media.length > 0 && <MediaGallery media={report.media} />}
+      <MediaGallery media={report.media} />
       {onAddMedia && (
         <Button
           variant="text"

@@ -1,7 +1,7 @@
 import { addMedia, applyTransition, getActionMediaOwner } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { buildAction, buildRuleContext, generateId } from '../../../../../../test/support/builders';
-import { partitionActionMedia } from './actionProgress';
+import { partitionActionMedia } from './actionCompletion';
 
 const context = buildRuleContext();
 const hazardPhoto = { id: generateId(), kind: 'photo' };
