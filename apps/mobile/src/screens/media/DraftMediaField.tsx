@@ -7,7 +7,7 @@ import { FormField } from '../../components';
 import { useTheme } from '../../theme';
 import { useDraftMedia } from './attachment/useDraftMedia';
 import { useMediaSources } from './attachment/useMediaSources';
-import { formatItemLabel } from './display/mediaItem';
+import { formatMediaLabel } from './display/mediaItem';
 import { AddMediaTile } from './thumbnails/AddMediaTile';
 import { MediaGrid } from './thumbnails/MediaGrid';
 import { MediaThumbnail } from './thumbnails/MediaThumbnail';
@@ -51,7 +51,7 @@ export function DraftMediaField({ draftId, children }: DraftMediaFieldProps): Re
           <MediaThumbnail
             key={item.id}
             item={item}
-            label={formatItemLabel(t, item, recordMediaCount + index, totalCount)}
+            label={formatMediaLabel(t, item, recordMediaCount + index, totalCount)}
             onPress={() =>
               navigation.navigate('DraftMediaViewer', { draftId, initialIndex: index })
             }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SectionHeading } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { MediaGallery } from '../../media';
-import { formatItemLabel } from '../../media/display/mediaItem';
+import { formatMediaLabel } from '../../media/display/mediaItem';
 import { MediaThumbnail } from '../../media/thumbnails/MediaThumbnail';
 import { findCurrentCompletion, partitionActionMedia } from './actionCompletion';
 
@@ -27,7 +27,7 @@ export function WorkDoneCard({ action }: { action: CorrectiveAction }): ReactEle
           <View style={styles.thumbnail}>
             <MediaThumbnail
               item={onlyItem}
-              label={formatItemLabel(t, onlyItem, 0, 1)}
+              label={formatMediaLabel(t, onlyItem, 0, 1)}
               onPress={() => navigation.navigate('RecordMediaViewer', { media, initialIndex: 0 })}
             />
           </View>

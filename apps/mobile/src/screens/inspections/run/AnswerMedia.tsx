@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLabel } from '../../../components';
 import { useDraftMedia } from '../../media/attachment/useDraftMedia';
-import { formatItemLabel } from '../../media/display/mediaItem';
-import { MediaGrid } from '../../media/thumbnails/MediaGrid';
-import { MediaThumbnail } from '../../media/thumbnails/MediaThumbnail';
+import { ThumbnailGrid } from '../../media/thumbnails/ThumbnailGrid';
 
 export function AnswerMedia({ answerId }: { answerId: string }): ReactElement {
   const { t } = useTranslation();
@@ -18,18 +16,7 @@ export function AnswerMedia({ answerId }: { answerId: string }): ReactElement {
 
   return (
     <>
-      {media.length > 0 && (
-        <MediaGrid>
-          {media.map((item, index) => (
-            <MediaThumbnail
-              key={item.id}
-              item={item}
-              label={formatItemLabel(t, item, index, media.length)}
-              onPress={() => openViewer(index)}
-            />
-          ))}
-        </MediaGrid>
-      )}
+      <ThumbnailGrid media={media} onPress={openViewer} />
       {processingCount > 0 && (
         <IconLabel icon="hourglass-outline" tone="info" label={t('media.processing')} />
       )}

@@ -3,9 +3,10 @@ import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isUnprocessedPhoto } from '../../../store';
-import { useMediaLocation, type MediaItem } from './mediaItem';
+import type { MediaItem } from './mediaItem';
 import { createPhotoSource } from './mediaRequest';
 import { UnavailableMedia, type MediaDisplaySize } from './UnavailableMedia';
+import { useMediaLocation } from './useMediaLocation';
 import { useRemoteMedia } from './useRemoteMedia';
 
 interface PhotoProps extends Pick<

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../components';
 import { formatDuration } from '../../../i18n';
 import { createThemedStyles, mediaColors } from '../../../theme';
-import { useMediaLocation, type MediaItem } from '../display/mediaItem';
+import type { MediaItem } from '../display/mediaItem';
 import { MediaPhoto } from '../display/MediaPhoto';
+import { useMediaLocation } from '../display/useMediaLocation';
 import { VideoThumbnail } from './VideoThumbnail';
 
 interface MediaThumbnailProps {

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../../components';
 import { formatDuration } from '../../../i18n';
 import { mediaColors, spacing } from '../../../theme';
-import { useMediaLocation, type MediaItem } from '../display/mediaItem';
+import type { MediaItem } from '../display/mediaItem';
 import { UnavailableMedia } from '../display/UnavailableMedia';
+import { useMediaLocation } from '../display/useMediaLocation';
 import { VideoPosterImage } from '../display/VideoPosterImage';
 
 interface VideoThumbnailProps {

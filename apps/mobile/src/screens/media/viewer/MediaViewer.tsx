@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatItemLabel, type MediaItem } from '../display/mediaItem';
+import { formatMediaLabel, type MediaItem } from '../display/mediaItem';
 import { FullScreenLayout } from '../fullScreen/FullScreenLayout';
 import { Pager } from './Pager';
 import { PhotoPage } from './PhotoPage';
@@ -42,7 +42,7 @@ export function MediaViewer<Item extends MediaItem>({
     return (
       <PhotoPage
         item={item}
-        label={formatItemLabel(t, item, index, media.length)}
+        label={formatMediaLabel(t, item, index, media.length)}
         isZoomed={item.id === zoomedItemId}
         onZoomChange={(isZoomed) => setZoomedItemId(isZoomed ? item.id : null)}
       />

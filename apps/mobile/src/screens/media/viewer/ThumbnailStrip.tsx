@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { mediaColors, radii, sizes, spacing } from '../../../theme';
-import { formatItemLabel, type MediaItem } from '../display/mediaItem';
+import { formatMediaLabel, type MediaItem } from '../display/mediaItem';
 import { MediaThumbnail } from '../thumbnails/MediaThumbnail';
 import { useLayoutSize } from '../useLayoutSize';
 
@@ -43,7 +43,7 @@ export function ThumbnailStrip({
           <MediaThumbnail
             item={item}
             displaySize="compact"
-            label={formatItemLabel(t, item, index, media.length)}
+            label={formatMediaLabel(t, item, index, media.length)}
             isSelected={index === currentIndex}
             onPress={() => onSelect(index)}
           />

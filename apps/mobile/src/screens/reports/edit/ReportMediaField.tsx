@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../hooks';
 import { selectDraft, selectDraftRecordMedia } from '../../../store';
 import { mediaColors, radii, sizes, spacing } from '../../../theme';
 import { DraftMediaField } from '../../media';
-import { formatItemLabel } from '../../media/display/mediaItem';
+import { formatMediaLabel } from '../../media/display/mediaItem';
 import { MediaThumbnail } from '../../media/thumbnails/MediaThumbnail';
 
 interface ReportMediaFieldProps {
@@ -32,7 +32,7 @@ export function ReportMediaField({ draftId, onRemove }: ReportMediaFieldProps): 
   }
 
   function renderTile(item: Media, index: number): ReactElement {
-    const label = formatItemLabel(t, item, index, media.length + addedCount);
+    const label = formatMediaLabel(t, item, index, media.length + addedCount);
     return (
       <View key={item.id} style={styles.tile}>
         <MediaThumbnail
