@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
-import { useAppDispatch, useDevice, useQueuedFeedback } from '../../hooks';
+import { useAppDispatch, useDevice } from '../../hooks';
+import { updateDraftValues, type ActionCompletionDraft, type ActionDraft } from '../../store';
 import {
-  updateDraftValues,
-  type ActionCompletionDraft,
-  type ActionDraft,
-  type AppThunk,
-  type SubmitOutcome,
-} from '../../store';
-import { useDraftSubmission, useEmptyDraftCleanup, type DraftSubmission } from '../forms';
+  useDraftSubmission,
+  useEmptyDraftCleanup,
+  useEnqueueDraft,
+  type DraftSubmission,
+  type SubmitCommand,
+} from '../forms';
 
 type FormDraft = ActionDraft | ActionCompletionDraft;
 
@@ -18,16 +17,15 @@ interface AutosavedForm<Draft extends FormDraft> {
   submission: DraftSubmission;
 }
 
-/** A form that writes each change to its draft, and closes once `submitCommand` has queued it. */
+/** A form that writes each change to its draft, and closes once the draft is queued. */
 export function useAutosavedForm<Draft extends FormDraft>(
   { id, kind, values: initialValues }: Draft,
-  submitCommand: (draftId: string) => AppThunk<Promise<SubmitOutcome>>,
+  buildCommand: (draftId: string) => SubmitCommand,
   successTitle: string,
 ): AutosavedForm<Draft> {
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
-  const showQueuedFeedback = useQueuedFeedback();
+  const enqueueDraft = useEnqueueDraft(successTitle);
   const form = useForm<Draft['values']>({
     defaultValues: initialValues as DefaultValues<Draft['values']>,
   });
@@ -43,15 +41,12 @@ export function useAutosavedForm<Draft extends FormDraft>(
     [subscribe, dispatch, id, kind],
   );
 
-  async function enqueueDraft(): Promise<void> {
-    if ((await dispatch(submitCommand(id))) === 'duplicate') return;
-    showQueuedFeedback(successTitle);
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   const submission = useDraftSubmission(
     id,
-    form.handleSubmit(enqueueDraft, () => haptics.playFeedback('error')),
+    form.handleSubmit(
+      () => enqueueDraft(buildCommand(id)),
+      () => haptics.playFeedback('error'),
+    ),
   );
   return { form, submission };
 }

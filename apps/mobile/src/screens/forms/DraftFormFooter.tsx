@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button } from '../../components';
+import { Button } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectDraft, selectMediaProcessingCount } from '../../store';
 import { spacing } from '../../theme';
 import { SaveDraftButton } from './SaveDraftButton';
+import { SubmissionStatus } from './SubmissionStatus';
 import type { DraftSubmission } from './useDraftSubmission';
 
 interface DraftFormFooterProps {
@@ -22,7 +23,7 @@ export function DraftFormFooter({
   submitLabel,
   disabledReason,
 }: DraftFormFooterProps): ReactElement {
-  const { isSubmitting, failureMessage, submitDraft } = submission;
+  const { isSubmitting, submitDraft } = submission;
   const { t } = useTranslation();
   const isProcessingMedia = useAppSelector(
     (state) => selectMediaProcessingCount(state, draftId) > 0,
@@ -33,16 +34,12 @@ export function DraftFormFooter({
   );
   return (
     <>
-      {isSubmitting && isProcessingMedia && (
-        <AppText aria-live="polite" variant="caption" tone="neutral" style={styles.status}>
-          {t('forms.submit.waitingForMedia')}
-        </AppText>
-      )}
-      {failureMessage !== null && (
-        <AppText role="alert" variant="captionStrong" tone="danger" style={styles.status}>
-          {failureMessage}
-        </AppText>
-      )}
+      <SubmissionStatus
+        submission={submission}
+        isProcessingMedia={isProcessingMedia}
+        waitingMessage={t('forms.submit.waitingForMedia')}
+        textStyle={styles.status}
+      />
       <View style={styles.buttons}>
         <SaveDraftButton draftId={draftId} style={styles.saveButton} />
         <Button

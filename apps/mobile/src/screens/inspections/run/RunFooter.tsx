@@ -5,7 +5,7 @@ import { AppPressable, AppText, Button, DoubleTapGuard } from '../../../componen
 import { useAppSelector } from '../../../hooks';
 import { selectIsRunProcessingMedia, selectRunConflict, type RunProgress } from '../../../store';
 import { sizes, spacing } from '../../../theme';
-import type { DraftSubmission } from '../../forms';
+import { SubmissionStatus, type DraftSubmission } from '../../forms';
 import { useRunProgress } from '../useRunProgress';
 
 interface RunSummaryProps {
@@ -57,19 +57,14 @@ export function RunFooter({ runId, submission, onGoToNext }: RunFooterProps): Re
   const progress = useRunProgress(runId);
   const hasConflict = useAppSelector((state) => selectRunConflict(state, runId) !== null);
   const isProcessingMedia = useAppSelector((state) => selectIsRunProcessingMedia(state, runId));
-  const { isSubmitting, failureMessage, submitDraft } = submission;
+  const { isSubmitting, submitDraft } = submission;
   return (
     <>
-      {isSubmitting && isProcessingMedia && (
-        <AppText aria-live="polite" variant="caption" tone="neutral">
-          {t('inspections.run.waitingForMedia')}
-        </AppText>
-      )}
-      {failureMessage !== null && (
-        <AppText role="alert" variant="captionStrong" tone="danger">
-          {failureMessage}
-        </AppText>
-      )}
+      <SubmissionStatus
+        submission={submission}
+        isProcessingMedia={isProcessingMedia}
+        waitingMessage={t('inspections.run.waitingForMedia')}
+      />
       <View style={styles.row}>
         <RunSummary progress={progress} onGoToNext={onGoToNext} />
         <DoubleTapGuard isInitiallyBlocked contentKey={String(hasConflict)} style={styles.button}>

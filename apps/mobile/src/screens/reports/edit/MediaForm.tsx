@@ -1,9 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector, useQueuedFeedback } from '../../../hooks';
+import { useAppSelector } from '../../../hooks';
 import { selectReport, submitReportMediaDraft, type Draft } from '../../../store';
-import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../../forms';
+import {
+  DraftFormScreen,
+  useDraftSubmission,
+  useEmptyDraftCleanup,
+  useEnqueueDraft,
+} from '../../forms';
 import { selectHasDraftContent } from '../../forms/selectHasDraftContent';
 import { EditHeading } from './EditHeading';
 import { ReportMediaField } from './ReportMediaField';
@@ -13,19 +17,15 @@ import { useDraftDisabledReason } from './useDraftDisabledReason';
 export function MediaForm({ initialDraft }: { initialDraft: Draft }): ReactElement {
   const { id: draftId, record_id: reportId } = initialDraft;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const showQueuedFeedback = useQueuedFeedback();
+  const enqueueDraft = useEnqueueDraft(t('reportDetail.history.edits.add_media'));
   const report = useAppSelector((state) => selectReport(state, reportId));
   const hasNewMedia = useAppSelector((state) => selectHasDraftContent(state, draftId));
   const disabledReason = useDraftDisabledReason(initialDraft, 'add_media');
   useEmptyDraftCleanup(draftId);
 
-  const submission = useDraftSubmission(draftId, async () => {
-    if ((await dispatch(submitReportMediaDraft(draftId))) === 'duplicate') return;
-    showQueuedFeedback(t('reportDetail.history.edits.add_media'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const submission = useDraftSubmission(draftId, () =>
+    enqueueDraft(submitReportMediaDraft(draftId)),
+  );
 
   return (
     <DraftFormScreen

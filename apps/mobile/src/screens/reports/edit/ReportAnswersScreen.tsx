@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../../components';
 import type { RootStackScreenProps } from '../../../navigation/types';
+import { selectReport } from '../../../store';
+import { useInitialRecord } from '../../forms';
 import { MissingReportState } from '../MissingReportState';
 import { useTemplateFields } from '../useTemplateFields';
 import { AnswersForm } from './AnswersForm';
-import { useInitialReport } from './useInitialReport';
 
 /** A reviewer's correction of a report's template answers. */
 export function ReportAnswersScreen({
@@ -14,7 +15,7 @@ export function ReportAnswersScreen({
 }: RootStackScreenProps<'ReportAnswers'>): ReactElement {
   const { reportId } = route.params;
   const { t } = useTranslation();
-  const initialReport = useInitialReport(reportId);
+  const initialReport = useInitialRecord(selectReport, reportId);
   const templateFields = useTemplateFields(initialReport);
   const header = <ScreenHeader title={t('reports.answers.title')} onBack={navigation.goBack} />;
 

@@ -1,11 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useDevice, useLocale, useQueuedFeedback } from '../../../hooks';
+import { useAppDispatch, useDevice, useLocale } from '../../../hooks';
 import { useTerms } from '../../../i18n';
-import { removeReportMedia, resubmitReportDraft } from '../../../store';
-import { DraftFormScreen, useDraftSubmission, useEmptyDraftCleanup } from '../../forms';
+import { removeReportMedia, resubmitReportDraft, selectReport } from '../../../store';
+import {
+  DraftFormScreen,
+  useDraftSubmission,
+  useEmptyDraftCleanup,
+  useEnqueueDraft,
+  useInitialRecord,
+} from '../../forms';
 import { parseAnswers } from '../fields/answerValues';
 import { ReportFormFields } from '../fields/ReportFormFields';
 import type { ReportFormValues } from '../fields/reportFormValues';
@@ -13,7 +18,6 @@ import { useReportForm, type ReportFormProps } from '../form/useReportForm';
 import { RejectionNotice } from '../RejectionNotice';
 import { ReportMediaField } from './ReportMediaField';
 import { useDraftDisabledReason } from './useDraftDisabledReason';
-import { useInitialReport } from './useInitialReport';
 
 /** The author's edit of a rejected report. */
 export function ResubmitForm(props: ReportFormProps): ReactElement {
@@ -21,12 +25,11 @@ export function ResubmitForm(props: ReportFormProps): ReactElement {
   const draftId = initialDraft.id;
   const { t } = useTranslation();
   const { getInlineTerm } = useTerms();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
   const { decimalSeparator } = useLocale();
-  const showQueuedFeedback = useQueuedFeedback();
-  const initialReport = useInitialReport(initialDraft.record_id);
+  const enqueueDraft = useEnqueueDraft(t('reportDetail.history.resubmit'));
+  const initialReport = useInitialRecord(selectReport, initialDraft.record_id);
   const disabledReason = useDraftDisabledReason(initialDraft, 'content');
   const form = useReportForm(props);
   useEmptyDraftCleanup(draftId);
@@ -35,10 +38,7 @@ export function ResubmitForm(props: ReportFormProps): ReactElement {
     if (!initialReport) throw new Error(`report ${initialDraft.record_id} is not cached`);
     const { status_version } = initialReport;
     const answers = parseAnswers(templateFields, values.answers, decimalSeparator);
-    const outcome = await dispatch(resubmitReportDraft(draftId, { answers, status_version }));
-    if (outcome === 'duplicate') return;
-    showQueuedFeedback(t('reportDetail.history.resubmit'));
-    if (navigation.isFocused()) navigation.goBack();
+    await enqueueDraft(resubmitReportDraft(draftId, { answers, status_version }));
   }
 
   const submission = useDraftSubmission(
