@@ -4,8 +4,8 @@ import {
   selectMediaFailureCount,
   selectMediaProcessingCount,
 } from '../../store';
+import { waitUntil } from '../../store/waitUntil';
 import { usePhotoProcessing } from '../media';
-import { waitUntil } from './waitUntil';
 
 /**
  * Returns a function that finishes attaching the media of a draft, or of a run and its answers, and

@@ -1,23 +1,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  listRecordTerms,
-  listTextTerms,
-  type TableRecord,
-  type TenantConfig,
-} from '@toeboard/shared';
-import { findDraftTitle, type Draft } from '../../store';
+import { listRecordTerms, listTextTerms, type TenantConfig } from '@toeboard/shared';
+import { findDraftTitle } from '../../store';
 import type { RecordRow } from './recordRows';
 
 /** Memoised, so a record is split into terms on its first search and not on each keystroke. */
 const getRecordTerms = weakMapMemoize(listRecordTerms);
 
 function listDraftTerms(
-  draft: Draft,
-  target: TableRecord | undefined,
+  { draft, target, siteId }: Extract<RecordRow, { type: 'draft' }>,
   config: TenantConfig | null,
 ): string[] {
   const fields: Record<string, unknown> = 'values' in draft ? draft.values : draft;
-  const siteId = fields.site_id ?? target?.record.site_id;
   return listTextTerms(draft.record_id, [
     findDraftTitle(draft, target, config),
     config?.sites.find((site) => site.id === siteId)?.name,
@@ -27,7 +20,5 @@ function listDraftTerms(
 }
 
 export function listRowTerms(row: RecordRow, config: TenantConfig | null): string[] {
-  return row.type === 'draft'
-    ? listDraftTerms(row.draft, row.target, config)
-    : getRecordTerms(row.tableRecord);
+  return row.type === 'draft' ? listDraftTerms(row, config) : getRecordTerms(row.tableRecord);
 }

@@ -7,9 +7,9 @@ import {
   selectIsRefreshing,
   selectQueuedRecordCount,
   selectSessionEndReason,
-  type AppStore,
   type RootState,
 } from '../../store';
+import { waitUntil } from '../../store/waitUntil';
 
 type SyncFailure = 'session_ended' | 'unreachable' | 'refresh_failed';
 
@@ -17,16 +17,6 @@ function selectSyncFailure(state: RootState): SyncFailure | null {
   if (selectSessionEndReason(state)) return 'session_ended';
   if (selectIsOffline(state)) return 'unreachable';
   return selectHasRefreshFailed(state) ? 'refresh_failed' : null;
-}
-
-function waitForRefresh(store: AppStore): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(() => {
-      if (selectIsRefreshing(store.getState())) return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 /** Returns a function that requests a sync, and shows its outcome in a toast. */
@@ -37,7 +27,7 @@ export function useSyncNow(): () => Promise<void> {
 
   return async function syncNow() {
     store.dispatch(requestSync());
-    await waitForRefresh(store);
+    await waitUntil(store, (state) => !selectIsRefreshing(state));
     const failure = selectSyncFailure(store.getState());
     if (failure) {
       showToast({

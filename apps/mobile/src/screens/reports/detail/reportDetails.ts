@@ -1,5 +1,4 @@
 import {
-  findTemplate,
   getAnswer,
   isAnswered,
   type FieldValue,
@@ -7,6 +6,7 @@ import {
   type TemplateField,
 } from '@toeboard/shared';
 import type { LabelContext } from '../../../i18n/labelContext';
+import { findTemplateFields } from '../findTemplateFields';
 
 export interface ReportDetailRow {
   label: string;
@@ -15,9 +15,8 @@ export interface ReportDetailRow {
   placeholder: string;
 }
 
-/** Empty while the version that the report was started on is not cached. */
-export function listTemplateFields({ config }: LabelContext, report: Report): TemplateField[] {
-  return (config && findTemplate(config, report.type, report.template_version)?.fields) ?? [];
+export function formatDegrees(degrees: FieldValue): string {
+  return Number(degrees).toFixed(5);
 }
 
 /** The user's text for an answer that is not empty. */
@@ -33,9 +32,10 @@ export function formatAnswer(
 
 /** Every field of the template version that the report was started on, then its location. */
 export function listReportDetails(context: LabelContext, report: Report): ReportDetailRow[] {
-  const { t } = context;
+  const { t, config } = context;
   const { lat, lng } = report;
-  const answerRows = listTemplateFields(context, report).map((field) => {
+  const fields = findTemplateFields(config, report) ?? [];
+  const answerRows = fields.map((field) => {
     const answer = getAnswer(report.answers, field.key);
     return {
       label: field.label,
@@ -45,7 +45,7 @@ export function listReportDetails(context: LabelContext, report: Report): Report
   });
   const locationRow = {
     label: t('reportDetail.details.location'),
-    value: lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    value: lat === null || lng === null ? null : `${formatDegrees(lat)}, ${formatDegrees(lng)}`,
     placeholder: t('reportDetail.details.noLocation'),
   };
   return [...answerRows, locationRow];

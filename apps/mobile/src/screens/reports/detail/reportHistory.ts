@@ -1,7 +1,6 @@
 import {
   classifyReportEdit,
   type FieldChange,
-  type FieldValue,
   type Report,
   type StatusEvent,
 } from '@toeboard/shared';
@@ -13,7 +12,8 @@ import type {
   FieldDescription,
   HistorySource,
 } from '../../history';
-import { formatAnswer, listTemplateFields } from './reportDetails';
+import { findTemplateFields } from '../findTemplateFields';
+import { formatAnswer, formatDegrees } from './reportDetails';
 
 const KNOWN_TRANSITIONS = ['submit', 'resubmit', 'approve', 'reject', 'close'] as const;
 
@@ -38,10 +38,6 @@ function listEvents({ id, status, status_events, author_id, created_at }: Report
   ];
 }
 
-function formatDegrees(degrees: FieldValue): string {
-  return Number(degrees).toFixed(5);
-}
-
 function createFieldDescriber(context: LabelContext, report: Report): DescribeField {
   const { t, getTerm, formatDateTime } = context;
   const descriptions: Record<string, FieldDescription> = {
@@ -60,7 +56,7 @@ function createFieldDescriber(context: LabelContext, report: Report): DescribeFi
     likelihood: { label: t('reports.severity.likelihood') },
     consequence: { label: t('reports.severity.consequence') },
   };
-  for (const field of listTemplateFields(context, report)) {
+  for (const field of findTemplateFields(context.config, report) ?? []) {
     descriptions[`answers.${field.key}`] = {
       label: field.label,
       formatValue: (answer) => formatAnswer(context, field, answer),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ToastContent } from '../../../components/Toast';
 import { useAppStore, useToast } from '../../../hooks';
 import { useTerms } from '../../../i18n';
-import { waitUntil } from '../../forms/waitUntil';
+import { waitUntil } from '../../../store/waitUntil';
 import { selectDeliveryStatus, type DeliveryStatus } from './selectDeliveryStatus';
 
 /**

@@ -1,4 +1,4 @@
-import type { AppStore, RootState } from '../../store';
+import type { AppStore, RootState } from '.';
 
 /** Resolves once `predicate` holds for the state of `store`. */
 export function waitUntil(
