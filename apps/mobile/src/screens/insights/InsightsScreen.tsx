@@ -7,11 +7,11 @@ import { useAppDispatch, useAppSelector, usePullToRefresh, useRetryAdvice } from
 import { useFormatters, useTerms } from '../../i18n';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { callBackend, requestSync, selectIsOffline } from '../../store';
+import { FilterChipRow } from '../filters/FilterChipRow';
 import { PeriodFilter } from '../filters/PeriodFilter';
 import { getRecentWeeks } from '../filters/periods';
 import { SiteFilter } from '../filters/SiteFilter';
 import { useTenantToday } from '../filters/useTenantToday';
-import { FilterChipRow } from '../records/FilterChipRow';
 import { InsightsContent } from './InsightsContent';
 import { hasAnyRecords } from './insightTotals';
 

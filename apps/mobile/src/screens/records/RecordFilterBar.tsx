@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FilterChip, FilterSelect } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectHasModule, selectUser, type RecordKind, type RootState } from '../../store';
+import { FilterChipRow } from '../filters/FilterChipRow';
 import { PeriodFilter } from '../filters/PeriodFilter';
+import { ScopeChips } from '../filters/ScopeChips';
 import { SiteFilter } from '../filters/SiteFilter';
-import { FilterChipRow } from './FilterChipRow';
 import { hasReviewerFilters, type RecordFilter } from './recordFilter';
 import { useFilterOptions } from './useFilterOptions';
 
@@ -14,8 +15,6 @@ interface RecordFilterBarProps {
   filter: RecordFilter;
   onChange: (changes: Partial<RecordFilter>) => void;
 }
-
-const SCOPES = ['mine', 'everyone'] as const;
 
 function selectHasDueDates(state: RootState): boolean {
   return selectHasModule(state, 'actions') || selectHasModule(state, 'inspections');
@@ -33,15 +32,9 @@ function MainFilters({ filter, onChange }: RecordFilterBarProps): ReactElement {
 
   return (
     <FilterChipRow>
-      {canSeeEveryone &&
-        SCOPES.map((scope) => (
-          <FilterChip
-            key={scope}
-            label={t(`records.filter.${scope}`)}
-            isSelected={filter.scope === scope}
-            onPress={() => onChange({ scope })}
-          />
-        ))}
+      {canSeeEveryone && (
+        <ScopeChips value={filter.scope} onChange={(scope) => onChange({ scope })} />
+      )}
       <FilterSelect
         label={t('records.filter.type')}
         clearLabel={t('records.filter.allTypes')}

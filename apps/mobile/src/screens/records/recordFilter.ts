@@ -6,6 +6,7 @@ import {
 } from '@toeboard/shared';
 import { getTenantTimeZone } from '../../i18n/getTenantTimeZone';
 import type { RecordKind } from '../../store';
+import type { ListScope } from '../filters/listScope';
 import { ALL_TIME, isSamePeriod } from '../filters/periods';
 import { createPeriodMatcher } from './createPeriodMatcher';
 import type { RecordRow, RecordStatus } from './recordRows';
@@ -13,7 +14,7 @@ import { listRowTerms } from './searchText';
 
 /** A null value matches every row. */
 export interface RecordFilter {
-  scope: 'mine' | 'everyone';
+  scope: ListScope;
   kind: RecordKind | null;
   status: RecordStatus | null;
   isOverdueOnly: boolean;

@@ -2,12 +2,14 @@ import { isReviewer } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, FilterChip, Screen, ScreenHeader } from '../../../components';
+import { Button, ButtonRow, Screen, ScreenHeader } from '../../../components';
 import { useAppSelector, useToday } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import type { TabScreenProps } from '../../../navigation/types';
 import { selectUser } from '../../../store';
 import { spacing } from '../../../theme';
+import type { ListScope } from '../../filters/listScope';
+import { ScopeChips } from '../../filters/ScopeChips';
 import { CardList } from '../../records/CardList';
 import { EmptyRecordList } from '../../records/EmptyRecordList';
 import { RecordListNotices } from '../../records/RecordListNotices';
@@ -16,12 +18,7 @@ import { ListHeading } from '../ListHeading';
 import { RunCard } from '../RunCard';
 import { AdHocSheet } from '../sheets/AdHocSheet';
 import { ScheduleSheet } from '../sheets/ScheduleSheet';
-import {
-  LIST_SCOPES,
-  selectInspectionRows,
-  type InspectionRow,
-  type ListScope,
-} from './inspectionRows';
+import { selectInspectionRows, type InspectionRow } from './inspectionRows';
 import { RefusedRunCard } from './RefusedRunCard';
 
 function InspectionListRow({ row }: { row: InspectionRow }): ReactElement {
@@ -61,14 +58,7 @@ export function InspectionsScreen({ navigation }: TabScreenProps<'Inspections'>)
 
   const scopeChips = (
     <View role="radiogroup" aria-label={t('inspections.list.scope.label')} style={styles.scopes}>
-      {LIST_SCOPES.map((value) => (
-        <FilterChip
-          key={value}
-          label={t(`inspections.list.scope.${value}`)}
-          isSelected={value === scope}
-          onPress={() => setSelectedScope(value)}
-        />
-      ))}
+      <ScopeChips value={scope} onChange={setSelectedScope} />
     </View>
   );
   const footer = (

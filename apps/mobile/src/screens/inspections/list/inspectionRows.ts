@@ -14,9 +14,7 @@ import {
   type RefusedRun,
   type RootState,
 } from '../../../store';
-
-export const LIST_SCOPES = ['mine', 'everyone'] as const;
-export type ListScope = (typeof LIST_SCOPES)[number];
+import type { ListScope } from '../../filters/listScope';
 
 type Section = DueGroup | 'attention' | 'unfinished' | 'completed';
 

@@ -1,0 +1,3 @@
+export const LIST_SCOPES = ['mine', 'everyone'] as const;
+
+export type ListScope = (typeof LIST_SCOPES)[number];
