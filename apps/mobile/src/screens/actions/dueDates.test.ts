@@ -6,7 +6,7 @@ import { startSignedInApp } from '../../../../../test/support/runtime';
 import { findServerAction, raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import { createI18n } from '../../i18n/createI18n';
 import { createFormatters } from '../../i18n/formatters';
-import { countOverdueDays } from './dueDates';
+import { countOverdueDays } from './countOverdueDays';
 
 const { t } = createI18n(ENGLISH_LOCALE);
 

@@ -2,7 +2,7 @@ import type { CorrectiveAction } from '@toeboard/shared';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { countOverdueDays } from './dueDates';
+import { countOverdueDays } from './countOverdueDays';
 
 interface DueStatus {
   /** "Due tomorrow" or "Due 12 Jan". */

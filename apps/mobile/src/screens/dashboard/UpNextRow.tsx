@@ -10,8 +10,8 @@ import type { Tone } from '../../theme';
 import { useDraftDescription } from '../drafts/useDraftDescription';
 import { useOpenDraft } from '../drafts/useOpenDraft';
 import { useOpenInspection } from '../inspections';
+import { countDaysSince } from '../records/countDaysSince';
 import { useOpenRecord } from '../records/useOpenRecord';
-import { countDaysSince } from './countDaysSince';
 import type { RecordItem, UpNextItem } from './upNextItems';
 
 function FailedSyncRow({ recordId }: { recordId: string }): ReactElement {

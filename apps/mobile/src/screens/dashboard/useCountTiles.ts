@@ -16,7 +16,7 @@ import {
   selectUser,
   type RootState,
 } from '../../store';
-import { countDaysSince } from './countDaysSince';
+import { countDaysSince } from '../records/countDaysSince';
 import type { CountTileContent } from './CountTile';
 
 function describeOverdueCount(

@@ -5,7 +5,8 @@ import { BottomSheet, Button } from '../../../components';
 import { useAppDispatch } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { startAdHocRun } from '../../../store';
-import { ChecklistAndSiteFields, useNewInspectionForm } from './scheduleFields';
+import { ChecklistAndSiteFields } from './scheduleFields';
+import { useNewInspectionForm } from './useNewInspectionForm';
 
 export function AdHocSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,8 @@ import { BottomSheet, Button } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { scheduleInspection } from '../../../store';
-import {
-  AssigneeField,
-  ChecklistAndSiteFields,
-  ScheduledDateField,
-  useNewInspectionForm,
-} from './scheduleFields';
+import { AssigneeField, ChecklistAndSiteFields, ScheduledDateField } from './scheduleFields';
+import { useNewInspectionForm } from './useNewInspectionForm';
 
 interface ScheduleSheetProps {
   onScheduled: (assigneeId: string) => void;

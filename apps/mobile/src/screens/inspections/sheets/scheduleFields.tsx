@@ -1,35 +1,14 @@
 import type { ReactElement } from 'react';
-import { useController, useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../components';
 import { useAppSelector, useToday } from '../../../hooks';
 import { useTerms } from '../../../i18n';
-import {
-  selectActiveChecklists,
-  selectConfig,
-  selectMetadata,
-  type ScheduleFields,
-} from '../../../store';
-import { DueDateField, UserSelectField } from '../../actions';
-import { findDefaultSite } from '../../reports/fields/sitePreselection';
+import { selectActiveChecklists, selectConfig, type ScheduleFields } from '../../../store';
+import { DueDateField, getDueDateError, UserSelectField } from '../../actions';
 
 interface FieldProps {
   control: Control<ScheduleFields>;
-}
-
-/** A form that preselects the only checklist, and the last site used or the only one. */
-export function useNewInspectionForm(): UseFormReturn<ScheduleFields> {
-  const today = useToday();
-  const checklists = useAppSelector(selectActiveChecklists);
-  const sites = useAppSelector(selectConfig)?.sites ?? [];
-  const lastSiteId = useAppSelector(selectMetadata).last_site_id;
-  return useForm<ScheduleFields>({
-    defaultValues: {
-      checklist_id: checklists.length === 1 ? checklists[0]?.id : undefined,
-      site_id: findDefaultSite(sites, lastSiteId)?.id,
-      scheduled_for: today,
-    },
-  });
 }
 
 interface RequiredSelectProps extends FieldProps {
@@ -94,7 +73,7 @@ export function ScheduledDateField({ control }: FieldProps): ReactElement {
   const { field, fieldState } = useController({
     control,
     name: 'scheduled_for',
-    rules: { validate: (date) => date >= today || t('inspections.form.pastDate') },
+    rules: { validate: (date) => getDueDateError(t, date, today) },
   });
   return (
     <DueDateField
