@@ -162,7 +162,13 @@
   background-position: right;
 }
 
-/* A select's options inherit the transparent text of the app's picker, unlike Android's dialog. */
+/* A select's options inherit the transparent colours of the app's picker, unlike Android's dialog. */
 option {
   color: canvastext;
+  background: canvas;
+}
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
 }

@@ -2,7 +2,7 @@ import { PageObject } from './PageObject';
 
 export class ProfilePage extends PageObject {
   readonly signOutButton = this.getButton(this.t('profile.signOut'));
-  readonly dataLossDialog = this.page.getByRole('alertdialog', {
+  readonly dataLossDialog = this.page.getByRole('dialog', {
     name: this.t('profile.unsent.title'),
   });
   readonly confirmSignOutButton = this.getButton(this.t('profile.unsent.confirm'));

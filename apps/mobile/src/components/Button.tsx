@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing, useTheme, type ColorPair, type Theme } from '../theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import {
+  getOutlineColor,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ColorPair,
+  type Theme,
+} from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -24,6 +33,8 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const BORDER_WIDTH = 1;
+
 function getVariantColors({ colors, tones }: Theme, variant: ButtonVariant): ColorPair {
   return {
     primary: { foreground: colors.onPrimary, background: colors.primary },
@@ -46,9 +57,12 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const { foreground, background } = isDisabled
-    ? theme.tones.neutral
-    : getVariantColors(theme, variant);
+  const isNarrowWindow = useIsNarrowWindow();
+  const colors = isDisabled ? theme.tones.neutral : getVariantColors(theme, variant);
+  const { foreground, background } = colors;
+  const isTinted = variant === 'tinted' || variant === 'danger';
+  // Compact buttons come in pairs, whose labels need the room in a narrow window.
+  const visibleIcon = isLoading || (isCompact && isNarrowWindow) ? undefined : icon;
 
   return (
     <View style={[styles.container, style]}>
@@ -61,11 +75,14 @@ export function Button({
           styles.button,
           isCompact && styles.compactButton,
           variant === 'text' && styles.textButton,
-          { backgroundColor: background },
+          {
+            backgroundColor: background,
+            borderColor: isTinted ? getOutlineColor(colors) : background,
+          },
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-        {!isLoading && icon && <Icon name={icon} color={foreground} size={isCompact ? 20 : 22} />}
+        {visibleIcon && <Icon name={visibleIcon} color={foreground} size={isCompact ? 20 : 22} />}
         <AppText
           variant={isCompact ? 'buttonCompact' : 'button'}
           style={[styles.label, { color: foreground }]}
@@ -91,11 +108,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH,
     paddingVertical: spacing.sm,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.card,
   },
   compactButton: { minHeight: sizes.touchTarget },
-  textButton: { paddingHorizontal: spacing.xs },
+  textButton: { paddingHorizontal: spacing.xs - BORDER_WIDTH },
   label: { flexShrink: 1, textAlign: 'center' },
 });

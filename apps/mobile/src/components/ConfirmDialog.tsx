@@ -39,12 +39,7 @@ export function ConfirmDialog({
   return (
     <ModalBackdrop title={title} isVisible={isVisible} onClose={onCancel}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View
-          role="alertdialog"
-          aria-label={title}
-          onAccessibilityEscape={onCancel}
-          style={styles.dialog}
-        >
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}

@@ -22,6 +22,6 @@ export function IconLabel({ icon, tone, label }: IconLabelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', flexShrink: 1, gap: spacing.xs },
   label: { flexShrink: 1 },
 });

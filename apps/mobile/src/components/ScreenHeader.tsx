@@ -15,6 +15,9 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
+/** Keeps a reference such as 7F3A-9C21 on one line. */
+const NON_BREAKING_HYPHEN = '\u2011';
+
 export function ScreenHeader({
   title,
   onBack,
@@ -37,12 +40,13 @@ export function ScreenHeader({
         )}
         <AppText
           role="heading"
+          aria-label={title}
           variant={onBack ? 'heading' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
-          {title}
+          {title.replaceAll('-', NON_BREAKING_HYPHEN)}
         </AppText>
         {trailing}
       </View>

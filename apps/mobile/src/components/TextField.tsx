@@ -9,8 +9,10 @@ import { InputFrame } from './InputFrame';
 interface TextFieldProps extends FormFieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
-  /** Starts one line high and hides `label`, for a card whose heading names the field. */
+  /** Starts a `multiline` field one line high. */
   isCompact?: boolean;
+  /** For a card whose heading names the field. */
+  isLabelHidden?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -21,6 +23,7 @@ export function TextField({
   style,
   isPassword = false,
   isCompact = false,
+  isLabelHidden,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,7 +35,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FormField label={label} hint={hint} error={error} isLabelHidden={isCompact} style={style}>
+    <FormField label={label} hint={hint} error={error} isLabelHidden={isLabelHidden} style={style}>
       <InputFrame isInvalid={error !== undefined} isFocused={isFocused}>
         <TextInput
           aria-label={label}

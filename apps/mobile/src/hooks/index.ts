@@ -6,6 +6,7 @@ export * from './storeHooks';
 export { useBottomInset } from './useBottomInset';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';
+export * from './useIsNarrowWindow';
 export * from './useIsShortWindow';
 export * from './useLabelContext';
 export * from './usePreferences';

@@ -88,4 +88,8 @@ describe('joinDetails', () => {
   it('skips absent parts', () => {
     expect(joinDetails(['Incident', undefined, '', false, 'Depot'])).toBe('Incident · Depot');
   });
+
+  it('keeps a date and a time on one line each', () => {
+    expect(joinDetails(['30 Dec 2026, 9:50 PM'])).toBe('30\u00a0Dec\u00a02026, 9:50\u00a0PM');
+  });
 });

@@ -50,9 +50,12 @@ export function convertToMegabytes(sizeBytes: number): number {
   return Math.ceil((sizeBytes * 10) / MEBIBYTE) / 10;
 }
 
+/** The spaces inside "30 Dec 2026", "9:50 PM" and "2 photos". */
+const UNBREAKABLE_SPACE = /(?<=\d) | (?=\d{4})/g;
+
 /** "Near miss · North Yard · 09:12". Absent parts are skipped. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(' · ').replace(UNBREAKABLE_SPACE, '\u00a0');
 }
 
 export function createFormatters(t: TFunction, locale: Locale, currentTimeMs: number): Formatters {

@@ -50,9 +50,9 @@ export function formatFullDate(value: DateValue, locale: Locale): string {
   return formatLocalFields(value, locale, { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
-/** "14:05" or "2:05 PM", in the device's time zone. */
+/** "14:05" or "2:05 PM" with a no-break space, in the device's time zone. */
 export function formatTime(value: DateValue, locale: Locale): string {
-  return formatLocalFields(value, locale, getTimeOptions(locale));
+  return formatLocalFields(value, locale, getTimeOptions(locale)).replaceAll(' ', '\u00a0');
 }
 
 export function formatTimeInZone(instant: Date, locale: Locale, timeZone: string): string {

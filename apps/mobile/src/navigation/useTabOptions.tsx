@@ -10,7 +10,9 @@ import { fontFamilies, sizes, typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
 
 const MAX_TAB_COUNT = 5;
-const NARROW_WINDOW_WIDTH = 360;
+const TAB_PADDING = 5;
+const LABEL_OVERFLOW = 3;
+const SMALL_LABEL_WINDOW_WIDTH = 360;
 
 const ICON_BY_TAB = {
   Dashboard: 'home',
@@ -20,13 +22,13 @@ const ICON_BY_TAB = {
   Profile: 'person',
 } as const;
 
-/** A label may use its tab's padding, or "Inspections" would be cut short on most phones. */
+/** A label may be slightly wider than its tab, or "Inspecciones" would be cut short. */
 function getLabelStyle(windowWidth: number): TextStyle {
   return {
     ...typography.tab,
-    fontSize: windowWidth < NARROW_WINDOW_WIDTH ? 11 : typography.tab.fontSize,
-    minWidth: windowWidth / MAX_TAB_COUNT,
-    marginHorizontal: -5,
+    ...(windowWidth <= SMALL_LABEL_WINDOW_WIDTH && { fontSize: 11, letterSpacing: -0.2 }),
+    minWidth: windowWidth / MAX_TAB_COUNT + 2 * LABEL_OVERFLOW,
+    marginHorizontal: -(TAB_PADDING + LABEL_OVERFLOW),
   };
 }
 

@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     height: '100%',
     opacity: 0.01,
     color: 'transparent',
+    backgroundColor: 'transparent',
   },
 });

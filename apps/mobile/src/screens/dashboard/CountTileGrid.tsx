@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks';
 import { spacing } from '../../theme';
 import { CountTile } from './CountTile';
 import { useCountTiles } from './useCountTiles';
 
-/** In points at the default text size. Below it, the labels of two columns would wrap. */
-const MIN_TWO_COLUMN_WIDTH = 340;
-
 export function CountTileGrid(): ReactElement {
   const tiles = useCountTiles();
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isSingleColumn = useIsNarrowWindow();
   const unpairedIndex = tiles.length % 2 === 1 ? tiles.length - 1 : null;
   return (
     <View style={styles.grid}>

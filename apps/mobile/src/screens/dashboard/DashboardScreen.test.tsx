@@ -239,6 +239,16 @@ describe('a failed sync', () => {
   });
 });
 
+it('does not claim that nothing is assigned when the first load fails', async () => {
+  const backend = createDemoBackend();
+  backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
+
+  await renderApp({ backend });
+
+  expect(screen.getByText('Could not load your records')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing assigned to you.')).toBeNull();
+});
+
 describe('pull to refresh', () => {
   it('hides New report once the role loses the reports module', async () => {
     const app = await renderApp();

@@ -10,6 +10,7 @@ import {
   selectHasRefreshFailed,
   type RootState,
 } from '../../store';
+import { selectLoadState } from '../records/loadState';
 import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
 import { CountTileGrid } from './CountTileGrid';
 import { DashboardHeader } from './DashboardHeader';
@@ -20,9 +21,11 @@ function selectCanOpenNewReport(state: RootState): boolean {
   return selectConfig(state) === null || selectHasModule(state, 'reports');
 }
 
-/** Being offline and an ended session have messages of their own. */
+/** Being offline, an ended session and a failed first load have messages of their own. */
 function selectHasUnexplainedRefreshFailure(state: RootState): boolean {
-  return selectCanSync(state) && selectHasRefreshFailed(state);
+  return (
+    selectCanSync(state) && selectHasRefreshFailed(state) && selectLoadState(state) === 'loaded'
+  );
 }
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable, AppText, Icon } from '../../components';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { useIsNarrowWindow } from '../../hooks';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 
 /** Sits in the Dashboard's header, where it takes no room from the user's own work. */
 export function InsightsButton(): ReactElement {
@@ -10,12 +11,19 @@ export function InsightsButton(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <AppPressable onPress={() => navigation.navigate('Insights')} style={styles.button}>
+    <AppPressable
+      aria-label={t('insights.title')}
+      onPress={() => navigation.navigate('Insights')}
+      style={styles.button}
+    >
       <Icon name="stats-chart" size={22} color={colors.onPrimary} />
-      <AppText variant="chip" maxFontSizeMultiplier={1.3} style={styles.label}>
-        {t('insights.title')}
-      </AppText>
+      {!isNarrowWindow && (
+        <AppText variant="chip" maxFontSizeMultiplier={1.3} style={styles.label}>
+          {t('insights.title')}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
@@ -23,7 +31,10 @@ export function InsightsButton(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     padding: 10,
     borderRadius: radii.card,
     backgroundColor: colors.headerControl,

@@ -21,6 +21,10 @@ export function TitleAndDescriptionFields({
         rules={{ validate: (title) => getTitleError(t, title) }}
         render={({ field, fieldState }) => (
           <LimitedTextField
+            // A long title wraps so that all of it can be read, but holds no line break.
+            multiline
+            isCompact
+            submitBehavior="blurAndSubmit"
             schema={titleSchema}
             label={t('reports.form.title')}
             hint={t('reports.form.required')}
@@ -28,7 +32,7 @@ export function TitleAndDescriptionFields({
             enterKeyHint="done"
             value={field.value}
             error={fieldState.error?.message}
-            onChangeText={field.onChange}
+            onChangeText={(title) => field.onChange(title.replace(/[\r\n]+/g, ' '))}
           />
         )}
       />

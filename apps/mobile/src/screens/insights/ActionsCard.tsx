@@ -10,7 +10,7 @@ export function ActionsCard({ actions }: { actions: ActionInsights }): ReactElem
   const { getTerm } = useTerms();
   const { raised_count, open_count, overdue_count } = actions;
   const bars = [
-    { label: t('actions.status.closed'), count: raised_count - open_count, tone: 'success' },
+    { label: t('insights.actions.closed'), count: raised_count - open_count, tone: 'success' },
     { label: t('insights.actions.open'), count: open_count - overdue_count, tone: 'accent' },
     { label: t('insights.actions.overdue'), count: overdue_count, tone: 'danger' },
   ] as const;

@@ -2,11 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '../../components';
 import { useRuntime, useToast } from '../../hooks';
-import { createThemedStyles, getOutlineColor, radii } from '../../theme';
 import { useUnsentWork } from './useUnsentWork';
 
 export function SignOutButton(): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { showToast } = useToast();
   const runtime = useRuntime();
@@ -32,7 +30,6 @@ export function SignOutButton(): ReactElement {
         label={t('profile.signOut')}
         isLoading={status === 'signing_out'}
         onPress={hasUnsentWork ? () => setStatus('confirming') : signOut}
-        style={styles.button}
       />
       <ConfirmDialog
         isVisible={status === 'confirming'}
@@ -47,11 +44,3 @@ export function SignOutButton(): ReactElement {
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ tones }) => ({
-  button: {
-    borderWidth: 1,
-    borderRadius: radii.card + 1,
-    borderColor: getOutlineColor(tones.danger),
-  },
-}));

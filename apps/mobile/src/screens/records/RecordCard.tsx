@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, getRecordAppearance, IconDisc } from '../../components';
+import { useIsNarrowWindow } from '../../hooks';
 import type { RecordKind } from '../../store';
 import { spacing } from '../../theme';
 
@@ -14,6 +15,8 @@ interface RecordCardProps {
   onPress?: () => void;
 }
 
+const ICON_SIZE = 44;
+
 /** The layout that every kind of record has in a list. */
 export function RecordCard({
   kind,
@@ -23,34 +26,32 @@ export function RecordCard({
   trailing,
   onPress,
 }: RecordCardProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <IconDisc {...getRecordAppearance(kind)} />
-      <View style={styles.content}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {title}
-        </AppText>
-        <AppText variant="caption" tone="neutral">
-          {details}
-        </AppText>
-        <View style={styles.chips}>
-          {chips}
-          <View style={styles.trailing}>{trailing}</View>
+    <Card onPress={onPress}>
+      <View style={styles.header}>
+        <IconDisc {...getRecordAppearance(kind)} size={ICON_SIZE} />
+        <View style={styles.content}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="neutral">
+            {details}
+          </AppText>
         </View>
+      </View>
+      <View style={[styles.chips, !isNarrowWindow && styles.indentedChips]}>
+        {chips}
+        <View style={styles.trailing}>{trailing}</View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md },
+  header: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1 },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  indentedChips: { marginStart: ICON_SIZE + spacing.md },
   trailing: { flexGrow: 1, alignItems: 'flex-end' },
 });

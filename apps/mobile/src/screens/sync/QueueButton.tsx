@@ -5,8 +5,6 @@ import { Button } from '../../components';
 
 /** Two buttons fit on a line at 320 pt. With large text, each wraps to a line of its own. */
 const MIN_BUTTON_WIDTH = 120;
-/** In a narrower window, an icon would make its label wrap. */
-const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 
 const APPEARANCE_BY_ACTION = {
   discard: { variant: 'danger', icon: undefined },
@@ -25,14 +23,14 @@ interface QueueButtonProps {
 
 export function QueueButton({ action, title, onPress }: QueueButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { variant, icon } = APPEARANCE_BY_ACTION[action];
   const label = t(`sync.actions.${action}`);
   return (
     <Button
       isCompact
       variant={variant}
-      icon={width >= MIN_WINDOW_WIDTH_FOR_ICONS * fontScale ? icon : undefined}
+      icon={icon}
       label={label}
       aria-label={t('sync.actions.label', { action: label, title })}
       onPress={onPress}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { CorrectiveAction } from '@toeboard/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components';
-import { useAppDispatch, useQueueCommand } from '../../../hooks';
+import { useAppDispatch, useIsNarrowWindow, useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { enqueueTransition, startActionCompletion } from '../../../store';
 import { spacing } from '../../../theme';
@@ -19,9 +19,6 @@ interface ActionButtonsProps {
 
 type ButtonProps = Omit<ComponentProps<typeof Button>, 'label'>;
 
-/** In a narrower window, Reopen and Verify share a row only without the icon. */
-const MIN_WIDTH_FOR_ICON = 340;
-
 export function ActionButtons({
   action,
   operations,
@@ -32,7 +29,8 @@ export function ActionButtons({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runCommand, isRunning } = useQueueCommand();
-  const icon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON ? 'checkmark' : undefined;
+  // In a narrow window, Reopen and Verify share a row only without the icon.
+  const icon = useIsNarrowWindow() ? undefined : 'checkmark';
 
   function openCompletionForm(): void {
     navigation.navigate('ActionCompletion', { draftId: dispatch(startActionCompletion(action)) });

@@ -13,7 +13,7 @@ export function ItemResultView({ item }: { item: ItemResult }): ReactElement {
   const { id, number, text, result, note, media } = item;
   const hasFailed = result === 'fail';
   return (
-    <View role="listitem" style={styles.item}>
+    <View style={styles.item}>
       <View accessible style={styles.header}>
         <AppText variant={hasFailed ? 'bodyStrong' : 'body'} style={styles.title}>
           {t('inspections.itemTitle', { number, text })}

@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     minWidth: '30%',
-    padding: 10,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
     borderRadius: radii.input,
   },
 });

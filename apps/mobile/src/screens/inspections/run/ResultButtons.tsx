@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable, AppText, Icon } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 import { RESULT_APPEARANCE } from '../resultAppearance';
 
@@ -17,6 +18,7 @@ export function ResultButtons({ label, value, onChange }: ResultButtonsProps): R
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function renderButton(result: AnswerResult): ReactElement {
     const { icon, tone } = RESULT_APPEARANCE[result];
@@ -35,10 +37,12 @@ export function ResultButtons({ label, value, onChange }: ResultButtonsProps): R
           isSelected && { backgroundColor: fillColor, borderColor: fillColor },
         ]}
       >
-        <Icon name={icon} size={18} color={color} />
-        <AppText variant="bodyStrong" style={{ color }}>
-          {t(`inspections.result.${result}`)}
-        </AppText>
+        <View style={styles.content}>
+          {!isNarrowWindow && <Icon name={icon} size={18} color={color} />}
+          <AppText variant="bodyStrong" style={{ color }}>
+            {t(`inspections.result.${result}`)}
+          </AppText>
+        </View>
       </AppPressable>
     );
   }
@@ -51,19 +55,22 @@ export function ResultButtons({ label, value, onChange }: ResultButtonsProps): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', gap: spacing.sm },
-  // At large text sizes, the label wraps below the icon.
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
+    flexGrow: 1,
     justifyContent: 'center',
-    columnGap: spacing.xs,
     minHeight: sizes.input,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.input,
     borderColor: colors.inputBorder,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    // Short labels get equal widths, and a longer one widens its button instead of wrapping.
+    minWidth: 60,
   },
 }));

@@ -57,7 +57,7 @@ export function MarkupToolbar({ value, onChange }: MarkupToolbarProps): ReactEle
               onPress={() => onChange({ ...value, tool })}
               style={[styles.toolButton, isSelected && styles.selectedToolButton]}
             >
-              <Icon name={icon} color={color} size={20} />
+              <Icon name={icon} color={color} size={18} />
               <AppText variant="label" style={{ color }}>
                 {t(`media.markup.tool.${tool}`)}
               </AppText>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs,
     minHeight: sizes.touchTarget,
     borderRadius: radii.card,
     backgroundColor: mediaColors.control,

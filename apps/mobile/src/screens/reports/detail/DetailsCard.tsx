@@ -62,5 +62,5 @@ export function DetailsCard({ report, onCorrect }: DetailsCardProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  correctButton: { maxWidth: '60%', marginVertical: -spacing.sm, marginEnd: -spacing.xs },
+  correctButton: { maxWidth: '66%', marginVertical: -spacing.sm, marginEnd: -spacing.xs },
 });

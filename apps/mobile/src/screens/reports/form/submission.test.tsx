@@ -49,6 +49,13 @@ describe('Submit', () => {
     });
   });
 
+  it('replaces a line break pasted into the title with a space', async () => {
+    const app = await renderFilledForm();
+    await enterText('Title', 'Coupler fell\r\nfrom level 4');
+
+    expect(await submitReport(app)).toMatchObject({ title: 'Coupler fell from level 4' });
+  });
+
   it('returns to the Dashboard with a haptic', async () => {
     const app = await renderFilledForm();
 

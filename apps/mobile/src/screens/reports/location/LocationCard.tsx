@@ -70,10 +70,10 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
     paddingStart: 14,
-    paddingEnd: spacing.xs,
+    paddingEnd: spacing.sm,
   },
   spinner: { width: ICON_SIZE },
   text: { flex: 1 },
