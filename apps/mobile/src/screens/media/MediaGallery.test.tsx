@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import type { MediaKind } from '@toeboard/shared';
+import { addMedia, type MediaKind } from '@toeboard/shared';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { FakeClock } from '../../../../../dev/fakes/runtime';
@@ -8,8 +8,15 @@ import {
   buildMediaFile,
   buildMediaUpload,
   buildReportInput,
+  generateId,
 } from '../../../../../test/support/builders';
+import { seedInspection } from '../../../../../test/support/inspectionFixtures';
 import { createDraft, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
+import { refreshApp } from '../../../../../test/support/jest/actionFixtures';
+import {
+  openInspectionsTab,
+  pressInspectionCard,
+} from '../../../../../test/support/jest/inspectionScreens';
 import { listImageProps } from '../../../../../test/support/jest/mediaGestures';
 import { attachDraftMedia, selectConfig, submitReportDraft } from '../../store';
 
@@ -176,4 +183,34 @@ it('shows a pending photo that arrives while the viewer is open', async () => {
   await act(uploadFile);
 
   expect((await findImageSource()).cacheKey).toBe(`${mediaId}-original`);
+});
+
+it("shows an inspection answer's pending photo that arrives while the viewer is open", async () => {
+  const { app, inspection } = await openInspectionsTab();
+  const answer = { id: generateId(), item_id: 'item-1', result: 'pass', note: null };
+  const [photo] = addMedia([], [{ id: generateId(), kind: 'photo' }], {
+    parent_type: 'inspection_answer',
+    parent_id: answer.id,
+    uploader_id: inspection.assignee_id,
+  });
+  async function receiveResult(upload_state: 'pending' | 'uploaded') {
+    const now = new Date().toISOString();
+    const result = {
+      status: 'completed',
+      completed_at: now,
+      answers: [answer],
+      media: [{ ...photo, upload_state }],
+    };
+    await act(async () =>
+      seedInspection(app.backend, { ...inspection, ...result, updated_at: now }),
+    );
+    await refreshApp(app);
+  }
+  await receiveResult('pending');
+  await pressInspectionCard();
+  await pressButton('Photo 1 of 1, Not received');
+
+  await receiveResult('uploaded');
+
+  expect((await findImageSource()).cacheKey).toBe(`${photo!.id}-original`);
 });

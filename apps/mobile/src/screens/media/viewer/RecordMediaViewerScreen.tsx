@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
-import { selectRecord, type RootState } from '../../../store';
+import { selectAnswerSource, selectRecord, type RootState } from '../../../store';
 import { MediaViewer } from './MediaViewer';
 
 /** Route parameters are a snapshot, and a pending file can arrive while the viewer is open. */
 function selectLatestItem(state: RootState, item: Media): Media {
-  return selectRecord(state, item.parent_id)?.record.media.find(({ id }) => id === item.id) ?? item;
+  const recordId = selectAnswerSource(state, item.parent_id)?.inspectionId ?? item.parent_id;
+  return selectRecord(state, recordId)?.record.media.find(({ id }) => id === item.id) ?? item;
 }
 
 export function RecordMediaViewerScreen({
