@@ -10,7 +10,6 @@ import {
   buildReportInput,
   generateId,
 } from '../../../../../test/support/builders';
-import { seedInspection } from '../../../../../test/support/inspectionFixtures';
 import { createDraft, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
 import { refreshApp } from '../../../../../test/support/jest/actionFixtures';
 import {
@@ -187,7 +186,13 @@ it('shows a pending photo that arrives while the viewer is open', async () => {
 
 it("shows an inspection answer's pending photo that arrives while the viewer is open", async () => {
   const { app, inspection } = await openInspectionsTab();
-  const answer = { id: generateId(), item_id: 'item-1', result: 'pass', note: null };
+  const answer = {
+    id: generateId(),
+    inspection_id: inspection.id,
+    item_id: 'item-1',
+    result: 'pass',
+    note: null,
+  };
   const [photo] = addMedia([], [{ id: generateId(), kind: 'photo' }], {
     parent_type: 'inspection_answer',
     parent_id: answer.id,
@@ -195,15 +200,15 @@ it("shows an inspection answer's pending photo that arrives while the viewer is 
   });
   async function receiveResult(upload_state: 'pending' | 'uploaded') {
     const now = new Date().toISOString();
-    const result = {
+    const record = {
+      ...inspection,
       status: 'completed',
       completed_at: now,
+      updated_at: now,
       answers: [answer],
       media: [{ ...photo, upload_state }],
     };
-    await act(async () =>
-      seedInspection(app.backend, { ...inspection, ...result, updated_at: now }),
-    );
+    await act(async () => app.backend.seedRecord({ table: 'inspections', record }));
     await refreshApp(app);
   }
   await receiveResult('pending');
