@@ -1,8 +1,12 @@
 import { LIMITS, listPageRecords, type Manifest } from '@toeboard/shared';
 import type { Draft } from '../store/drafts';
-import { selectIsRecordPinned } from '../store/selectors/openRecordSelectors';
+import {
+  selectIsRecordPinned,
+  selectOnDemandRecordIds,
+} from '../store/selectors/openRecordSelectors';
 import { selectQueueItemsByRecordId } from '../store/selectors/queueSelectors';
 import { etagActions } from '../store/slices/etagsSlice';
+import { openRecordActions } from '../store/slices/openRecordsSlice';
 import { recordActions } from '../store/slices/recordsSlice';
 import type { AppStore, SyncContext } from '../store/types';
 import { calculateManifestChecksum, restoreManifest } from './storedEtags';
@@ -84,6 +88,8 @@ async function compareWithManifest(context: SyncContext): Promise<string[]> {
     store,
     unlistedIds.filter((id) => !pinnedIds.includes(id)),
   );
+  const enteredIds = selectOnDemandRecordIds(store.getState()).filter((id) => listedIds.has(id));
+  if (enteredIds.length > 0) store.dispatch(openRecordActions.recordsEnteredWorkingSet(enteredIds));
   const changedIds = entries
     .filter(({ id, updated_at }) => cachedRecords[id]?.record.updated_at !== updated_at)
     .map(({ id }) => id);

@@ -5,6 +5,7 @@ import { startSignedInApp, type HeadlessApp } from '../../../../../test/support/
 import { refreshApp } from '../../../../../test/support/runtime/inspectionFlows';
 import { getUserId, seedAction } from '../../../../../test/support/workFixtures';
 import { compareNewestFirst } from '../selectors/lists';
+import { selectOnDemandRecordIds } from '../selectors/openRecordSelectors';
 import { selectLinkedActions, selectRecord, selectRecords } from '../selectors/recordSelectors';
 import { callBackend, loadRecordWithLinks, pinRecord } from './onlineCommands';
 
@@ -68,6 +69,18 @@ describe('a record outside the working set', () => {
     await refreshApp(app);
 
     expect(listCachedIds(app)).toEqual([action.id, report.id]);
+  });
+
+  it('stops counting as loaded on demand once the manifest lists it', async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.office });
+    const { id } = seedOldReport(app.backend, { status: 'rejected' });
+    await openRecord(app, id);
+    const previousIds = selectOnDemandRecordIds(app.state);
+
+    seedOldReport(app.backend, { id, status: 'in_review' });
+    await refreshApp(app);
+
+    expect([previousIds, selectOnDemandRecordIds(app.state)]).toEqual([[id], []]);
   });
 
   it('is dropped by the first refresh after it is closed', async () => {

@@ -10,6 +10,10 @@ interface OpenRecordsState {
 
 const initialState: OpenRecordsState = { openIds: [], onDemandIds: [] };
 
+function removeOnDemandIds(state: OpenRecordsState, action: PayloadAction<string[]>): void {
+  state.onDemandIds = state.onDemandIds.filter((id) => !action.payload.includes(id));
+}
+
 export const { reducer: openRecordsReducer, actions: openRecordActions } = createSlice({
   name: 'openRecords',
   initialState,
@@ -23,10 +27,9 @@ export const { reducer: openRecordsReducer, actions: openRecordActions } = creat
     recordsLoadedOnDemand(state, { payload: recordIds }: PayloadAction<string[]>) {
       state.onDemandIds.push(...recordIds);
     },
+    recordsEnteredWorkingSet: removeOnDemandIds,
   },
   extraReducers(builder) {
-    builder.addCase(recordActions.recordsDropped, (state, { payload: recordIds }) => {
-      state.onDemandIds = state.onDemandIds.filter((id) => !recordIds.includes(id));
-    });
+    builder.addCase(recordActions.recordsDropped, removeOnDemandIds);
   },
 });
