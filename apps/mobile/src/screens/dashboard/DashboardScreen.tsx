@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConnectivityBanner, Notice, Screen, StatusNotices } from '../../components';
 import { useAppSelector, usePullToRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
-import {
-  selectCanSync,
-  selectConfig,
-  selectHasModule,
-  selectHasRefreshFailed,
-  type RootState,
-} from '../../store';
-import { selectLoadState } from '../records/loadState';
+import { selectConfig, selectHasModule, type RootState } from '../../store';
+import { selectAreRecordsStale } from '../records/loadState';
 import { ReminderOfferCard } from '../reminders/ReminderOfferCard';
 import { CountTileGrid } from './CountTileGrid';
 import { DashboardHeader } from './DashboardHeader';
@@ -21,18 +15,11 @@ function selectCanOpenNewReport(state: RootState): boolean {
   return selectConfig(state) === null || selectHasModule(state, 'reports');
 }
 
-/** Being offline, an ended session and a failed first load have messages of their own. */
-function selectHasUnexplainedRefreshFailure(state: RootState): boolean {
-  return (
-    selectCanSync(state) && selectHasRefreshFailed(state) && selectLoadState(state) === 'loaded'
-  );
-}
-
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh();
   const canOpenNewReport = useAppSelector(selectCanOpenNewReport);
-  const hasRefreshFailed = useAppSelector(selectHasUnexplainedRefreshFailure);
+  const isStale = useAppSelector(selectAreRecordsStale);
 
   const newReportButton = (
     <Button
@@ -50,9 +37,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
     >
       <ConnectivityBanner onPress={() => navigation.navigate('Sync')} />
       <StatusNotices />
-      {hasRefreshFailed && (
-        <Notice tone="warning" icon="warning" message={t('dashboard.refreshFailed')} />
-      )}
+      {isStale && <Notice tone="warning" icon="warning" message={t('dashboard.refreshFailed')} />}
       <CountTileGrid />
       <ReminderOfferCard />
       <UpNextList />

@@ -1,4 +1,5 @@
 import {
+  selectCanSync,
   selectHasRefreshFailed,
   selectIsCacheIncomplete,
   selectIsOffline,
@@ -18,4 +19,11 @@ export function selectLoadState(state: RootState): LoadState {
   if (selectIsRefreshing(state)) return 'loading';
   if (selectIsOffline(state)) return 'offline';
   return selectHasRefreshFailed(state) ? 'failed' : 'loading';
+}
+
+/** False when offline, after the session has ended and before the first load: each has its own message. */
+export function selectAreRecordsStale(state: RootState): boolean {
+  return (
+    selectLoadState(state) === 'loaded' && selectCanSync(state) && selectHasRefreshFailed(state)
+  );
 }
