@@ -1,5 +1,5 @@
 import { openAsBlob } from 'node:fs';
-import { createHttpBackendClient, type MediaFile } from '@toeboard/shared';
+import { createHttpBackendClient } from '@toeboard/shared';
 import { WebSocket } from 'ws';
 import {
   attachDraftMedia,
@@ -15,6 +15,7 @@ import {
   type Runtime,
 } from '../../apps/mobile/src/store';
 import { FakePhone } from '../../dev/fakes/runtime';
+import { createBlobMediaFile } from '../../dev/fakes/runtime/createBlobMediaFile';
 import { buildReportInput } from '../support/builders';
 
 interface Account {
@@ -74,14 +75,8 @@ export class ConnectedApp {
   }
 
   /** Makes the file at `path` the phone's only media file, which uploads then read from disk. */
-  async useVideoOnDisk(path: string): Promise<MediaSource> {
-    const blob = await openAsBlob(path);
-    const file: MediaFile = {
-      sizeBytes: blob.size,
-      readChunk: async (offset, length) =>
-        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-      toFormPart: async () => blob,
-    };
+  async openVideoFromDisk(path: string): Promise<MediaSource> {
+    const file = createBlobMediaFile(await openAsBlob(path));
     const { files } = this.phone;
     files.openMediaFile = async (relativePath) => (files.documents.has(relativePath) ? file : null);
     const uri = files.createTemporaryFile(new Uint8Array(), { sizeBytes: blob.size });

@@ -51,7 +51,7 @@ export async function uploadWithInterruptions(
   const proxy = await startUploadProxy(user.url, cutOffsets, bytesPerSecond);
   const app = await ConnectedApp.signIn({ ...user, url: proxy.url }, new FakeClock());
   try {
-    const reportId = await app.submitReport([await app.useVideoOnDisk(video.path)]);
+    const reportId = await app.submitReport([await app.openVideoFromDisk(video.path)]);
     for (const { type } of interruptions) {
       await proxy.waitForCut();
       if (type === 'restart') {

@@ -13,14 +13,14 @@ export function bindToConnectivity(
   connectivity: Connectivity,
 ): BackendClient {
   // One controller spans each online period, and is aborted when that period ends.
-  let link = new AbortController();
+  let onlineController = new AbortController();
   connectivity.subscribe((isOnline) => {
-    if (isOnline) link = new AbortController();
-    else link.abort(new TransportError('no_response', 'The preview is offline'));
+    if (isOnline) onlineController = new AbortController();
+    else onlineController.abort(new TransportError('no_response', 'The preview is offline'));
   });
 
   function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
-    const { signal } = link;
+    const { signal } = onlineController;
     return new Promise((resolve, reject) => {
       signal.throwIfAborted();
       const rejectRequest = (): void => reject(signal.reason);
@@ -31,8 +31,10 @@ export function bindToConnectivity(
     });
   }
 
-  function addLinkSignal<Options extends RequestOptions>(options: Options): Options {
-    const signal = options.signal ? AbortSignal.any([options.signal, link.signal]) : link.signal;
+  function addOfflineSignal<Options extends RequestOptions>(options: Options): Options {
+    const signal = options.signal
+      ? AbortSignal.any([options.signal, onlineController.signal])
+      : onlineController.signal;
     return { ...options, signal };
   }
 
@@ -40,7 +42,7 @@ export function bindToConnectivity(
     accessToken: string,
     listener: (event: ConnectionEvent) => void,
   ): EventConnection {
-    const { signal } = link;
+    const { signal } = onlineController;
     if (signal.aborted) {
       const timer = setTimeout(() => listener({ type: 'closed' }));
       return { sendPing: () => undefined, close: () => clearTimeout(timer) };
@@ -72,28 +74,29 @@ export function bindToConnectivity(
     refreshSession: (refreshToken) => sendRequest(() => client.refreshSession(refreshToken)),
     signOut: (refreshToken) => sendRequest(() => client.signOut(refreshToken)),
     changePassword: (change, options) =>
-      sendRequest(() => client.changePassword(change, addLinkSignal(options))),
-    getConfig: (etag, options) => sendRequest(() => client.getConfig(etag, addLinkSignal(options))),
+      sendRequest(() => client.changePassword(change, addOfflineSignal(options))),
+    getConfig: (etag, options) =>
+      sendRequest(() => client.getConfig(etag, addOfflineSignal(options))),
     getManifest: (etag, options) =>
-      sendRequest(() => client.getManifest(etag, addLinkSignal(options))),
+      sendRequest(() => client.getManifest(etag, addOfflineSignal(options))),
     getWorkingSet: (query, options) =>
-      sendRequest(() => client.getWorkingSet(query, addLinkSignal(options))),
+      sendRequest(() => client.getWorkingSet(query, addOfflineSignal(options))),
     getRecord: (table, id, options) =>
-      sendRequest(() => client.getRecord(table, id, addLinkSignal(options))),
+      sendRequest(() => client.getRecord(table, id, addOfflineSignal(options))),
     upsertRecord: (request, options) =>
-      sendRequest(() => client.upsertRecord(request, addLinkSignal(options))),
+      sendRequest(() => client.upsertRecord(request, addOfflineSignal(options))),
     transitionRecord: (request, options) =>
-      sendRequest(() => client.transitionRecord(request, addLinkSignal(options))),
+      sendRequest(() => client.transitionRecord(request, addOfflineSignal(options))),
     searchRecords: (table, query, options) =>
-      sendRequest(() => client.searchRecords(table, query, addLinkSignal(options))),
+      sendRequest(() => client.searchRecords(table, query, addOfflineSignal(options))),
     getInsights: (query, options) =>
-      sendRequest(() => client.getInsights(query, addLinkSignal(options))),
+      sendRequest(() => client.getInsights(query, addOfflineSignal(options))),
     exportCsv: (table, filter, options) =>
-      sendRequest(() => client.exportCsv(table, filter, addLinkSignal(options))),
+      sendRequest(() => client.exportCsv(table, filter, addOfflineSignal(options))),
     uploadMedia: (upload, file, options) =>
-      sendRequest(() => client.uploadMedia(upload, file, addLinkSignal(options))),
+      sendRequest(() => client.uploadMedia(upload, file, addOfflineSignal(options))),
     uploadMediaResumable: (upload, file, options) =>
-      sendRequest(() => client.uploadMediaResumable(upload, file, addLinkSignal(options))),
+      sendRequest(() => client.uploadMediaResumable(upload, file, addOfflineSignal(options))),
     getMediaUrl: (mediaId, variant) => client.getMediaUrl(mediaId, variant),
     connectEvents,
   };

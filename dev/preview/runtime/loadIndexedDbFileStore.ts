@@ -1,18 +1,9 @@
-import type { MediaFile } from '@toeboard/shared';
 import * as idb from 'idb-keyval';
 import type { FileStore } from '../../../apps/mobile/src/store/dependencies';
+import { createBlobMediaFile } from '../../fakes/runtime/createBlobMediaFile';
 
 /** An empty document, which fails to load as an image or a video like a missing file does. */
 const MISSING_FILE_URI = 'data:,';
-
-function createMediaFile(blob: Blob): MediaFile {
-  return {
-    sizeBytes: blob.size,
-    readChunk: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-    toFormPart: async () => blob,
-  };
-}
 
 function getDirectory(relativePath: string): string {
   return relativePath.split('/').slice(0, -1).join('/');
@@ -44,7 +35,7 @@ export async function loadIndexedDbFileStore(databaseName: string): Promise<File
     getUri: (relativePath) => filesByPath.get(relativePath)?.uri ?? MISSING_FILE_URI,
     openMediaFile: async (relativePath) => {
       const file = filesByPath.get(relativePath);
-      return file ? createMediaFile(file.blob) : null;
+      return file ? createBlobMediaFile(file.blob) : null;
     },
     listFiles: async (directory) =>
       [...filesByPath]
