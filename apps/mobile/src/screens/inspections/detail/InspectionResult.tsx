@@ -5,8 +5,8 @@ import { Button, Card, ListCard, Notice } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectChecklist, selectHasModule, selectUser } from '../../../store';
 import { CardList } from '../../records/CardList';
-import { RaiseActionButton } from '../AnswerActions';
 import { ListHeading } from '../ListHeading';
+import { RaiseActionButton } from '../RaiseActionButton';
 import { ItemResultView } from './ItemResultView';
 import { buildResultRows, type ResultRow } from './resultRows';
 

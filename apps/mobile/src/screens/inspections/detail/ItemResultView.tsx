@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, StatusChip } from '../../../components';
 import { spacing } from '../../../theme';
 import { MediaGallery } from '../../media';
-import { AnswerActionList } from '../AnswerActions';
+import { AnswerActionList } from '../AnswerActionList';
 import { RESULT_APPEARANCE } from '../resultAppearance';
 import type { ItemResult } from './resultRows';
 

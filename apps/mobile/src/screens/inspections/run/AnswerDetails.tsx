@@ -13,7 +13,7 @@ import {
 } from '../../../store';
 import { sizes } from '../../../theme';
 import { useMediaSources } from '../../media/attachment/useMediaSources';
-import { RaiseActionButton } from '../AnswerActions';
+import { RaiseActionButton } from '../RaiseActionButton';
 import { AnswerMedia } from './AnswerMedia';
 import { NoteField } from './NoteField';
 

@@ -7,7 +7,7 @@ import { AppText, Card } from '../../../components';
 import { useAppDispatch, useAppSelector, useDevice } from '../../../hooks';
 import { answerChecklistItem, selectRunAnswers } from '../../../store';
 import { spacing } from '../../../theme';
-import { AnswerActionList } from '../AnswerActions';
+import { AnswerActionList } from '../AnswerActionList';
 import { AnswerDetails } from './AnswerDetails';
 import { ResultButtons } from './ResultButtons';
 

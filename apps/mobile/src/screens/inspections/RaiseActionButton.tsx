@@ -1,11 +1,9 @@
 import { LIMITS } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Divider } from '../../components';
-import { useAppSelector } from '../../hooks';
+import { Button } from '../../components';
 import { useTerms } from '../../i18n';
-import { selectLinkedActions } from '../../store';
-import { LinkedActionRow, useRaiseAction } from '../actions';
+import { useRaiseAction } from '../actions';
 
 /** An item's text can be longer than an action's title. */
 function truncateTitle(text: string): string {
@@ -47,19 +45,5 @@ export function RaiseActionButton({
         })
       }
     />
-  );
-}
-
-/** The actions that were raised from an answer. */
-export function AnswerActionList({ answerId }: { answerId: string }): ReactElement | null {
-  const actions = useAppSelector((state) => selectLinkedActions(state, answerId));
-  if (actions.length === 0) return null;
-  return (
-    <>
-      <Divider />
-      {actions.map((action) => (
-        <LinkedActionRow key={action.id} action={action} />
-      ))}
-    </>
   );
 }
