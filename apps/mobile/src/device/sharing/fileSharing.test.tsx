@@ -85,21 +85,36 @@ it('deletes every shared file', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
-it('encodes a photo and leaves no bitmap or file behind', async () => {
-  const bitmaps = new Set(['decoded', 'rendered']);
-  const decodedImage = { release: () => bitmaps.delete('decoded') };
-  const renderedImage = {
-    saveAsync: async () => ({ uri: createCacheFile('photo.jpg', '').uri, base64: 'QUJD' }),
-    release: () => bitmaps.delete('rendered'),
-  };
-  const context = { renderAsync: async () => renderedImage, release: () => undefined };
-  jest.spyOn(Image, 'loadAsync').mockResolvedValue(decodedImage as unknown as ImageRef);
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue(context as unknown as ImageManipulatorContext);
+describe('encodePhoto', () => {
+  /** Returns the bitmaps that have not been released. */
+  function mockImageLibraries() {
+    const bitmaps = new Set(['decoded', 'rendered']);
+    const decodedImage = { release: () => bitmaps.delete('decoded') };
+    const renderedImage = {
+      saveAsync: async () => ({ uri: createCacheFile('photo.jpg', '').uri, base64: 'QUJD' }),
+      release: () => bitmaps.delete('rendered'),
+    };
+    const context = { renderAsync: async () => renderedImage, release: () => undefined };
+    jest.spyOn(Image, 'loadAsync').mockResolvedValue(decodedImage as unknown as ImageRef);
+    jest
+      .mocked(ImageManipulator.manipulate)
+      .mockReturnValue(context as unknown as ImageManipulatorContext);
+    return bitmaps;
+  }
 
-  const dataUri = await fileSharing.encodePhoto({ uri: 'file:///photo.jpg' }, 640);
+  it('returns a JPEG data URI', async () => {
+    mockImageLibraries();
 
-  expect(dataUri).toBe('data:image/jpeg;base64,QUJD');
-  expect([...bitmaps, ...Paths.cache.list()]).toEqual([]);
+    const dataUri = await fileSharing.encodePhoto({ uri: 'file:///photo.jpg' }, 640);
+
+    expect(dataUri).toBe('data:image/jpeg;base64,QUJD');
+  });
+
+  it('leaves no bitmap or temporary file', async () => {
+    const bitmaps = mockImageLibraries();
+
+    await fileSharing.encodePhoto({ uri: 'file:///photo.jpg' }, 640);
+
+    expect([...bitmaps, ...Paths.cache.list()]).toEqual([]);
+  });
 });

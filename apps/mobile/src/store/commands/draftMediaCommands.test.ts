@@ -1,5 +1,5 @@
 import { MEBIBYTE } from '@toeboard/shared';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { flushPromises, startSignedInApp } from '../../../../../test/support/runtime';
 import { attachDraftMedia, removeDraftMedia, replaceDraftMedia, selectDraft } from '..';
 
@@ -19,25 +19,42 @@ it('uploads a photo after the operating system emptied the cache directory', asy
   expect(app.backend.listMedia()).toHaveLength(1);
 });
 
-it("uploads queued media after the document directory's path changed", async () => {
+it('stores no absolute file URI', async () => {
   const app = await startSignedInApp({ isOnline: false });
   await app.submitReport({ media: ['photo'] });
   expect([...app.phone.durableStore.rows.values()].join()).not.toContain('file://');
+});
+
+it("uploads queued media after the document directory's path changed", async () => {
+  const app = await startSignedInApp({ isOnline: false });
+  await app.submitReport({ media: ['photo'] });
   app.phone.files.documentDirectoryUri = 'file:///moved/';
   await app.restartApp();
   await app.setOnline(true);
   expect(app.backend.listMedia()).toHaveLength(1);
 });
 
-it('delivers two of three photos and deletes the file of the removed one', async () => {
-  const app = await startSignedInApp();
-  const draftId = await app.createDraft({ media: ['photo', 'photo', 'photo'] });
-  const [first, second, third] = selectDraft(app.state, draftId).media;
-  app.store.dispatch(removeDraftMedia(draftId, second.id));
-  await app.submitDraft(draftId);
-  await flushPromises();
-  expect(app.backend.listMedia().map(({ id }) => id)).toEqual([first.id, third.id]);
-  expect([...app.phone.files.documents.keys()]).toEqual([first.relative_path, third.relative_path]);
+describe('a photo that is removed from a draft', () => {
+  async function submitWithoutSecondPhoto() {
+    const app = await startSignedInApp();
+    const draftId = await app.createDraft({ media: ['photo', 'photo', 'photo'] });
+    const [first, second, third] = selectDraft(app.state, draftId).media;
+    app.store.dispatch(removeDraftMedia(draftId, second.id));
+    await app.submitDraft(draftId);
+    await flushPromises();
+    return { app, first, third };
+  }
+
+  it('is not delivered', async () => {
+    const { app, first, third } = await submitWithoutSecondPhoto();
+    expect(app.backend.listMedia().map(({ id }) => id)).toEqual([first.id, third.id]);
+  });
+
+  it('has its file deleted', async () => {
+    const { app, first, third } = await submitWithoutSecondPhoto();
+    const storedPaths = [...app.phone.files.documents.keys()];
+    expect(storedPaths).toEqual([first.relative_path, third.relative_path]);
+  });
 });
 
 it.each([

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { flushPromises, startSignedInApp } from '../../../../../test/support/runtime';
-import { attachPhoto } from '../../../../../test/support/runtime/actionFlows';
+import { attachPhoto, raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import {
   discardRecordItems,
   enqueueTransition,
-  enqueueUpdate,
   selectRecord,
   selectReport,
   sendRecordFirst,
@@ -29,19 +27,9 @@ async function sendTransition(app, recordId, transition, fields = {}) {
   return outcome;
 }
 
-async function raiseAction(app, reportId) {
-  const id = randomUUID();
-  const fields = {
-    source_type: 'report',
-    source_id: reportId,
-    title: 'Fit toe board',
-    description: '',
-    owner_id: app.backend.getUser(DEMO_USERS.worker.email).id,
-    due_date: '2027-03-15',
-  };
-  await app.store.dispatch(enqueueUpdate({ table: 'corrective_actions', id, fields }));
-  await flushPromises();
-  return id;
+function raiseActionFromReport(app, reportId) {
+  const siteId = selectReport(app.state, reportId).site_id;
+  return raiseAction(app, {}, { sourceType: 'report', sourceId: reportId, siteId });
 }
 
 function findServerRecord(app, recordId) {
@@ -80,7 +68,9 @@ describe('enqueueTransition', () => {
     const { app, reportId } = await startSupervisorAppWithReport();
     await app.setOnline(false);
     await sendTransition(app, reportId, 'approve');
-    await sendTransition(app, await raiseAction(app, reportId), 'close', { reason: 'Not needed' });
+    await sendTransition(app, await raiseActionFromReport(app, reportId), 'close', {
+      reason: 'Not needed',
+    });
     await sendTransition(app, reportId, 'close');
     await app.restartApp();
     await app.setOnline(true);
@@ -90,7 +80,7 @@ describe('enqueueTransition', () => {
   it("holds a report's closure behind its action's refused closure", async () => {
     const { app, reportId } = await startSupervisorAppWithReport();
     await sendTransition(app, reportId, 'approve');
-    const actionId = await raiseAction(app, reportId);
+    const actionId = await raiseActionFromReport(app, reportId);
     app.backend.injectFault('transitionRecord', { type: 'status', status: 403 });
     await sendTransition(app, actionId, 'close', { reason: 'Not needed' });
     await sendTransition(app, reportId, 'close');
@@ -104,7 +94,7 @@ describe('a conflict', () => {
     const { app, reportId } = await startSupervisorAppWithReport();
     app.phone.setNetworkOnline(false);
     await sendTransition(app, reportId, 'reject', { reason: 'Name the level' });
-    const actionId = await raiseAction(app, reportId);
+    const actionId = await raiseActionFromReport(app, reportId);
     await sendTransition(await app.startOtherApp(DEMO_USERS.supervisor), reportId, 'approve');
     app.backend.injectFault('getManifest', { type: 'timeout' }, Infinity);
     await app.setOnline(true);
@@ -135,7 +125,7 @@ describe('a conflict', () => {
     const { app, reportId } = await startSupervisorAppWithReport();
     app.phone.setNetworkOnline(false);
     await sendTransition(app, reportId, 'approve');
-    const actionId = await raiseAction(app, reportId);
+    const actionId = await raiseActionFromReport(app, reportId);
     await sendTransition(await app.startOtherApp(DEMO_USERS.supervisor), reportId, 'approve');
     await app.setOnline(true);
     expect(app.queueItems).toMatchObject([{ last_error: { code: 'record_conflict' } }]);
@@ -160,7 +150,7 @@ describe('a conflict', () => {
 it('delivers an action without its link after its new report is discarded', async () => {
   const app = await startSignedInApp({ user: DEMO_USERS.supervisor, isOnline: false });
   const reportId = await app.submitReport();
-  const actionId = await raiseAction(app, reportId);
+  const actionId = await raiseActionFromReport(app, reportId);
   await app.store.dispatch(discardRecordItems(reportId));
   await app.setOnline(true);
   expect(findServerRecord(app, actionId)).toMatchObject({ source_type: 'none', source_id: null });
