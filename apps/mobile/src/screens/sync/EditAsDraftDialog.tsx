@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components';
 import { UnlinkedActionsNotice } from './UnlinkedActionsNotice';
-import { useQueueActions } from './useQueueActions';
+import { useQueuedRecordCommands } from './useQueuedRecordCommands';
 
 interface EditAsDraftDialogProps {
   recordId: string;
@@ -12,7 +12,7 @@ interface EditAsDraftDialogProps {
 /** Asks before "Edit as draft" unlinks the actions raised from the report. */
 export function EditAsDraftDialog({ recordId, onClose }: EditAsDraftDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { editAsDraft } = useQueueActions(recordId);
+  const { editAsDraft } = useQueuedRecordCommands(recordId);
 
   function confirmEdit(): void {
     onClose();

@@ -6,7 +6,7 @@ import { Button } from '../../components';
 /** Two buttons fit on a line at 320 pt. With large text, each wraps to a line of its own. */
 const MIN_BUTTON_WIDTH = 120;
 
-const APPEARANCE_BY_ACTION = {
+const APPEARANCE_BY_COMMAND = {
   discard: { variant: 'danger', icon: undefined },
   retry: { variant: 'tinted', icon: 'refresh-outline' },
   sendFirst: { variant: 'tinted', icon: 'arrow-up-outline' },
@@ -16,16 +16,16 @@ const APPEARANCE_BY_ACTION = {
 } as const;
 
 interface QueueButtonProps {
-  action: keyof typeof APPEARANCE_BY_ACTION;
+  command: keyof typeof APPEARANCE_BY_COMMAND;
   title: string;
   onPress: () => void;
 }
 
-export function QueueButton({ action, title, onPress }: QueueButtonProps): ReactElement {
+export function QueueButton({ command, title, onPress }: QueueButtonProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { variant, icon } = APPEARANCE_BY_ACTION[action];
-  const label = t(`sync.actions.${action}`);
+  const { variant, icon } = APPEARANCE_BY_COMMAND[command];
+  const label = t(`sync.actions.${command}`);
   return (
     <Button
       isCompact

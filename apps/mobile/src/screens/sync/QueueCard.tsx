@@ -4,7 +4,7 @@ import { Card } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectHasRefusedWrite } from '../../store';
 import { isUploadItem } from '../../sync/queueItem';
-import { QueueCardActions, type ConfirmationRequest } from './QueueCardActions';
+import { QueueCardButtons, type ConfirmationRequest } from './QueueCardButtons';
 import { QueueCardHeader } from './QueueCardHeader';
 import { QueueCardNotice } from './QueueCardNotice';
 import { UnsentContent } from './UnsentContent';
@@ -31,7 +31,7 @@ export const QueueCard = memo(function QueueCard({
       )}
       {!activeItem && <QueueCardNotice record={record} />}
       {(hasRefusedWrite || !tableRecord) && <UnsentContent record={record} />}
-      <QueueCardActions record={record} onRequestConfirmation={onRequestConfirmation} />
+      <QueueCardButtons record={record} onRequestConfirmation={onRequestConfirmation} />
     </Card>
   );
 });

@@ -12,7 +12,7 @@ import { CardList } from '../records/CardList';
 import { DiscardDialog } from './DiscardDialog';
 import { EditAsDraftDialog } from './EditAsDraftDialog';
 import { QueueCard } from './QueueCard';
-import type { ConfirmationRequest } from './QueueCardActions';
+import type { ConfirmationRequest } from './QueueCardButtons';
 import { SyncSummary } from './SyncSummary';
 
 interface QueueRow {
@@ -73,10 +73,10 @@ export function SyncScreen(): ReactElement {
           />
         }
       />
-      {confirmation?.action === 'discard' && (
+      {confirmation?.command === 'discard' && (
         <DiscardDialog recordId={confirmation.recordId} onClose={closeDialog} />
       )}
-      {confirmation?.action === 'editAsDraft' && (
+      {confirmation?.command === 'editAsDraft' && (
         <EditAsDraftDialog recordId={confirmation.recordId} onClose={closeDialog} />
       )}
     </Screen>

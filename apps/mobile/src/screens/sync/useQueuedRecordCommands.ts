@@ -14,14 +14,14 @@ import {
 } from '../../store';
 import { useSyncNow } from './useSyncNow';
 
-interface QueueActions {
+interface QueuedRecordCommands {
   retryRecord: () => void;
   sendFirst: () => void;
   editAsDraft: () => Promise<void>;
   convertToAdHoc: () => void;
 }
 
-export function useQueueActions(recordId: string): QueueActions {
+export function useQueuedRecordCommands(recordId: string): QueuedRecordCommands {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dispatch, getState } = useAppStore();

@@ -18,26 +18,26 @@ import {
   selectFrontRecordId,
   selectHasConflict,
 } from './queueCardSelectors';
-import { useQueueActions } from './useQueueActions';
 import type { QueuedRecord } from './useQueuedRecord';
+import { useQueuedRecordCommands } from './useQueuedRecordCommands';
 
 export interface ConfirmationRequest {
-  action: 'discard' | 'editAsDraft';
+  command: 'discard' | 'editAsDraft';
   recordId: string;
 }
 
-interface QueueCardActionsProps {
+interface QueueCardButtonsProps {
   record: QueuedRecord;
   onRequestConfirmation: (request: ConfirmationRequest) => void;
 }
 
-export function QueueCardActions({
+export function QueueCardButtons({
   record: { id: recordId, title, tableRecord },
   onRequestConfirmation,
-}: QueueCardActionsProps): ReactElement {
+}: QueueCardButtonsProps): ReactElement {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const { retryRecord, sendFirst, editAsDraft, convertToAdHoc } = useQueueActions(recordId);
+  const { retryRecord, sendFirst, editAsDraft, convertToAdHoc } = useQueuedRecordCommands(recordId);
   const canRetry = useAppSelector((state) => selectCanRetry(state, recordId));
   const canSendFirst = useAppSelector((state) => selectCanSendFirst(state, recordId));
   const canEditAsDraft = useAppSelector(
@@ -50,7 +50,7 @@ export function QueueCardActions({
   const isAtFront = useAppSelector((state) => selectFrontRecordId(state) === recordId);
 
   function handleEditPress(): void {
-    if (hasActions) onRequestConfirmation({ action: 'editAsDraft', recordId });
+    if (hasActions) onRequestConfirmation({ command: 'editAsDraft', recordId });
     else void editAsDraft();
   }
 
@@ -63,20 +63,20 @@ export function QueueCardActions({
       )}
       <View style={styles.row}>
         <QueueButton
-          action="discard"
+          command="discard"
           title={title}
-          onPress={() => onRequestConfirmation({ action: 'discard', recordId })}
+          onPress={() => onRequestConfirmation({ command: 'discard', recordId })}
         />
-        {canRetry && <QueueButton action="retry" title={title} onPress={retryRecord} />}
+        {canRetry && <QueueButton command="retry" title={title} onPress={retryRecord} />}
         {tableRecord && hasConflict && (
-          <QueueButton action="openRecord" title={title} onPress={() => openRecord(tableRecord)} />
+          <QueueButton command="openRecord" title={title} onPress={() => openRecord(tableRecord)} />
         )}
-        {canSendFirst && <QueueButton action="sendFirst" title={title} onPress={sendFirst} />}
+        {canSendFirst && <QueueButton command="sendFirst" title={title} onPress={sendFirst} />}
         {canEditAsDraft && (
-          <QueueButton action="editAsDraft" title={title} onPress={handleEditPress} />
+          <QueueButton command="editAsDraft" title={title} onPress={handleEditPress} />
         )}
         {canSendAsAdHoc && (
-          <QueueButton action="sendAsAdHoc" title={title} onPress={convertToAdHoc} />
+          <QueueButton command="sendAsAdHoc" title={title} onPress={convertToAdHoc} />
         )}
       </View>
     </>
