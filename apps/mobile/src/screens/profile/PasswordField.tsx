@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components';
-import { findPasswordProblem } from './passwordErrors';
+import { findPasswordFieldError } from './passwordErrors';
 
 export interface PasswordFormValues extends PasswordChange {
   confirmation: string;
@@ -26,8 +26,8 @@ export function PasswordField({
   function validateField(value: string, values: PasswordFormValues): true | string {
     if (name === 'confirmation')
       return value === values.new_password || t('profile.password.errors.mismatch');
-    const problem = findPasswordProblem(name, values);
-    return problem === null || t(`profile.password.errors.${problem}`, { minLength });
+    const fieldError = findPasswordFieldError(name, values);
+    return fieldError === null || t(`profile.password.errors.${fieldError}`, { minLength });
   }
 
   return (

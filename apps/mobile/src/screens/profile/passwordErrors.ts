@@ -5,14 +5,14 @@ import {
   type PasswordChange,
 } from '@toeboard/shared';
 
-export type PasswordProblem = 'required' | 'tooShort' | 'unchanged';
+export type PasswordFieldError = 'required' | 'tooShort' | 'unchanged';
 export type PasswordFailure = 'wrongPassword' | 'rateLimit' | 'noAnswer' | 'refused';
 
 /** The inputs enforce the maximum length. */
-export function findPasswordProblem(
+export function findPasswordFieldError(
   name: keyof PasswordChange,
   values: PasswordChange,
-): PasswordProblem | null {
+): PasswordFieldError | null {
   const issue = passwordChangeSchema
     .safeParse(values)
     .error?.issues.find(({ path }) => path[0] === name);
