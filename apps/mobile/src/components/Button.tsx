@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import {
   getOutlineColor,
+  iconSizes,
   radii,
   sizes,
   spacing,
@@ -82,7 +83,13 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-        {visibleIcon && <Icon name={visibleIcon} color={foreground} size={isCompact ? 20 : 22} />}
+        {visibleIcon && (
+          <Icon
+            name={visibleIcon}
+            color={foreground}
+            size={isCompact ? iconSizes.md : iconSizes.lg}
+          />
+        )}
         <AppText
           variant={isCompact ? 'buttonCompact' : 'button'}
           style={[styles.label, { color: foreground }]}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing } from '../theme';
+import { cardSpacing, createThemedStyles, radii, shadows, spacing } from '../theme';
 import { AppPressable } from './AppPressable';
 
 interface CardProps extends ViewProps {
@@ -18,7 +18,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    paddingVertical: cardSpacing.paddingVertical,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

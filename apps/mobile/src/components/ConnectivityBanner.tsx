@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/storeHooks';
 import { selectIsOffline, selectQueuedRecordCount } from '../store';
-import { fixedColors, radii, sizes, spacing } from '../theme';
+import { fixedColors, iconSizes, radii, sizes, spacing } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,7 +31,7 @@ export function ConnectivityBanner({ onPress }: ConnectivityBannerProps): ReactE
   return (
     <AppPressable onPress={() => onPress()} style={styles.banner}>
       {content}
-      <Icon name="chevron-forward" size={18} color={fixedColors.onBrandYellow} />
+      <Icon name="chevron-forward" size={iconSizes.sm} color={fixedColors.onBrandYellow} />
     </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -26,7 +26,7 @@ export function FilterChipContent({
       <AppText variant="captionStrong" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </AppText>
-      {hasChevron && <Icon name="chevron-down" size={16} color={color} />}
+      {hasChevron && <Icon name="chevron-down" size={iconSizes.xs} color={color} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 // The package's root module would add every icon font to the bundle.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { useTheme, type Tone } from '../theme';
+import { iconSizes, useTheme, type Tone } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the adjacent text or the enclosing control carries the label. */
-export function Icon({ name, size = 22, tone, color }: IconProps): ReactElement {
+export function Icon({ name, size = iconSizes.lg, tone, color }: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   const toneColor = tone ? tones[tone].foreground : colors.text;
   return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes } from '../theme';
+import { DISABLED_OPACITY, iconSizes, radii, sizes } from '../theme';
 import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 
@@ -29,7 +29,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
-      <Icon name={icon} color={color} size={24} />
+      <Icon name={icon} color={color} size={iconSizes.xl} />
     </AppPressable>
   );
 }
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     borderRadius: radii.pill,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

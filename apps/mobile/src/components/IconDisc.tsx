@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, useTheme, type Tone } from '../theme';
+import { radii, sizes, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 export interface IconAppearance {
@@ -12,7 +12,7 @@ interface IconDiscProps extends IconAppearance {
   size?: number;
 }
 
-export function IconDisc({ icon, tone, size = 44 }: IconDiscProps): ReactElement {
+export function IconDisc({ icon, tone, size = sizes.iconDisc }: IconDiscProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].background;
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { iconSizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconAppearance } from './IconDisc';
@@ -13,7 +13,7 @@ interface IconLabelProps extends IconAppearance {
 export function IconLabel({ icon, tone, label }: IconLabelProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} tone={tone} size={16} />
+      <Icon name={icon} tone={tone} size={iconSizes.xs} />
       <AppText variant="chip" tone={tone} style={styles.label}>
         {label}
       </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { iconSizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { InputFrame } from './InputFrame';
@@ -24,11 +24,11 @@ export function InputValue({
   return (
     <InputFrame isInvalid={isInvalid}>
       <View style={styles.row}>
-        {leadingIcon && <Icon name={leadingIcon} size={20} />}
+        {leadingIcon && <Icon name={leadingIcon} size={iconSizes.md} />}
         <AppText tone={text === undefined ? 'neutral' : undefined} style={styles.text}>
           {text ?? placeholder}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={20} />}
+        {trailingIcon && <Icon name={trailingIcon} size={iconSizes.md} />}
       </View>
     </InputFrame>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, type Tone } from '../theme';
+import { iconSizes, sizes, spacing, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -48,7 +48,7 @@ export function ListRow({
   return (
     <AppPressable onPress={() => onPress()} hitSlop={spacing.sm} style={styles.row}>
       {content}
-      <Icon name="chevron-forward" size={18} />
+      <Icon name="chevron-forward" size={iconSizes.sm} />
     </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getOutlineColor, radii, sizes, spacing, useTheme, type Tone } from '../theme';
+import { getOutlineColor, iconSizes, radii, sizes, spacing, useTheme, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,7 +31,7 @@ export function Notice({
         { backgroundColor: toneColors.background, borderColor: getOutlineColor(toneColors) },
       ]}
     >
-      {icon && <Icon name={icon} tone={tone} size={20} />}
+      {icon && <Icon name={icon} tone={tone} size={iconSizes.md} />}
       <View style={styles.content}>
         <View accessible role="alert" style={styles.text}>
           {title !== undefined && (
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   content: { flex: 1, gap: spacing.sm },
-  text: { gap: 2 },
+  text: { gap: spacing.xxs },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii } from '../theme';
+import { createThemedStyles, radii, sizes } from '../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -29,7 +29,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement
 
 const useStyles = createThemedStyles(({ tones }) => ({
   track: {
-    height: 8,
+    height: sizes.progressBar,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.background,

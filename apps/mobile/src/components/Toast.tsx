@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   icon: { paddingTop: 13, paddingStart: spacing.md, paddingEnd: spacing.sm },
-  content: { flex: 1, gap: 2, paddingVertical: 14 },
+  content: { flex: 1, gap: spacing.xxs, paddingVertical: 14 },
   text: { color: toastColors.foreground },
 });

@@ -10,6 +10,7 @@ const { regular, semiBold, bold } = fontFamilies;
 export const typography = {
   count: { fontFamily: bold, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: bold, fontSize: 24, lineHeight: 30 },
+  recordTitle: { fontFamily: bold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: bold, fontSize: 17, lineHeight: 22 },
   buttonCompact: { fontFamily: bold, fontSize: 15, lineHeight: 20 },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconDisc } from '../../components';
-import { spacing } from '../../theme';
+import { iconSizes, spacing } from '../../theme';
 import { useSourceSummary } from './useSourceSummary';
 
 interface SourceCardProps {
@@ -28,7 +28,7 @@ export function SourceCard({ sourceType, sourceId, isLink }: SourceCardProps): R
           {title}
         </AppText>
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} />}
+      {onPress && <Icon name="chevron-forward" size={iconSizes.sm} />}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function InsightsButton(): ReactElement {
       onPress={() => navigation.navigate('Insights')}
       style={styles.button}
     >
-      <Icon name="stats-chart" size={22} color={colors.onPrimary} />
+      <Icon name="stats-chart" color={colors.onPrimary} />
       {!isNarrowWindow && (
         <AppText variant="chip" maxFontSizeMultiplier={1.3} style={styles.label}>
           {t('insights.title')}

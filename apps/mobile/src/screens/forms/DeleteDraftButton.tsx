@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Icon } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectDraft } from '../../store';
-import { sizes, spacing } from '../../theme';
+import { iconSizes, sizes, spacing } from '../../theme';
 import { DeleteDraftDialog } from '../drafts/DeleteDraftDialog';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
@@ -27,7 +27,7 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElemen
   return (
     <View>
       <AppPressable onPress={openDialog} style={styles.button}>
-        <Icon name="trash-outline" tone="danger" size={18} />
+        <Icon name="trash-outline" tone="danger" size={iconSizes.sm} />
         <AppText variant="label" tone="danger">
           {t('forms.draft.deleteThis')}
         </AppText>

@@ -44,7 +44,7 @@ export function EditDetails({ changes }: { changes: ChangeDescription[] }): Reac
 const useStyles = createThemedStyles(({ colors }) => ({
   changes: {
     gap: spacing.xs,
-    marginVertical: 2,
+    marginVertical: spacing.xxs,
     paddingStart: 10,
     borderStartWidth: 3,
     borderStartColor: colors.divider,

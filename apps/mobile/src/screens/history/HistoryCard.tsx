@@ -4,6 +4,7 @@ import { AppText, Card, SectionHeading, type IconAppearance } from '../../compon
 import { useLabelContext } from '../../hooks';
 import { joinDetails } from '../../i18n';
 import { findUserName } from '../../i18n/labelContext';
+import { cardSpacing } from '../../theme';
 import { EditDetails } from './EditDetails';
 import { HistoryEntry } from './HistoryEntry';
 import { listHistoryItems, type HistorySource } from './historyItems';
@@ -43,5 +44,5 @@ export function HistoryCard({ pendingEntry, ...source }: HistoryCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { gap: cardSpacing.gap },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components';
 import { useLocale } from '../../hooks';
 import { formatNumber } from '../../i18n/localeFormats';
-import { createThemedStyles, radii, spacing, useTheme, type Tone } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 
 interface BarRowProps {
   label: string;
@@ -44,5 +44,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
   header: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   text: { flex: 1 },
   track: { borderRadius: radii.pill, backgroundColor: tones.neutral.background },
-  bar: { height: 8, borderRadius: radii.pill },
+  bar: { height: sizes.progressBar, borderRadius: radii.pill },
 }));

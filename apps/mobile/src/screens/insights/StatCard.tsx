@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Icon, type IconAppearance } from '../../components';
-import { spacing } from '../../theme';
+import { iconSizes, spacing } from '../../theme';
 
 export interface Statistic extends IconAppearance {
   label: string;
@@ -22,7 +22,7 @@ export function StatCard({ icon, tone, label, value, caption }: Statistic): Reac
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <View style={styles.valueRow}>
-        <Icon name={icon} tone={tone} size={20} />
+        <Icon name={icon} tone={tone} size={iconSizes.md} />
         <AppText variant="count" tone={tone}>
           {value}
         </AppText>
@@ -38,7 +38,13 @@ export function StatCard({ icon, tone, label, value, caption }: Statistic): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.sm },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+  },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RunProgress } from '../../store';
-import { createThemedStyles, radii } from '../../theme';
+import { createThemedStyles, radii, sizes } from '../../theme';
 
 /** Green for the items that passed or do not apply, then red for those that failed. */
 export function RunProgressBar({ progress }: { progress: RunProgress }): ReactElement {
@@ -29,7 +29,7 @@ export function RunProgressBar({ progress }: { progress: RunProgress }): ReactEl
 const useStyles = createThemedStyles(({ tones }) => ({
   track: {
     flexDirection: 'row',
-    height: 8,
+    height: sizes.progressBar,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.background,

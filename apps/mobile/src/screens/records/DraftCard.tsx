@@ -58,5 +58,5 @@ export function DraftCard({ draft, onDelete }: DraftCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  deleteButton: { position: 'absolute', end: spacing.xs, bottom: 2 },
+  deleteButton: { position: 'absolute', end: spacing.xs, bottom: spacing.xxs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, getRecordAppearance, IconDisc } from '../../components';
 import { useIsNarrowWindow } from '../../hooks';
 import type { RecordKind } from '../../store';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 interface RecordCardProps {
   kind: RecordKind | undefined;
@@ -14,8 +14,6 @@ interface RecordCardProps {
   trailing?: ReactNode;
   onPress?: () => void;
 }
-
-const ICON_SIZE = 44;
 
 /** The layout that every kind of record has in a list. */
 export function RecordCard({
@@ -30,7 +28,7 @@ export function RecordCard({
   return (
     <Card onPress={onPress}>
       <View style={styles.header}>
-        <IconDisc {...getRecordAppearance(kind)} size={ICON_SIZE} />
+        <IconDisc {...getRecordAppearance(kind)} />
         <View style={styles.content}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
@@ -52,6 +50,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  indentedChips: { marginStart: ICON_SIZE + spacing.md },
+  indentedChips: { marginStart: sizes.iconDisc + spacing.md },
   trailing: { flexGrow: 1, alignItems: 'flex-end' },
 });

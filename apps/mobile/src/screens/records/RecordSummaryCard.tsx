@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components';
-import { spacing } from '../../theme';
+import { cardSpacing, spacing } from '../../theme';
 import { SyncFailureNotice } from '../sync/SyncFailureNotice';
 import { SyncStateLabel } from '../sync/SyncStateLabel';
 
@@ -28,7 +28,7 @@ export function RecordSummaryCard({
         <SyncStateLabel recordId={recordId} />
       </View>
       <View>
-        <AppText selectable role="heading" variant="heading" style={styles.title}>
+        <AppText selectable role="heading" variant="recordTitle">
           {title}
         </AppText>
         {details !== undefined && (
@@ -44,7 +44,7 @@ export function RecordSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { gap: cardSpacing.gap },
   states: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { fontSize: 20, lineHeight: 26 },
 });

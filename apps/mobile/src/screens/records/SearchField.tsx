@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '../../components';
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  iconSizes,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 
 interface SearchFieldProps {
   value: string;
@@ -17,7 +25,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactEle
   const { colors } = useTheme();
   return (
     <View style={styles.field}>
-      <Icon name="search" size={20} tone="neutral" />
+      <Icon name="search" size={iconSizes.md} tone="neutral" />
       <TextInput
         autoFocus
         role="searchbox"

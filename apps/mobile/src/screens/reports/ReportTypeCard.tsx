@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconDisc, RECORD_APPEARANCE } from '../../components';
 import { useTerms } from '../../i18n';
-import { spacing } from '../../theme';
+import { iconSizes, spacing } from '../../theme';
 
 interface ReportTypeCardProps {
   type: ReportType;
@@ -23,7 +23,7 @@ export function ReportTypeCard({ type, onPress }: ReportTypeCardProps): ReactEle
           {t(`reports.typeDescriptions.${type}`)}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} />
+      <Icon name="chevron-forward" size={iconSizes.sm} />
     </Card>
   );
 }

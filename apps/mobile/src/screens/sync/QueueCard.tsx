@@ -4,6 +4,7 @@ import { Card } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectHasRefusedWrite } from '../../store';
 import { isUploadItem } from '../../sync/queueItem';
+import { cardSpacing } from '../../theme';
 import { QueueCardButtons, type ConfirmationRequest } from './QueueCardButtons';
 import { QueueCardHeader } from './QueueCardHeader';
 import { QueueCardNotice } from './QueueCardNotice';
@@ -37,5 +38,5 @@ export const QueueCard = memo(function QueueCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { gap: cardSpacing.gap },
 });

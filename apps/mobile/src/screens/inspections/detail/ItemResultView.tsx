@@ -37,7 +37,7 @@ export function ItemResultView({ item }: { item: ItemResult }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.sm, paddingVertical: 2 },
+  item: { gap: spacing.sm, paddingVertical: spacing.xxs },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import {
   updateAnswerNote,
   type RootState,
 } from '../../../store';
-import { sizes } from '../../../theme';
+import { cardSpacing, sizes } from '../../../theme';
 import { useMediaSources } from '../../media/attachment/useMediaSources';
 import { RaiseActionButton } from '../RaiseActionButton';
 import { AnswerMedia } from './AnswerMedia';
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    marginTop: -10,
-    marginBottom: -14,
+    marginTop: -cardSpacing.gap,
+    marginBottom: -cardSpacing.paddingVertical,
   },
 });

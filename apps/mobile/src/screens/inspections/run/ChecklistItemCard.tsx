@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { AppText, Card } from '../../../components';
 import { useAppDispatch, useAppSelector, useDevice } from '../../../hooks';
 import { answerChecklistItem, selectRunAnswers } from '../../../store';
-import { spacing } from '../../../theme';
+import { cardSpacing, spacing } from '../../../theme';
 import { AnswerActionList } from '../AnswerActionList';
 import { AnswerDetails } from './AnswerDetails';
 import { ResultButtons } from './ResultButtons';
@@ -70,5 +70,5 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, marginTop: spacing.md, marginHorizontal: spacing.lg },
+  card: { gap: cardSpacing.gap, marginTop: spacing.md, marginHorizontal: spacing.lg },
 });

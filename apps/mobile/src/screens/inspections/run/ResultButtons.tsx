@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable, AppText, Icon } from '../../../components';
 import { useIsNarrowWindow } from '../../../hooks';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, iconSizes, radii, sizes, spacing, useTheme } from '../../../theme';
 import { RESULT_APPEARANCE } from '../resultAppearance';
 
 interface ResultButtonsProps {
@@ -38,7 +38,7 @@ export function ResultButtons({ label, value, onChange }: ResultButtonsProps): R
         ]}
       >
         <View style={styles.content}>
-          {!isNarrowWindow && <Icon name={icon} size={18} color={color} />}
+          {!isNarrowWindow && <Icon name={icon} size={iconSizes.sm} color={color} />}
           <AppText variant="bodyStrong" style={{ color }}>
             {t(`inspections.result.${result}`)}
           </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable, Icon } from '../../../components';
-import { mediaColors, sizes } from '../../../theme';
+import { iconSizes, mediaColors, sizes } from '../../../theme';
 import type { CameraSettings } from './cameraSettings';
 
 interface FlashSwitchProps {
@@ -27,7 +27,7 @@ export function FlashSwitch({ settings, onSettingsChange }: FlashSwitchProps): R
       <Icon
         name={isFlashOn ? 'flash' : 'flash-off'}
         color={isFlashOn ? mediaColors.selected : mediaColors.foreground}
-        size={24}
+        size={iconSizes.xl}
       />
     </AppPressable>
   );

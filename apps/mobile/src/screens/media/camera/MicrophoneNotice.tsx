@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable, AppText, Icon } from '../../../components';
 import { useDevice } from '../../../hooks';
-import { mediaColors, radii, sizes, spacing } from '../../../theme';
+import { iconSizes, mediaColors, radii, sizes, spacing } from '../../../theme';
 
 export function MicrophoneNotice(): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   return (
     <AppPressable onPress={() => openSettings()} style={styles.notice}>
-      <Icon name="mic-off" color={mediaColors.selected} size={20} />
+      <Icon name="mic-off" color={mediaColors.selected} size={iconSizes.md} />
       <AppText variant="captionStrong" style={styles.message}>
         {t('media.camera.microphoneDenied')}
       </AppText>
-      <Icon name="chevron-forward" color={mediaColors.foreground} size={18} />
+      <Icon name="chevron-forward" color={mediaColors.foreground} size={iconSizes.sm} />
     </AppPressable>
   );
 }

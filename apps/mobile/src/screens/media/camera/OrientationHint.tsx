@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../../components';
-import { mediaColors, radii, spacing } from '../../../theme';
+import { iconSizes, mediaColors, radii, spacing } from '../../../theme';
 
 /**
  * On Android, expo-camera takes a video's rotation from the portrait-locked display instead of the
@@ -13,7 +13,7 @@ export function OrientationHint(): ReactElement | null {
   if (Platform.OS !== 'android') return null;
   return (
     <View style={styles.hint}>
-      <Icon name="phone-portrait-outline" color={mediaColors.selected} size={20} />
+      <Icon name="phone-portrait-outline" color={mediaColors.selected} size={iconSizes.md} />
       <AppText variant="captionStrong" style={styles.message}>
         {t('media.camera.holdUpright')}
       </AppText>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppPressable } from '../../../components';
-import { mediaColors, radii } from '../../../theme';
+import { DISABLED_OPACITY, mediaColors, radii } from '../../../theme';
 
 interface ShutterButtonProps {
   mode: MediaKind;
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   },
   videoDisc: { backgroundColor: mediaColors.record },
   stopSquare: { width: 30, height: 30, borderRadius: 7 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

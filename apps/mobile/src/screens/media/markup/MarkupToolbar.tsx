@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable, AppText, Icon, type IconName } from '../../../components';
 import {
+  iconSizes,
   markupColors,
   mediaColors,
   radii,
@@ -57,7 +58,7 @@ export function MarkupToolbar({ value, onChange }: MarkupToolbarProps): ReactEle
               onPress={() => onChange({ ...value, tool })}
               style={[styles.toolButton, isSelected && styles.selectedToolButton]}
             >
-              <Icon name={icon} color={color} size={18} />
+              <Icon name={icon} color={color} size={iconSizes.sm} />
               <AppText variant="label" style={{ color }}>
                 {t(`media.markup.tool.${tool}`)}
               </AppText>

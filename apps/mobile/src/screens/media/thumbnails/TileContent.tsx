@@ -23,6 +23,12 @@ export function TileContent({ tone, label, children }: TileContentProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, padding: spacing.xs },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    padding: spacing.xs,
+  },
   label: { textAlign: 'center' },
 });

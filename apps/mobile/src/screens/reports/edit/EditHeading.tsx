@@ -16,5 +16,5 @@ export function EditHeading({ title, message }: { title: string; message: string
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2, marginBottom: spacing.xs },
+  heading: { gap: spacing.xxs, marginBottom: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { AppPressable, ConfirmDialog, Icon } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectDraft, selectDraftRecordMedia } from '../../../store';
-import { mediaColors, radii, sizes, spacing } from '../../../theme';
+import { iconSizes, mediaColors, radii, sizes, spacing } from '../../../theme';
 import { DraftMediaField } from '../../media';
 import { formatMediaLabel } from '../../media/display/mediaItem';
 import { MediaThumbnail } from '../../media/thumbnails/MediaThumbnail';
@@ -47,7 +47,7 @@ export function ReportMediaField({ draftId, onRemove }: ReportMediaFieldProps): 
             style={styles.removeButton}
           >
             <View style={styles.removeIcon}>
-              <Icon name="close" size={18} color={mediaColors.foreground} />
+              <Icon name="close" size={iconSizes.sm} color={mediaColors.foreground} />
             </View>
           </AppPressable>
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Icon } from '../../../components';
 import { joinDetails, useTerms } from '../../../i18n';
-import { spacing, useTheme } from '../../../theme';
+import { iconSizes, spacing, useTheme } from '../../../theme';
 import { formatCoordinates, type ReportLocation } from './coordinates';
 import type { LocationRequestStatus } from './useLocationRequest';
 
@@ -12,8 +12,6 @@ interface LocationCardProps {
   status: LocationRequestStatus;
   onEdit: () => void;
 }
-
-const ICON_SIZE = 22;
 
 export function LocationCard({ location, status, onEdit }: LocationCardProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +45,6 @@ export function LocationCard({ location, status, onEdit }: LocationCardProps): R
         <Icon
           name={location ? 'location' : 'location-outline'}
           tone={location ? 'success' : 'neutral'}
-          size={ICON_SIZE}
         />
       )}
       <View accessible aria-live="polite" style={styles.text}>
@@ -75,6 +72,6 @@ const styles = StyleSheet.create({
     paddingStart: 14,
     paddingEnd: spacing.sm,
   },
-  spinner: { width: ICON_SIZE },
+  spinner: { width: iconSizes.lg },
   text: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon } from '../../../components';
-import { spacing } from '../../../theme';
+import { iconSizes, spacing } from '../../../theme';
 import type { SeverityRating } from './findRating';
 import { SeverityRow } from './SeverityRow';
 
@@ -20,7 +20,7 @@ export function SeverityCard({ rating, onPress }: SeverityCardProps): ReactEleme
       <SeverityRow
         rating={rating}
         placeholder={t('reports.severity.set')}
-        trailing={onPress && <Icon name="chevron-forward" size={18} />}
+        trailing={onPress && <Icon name="chevron-forward" size={iconSizes.sm} />}
       />
     </Card>
   );

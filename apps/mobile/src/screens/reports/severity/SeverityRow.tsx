@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ListRow } from '../../../components';
-import { radii, spacing, useTheme } from '../../../theme';
+import { radii, sizes, spacing, useTheme } from '../../../theme';
 import type { SeverityRating } from './findRating';
 import { getRatingColors } from './getRatingColors';
 
@@ -35,7 +35,7 @@ function ScoreBadge({ rating }: Pick<SeverityRowProps, 'rating'>): ReactElement 
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {rating === null ? (
-        <Icon name="grid" color={foreground} size={22} />
+        <Icon name="grid" color={foreground} />
       ) : (
         <AppText
           aria-label={t('reports.severity.riskScore', { score: rating.score })}
@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 44,
-    minHeight: 44,
+    minWidth: sizes.iconDisc,
+    minHeight: sizes.iconDisc,
     padding: spacing.xs,
     borderRadius: radii.input,
   },
