@@ -82,7 +82,7 @@ export function ReasonSheet({
         autoFocus
         schema={noteSchema}
         label={t('forms.reason.label')}
-        hint={t('forms.reason.required')}
+        hint={t('forms.required')}
         error={hasSubmitted && reason === undefined ? t('forms.reason.missing') : undefined}
         value={text}
         onChangeText={changeText}

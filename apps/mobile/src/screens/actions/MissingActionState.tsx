@@ -14,7 +14,7 @@ export function MissingActionState(): ReactElement {
       tone="neutral"
       title={t('actions.detail.missingTitle', { action: getInlineTerm('action') })}
       message={t('actions.detail.missingMessage')}
-      action={{ label: t('actions.detail.goBack'), onPress: navigation.goBack }}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
     />
   );
 }

@@ -16,7 +16,7 @@ export function useDueStatus(action: CorrectiveAction): DueStatus {
   const { formatDate } = useFormatters();
   const count = countOverdueDays(action, useToday());
   return {
-    dueText: t('actions.due', { date: formatDate(action.due_date, { isInline: true }) }),
-    overdueText: count > 0 ? t('actions.daysOverdue', { count }) : null,
+    dueText: t('common.due', { date: formatDate(action.due_date, { isInline: true }) }),
+    overdueText: count > 0 ? t('common.daysOverdue', { count }) : null,
   };
 }

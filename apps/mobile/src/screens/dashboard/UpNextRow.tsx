@@ -64,9 +64,9 @@ function useSubtitle(item: RecordItem): { subtitle: string; subtitleTone?: Tone 
     case 'due': {
       const count = countDaysSince(item.dueDate, today);
       if (count > 0)
-        return { subtitle: t('dashboard.upNext.overdue', { count }), subtitleTone: 'danger' };
+        return { subtitle: t('common.daysOverdue', { count }), subtitleTone: 'danger' };
       const date = formatDate(item.dueDate, { isInline: true });
-      return { subtitle: joinDetails([siteName, t('dashboard.upNext.due', { date })]) };
+      return { subtitle: joinDetails([siteName, t('common.due', { date })]) };
     }
     case 'unactioned_failure': {
       const values = { count: item.itemCount, action: getInlineTerm('action') };

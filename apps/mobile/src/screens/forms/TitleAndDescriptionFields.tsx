@@ -27,7 +27,7 @@ export function TitleAndDescriptionFields({
             submitBehavior="blurAndSubmit"
             schema={titleSchema}
             label={t('reports.form.title')}
-            hint={t('reports.form.required')}
+            hint={t('forms.required')}
             placeholder={titlePlaceholder}
             enterKeyHint="done"
             value={field.value}
@@ -45,7 +45,7 @@ export function TitleAndDescriptionFields({
             multiline
             schema={descriptionSchema}
             label={t('reports.form.description')}
-            hint={t('reports.form.optional')}
+            hint={t('forms.optional')}
             value={field.value}
             onChangeText={field.onChange}
           />

@@ -35,7 +35,7 @@ export function InspectionCard({ inspection }: { inspection: Inspection }): Reac
     if (completed_at !== null) return formatTimeOrDate(completed_at);
     if (scheduled_for === null) return t('inspections.adHoc');
     const date = formatDate(scheduled_for, { isInline: true });
-    return t(status === 'cancelled' ? 'inspections.wasDue' : 'inspections.due', { date });
+    return t(status === 'cancelled' ? 'inspections.wasDue' : 'common.due', { date });
   }
 
   return (

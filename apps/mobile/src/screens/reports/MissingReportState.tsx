@@ -11,7 +11,7 @@ export function MissingReportState(): ReactElement {
       icon="document-outline"
       title={t('reportDetail.missing.title')}
       message={t('reportDetail.missing.message')}
-      action={{ label: t('reportDetail.missing.action'), onPress: navigation.goBack }}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
     />
   );
 }

@@ -79,7 +79,7 @@ export function CompletionForm({ initialDraft }: CompletionFormProps): ReactElem
         multiline
         schema={noteSchema}
         label={t('actions.completion.note')}
-        hint={t('actions.form.required')}
+        hint={t('forms.required')}
         placeholder={t('actions.completion.notePlaceholder')}
         value={field.value}
         error={fieldState.error?.message}

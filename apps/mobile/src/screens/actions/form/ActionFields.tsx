@@ -30,7 +30,7 @@ export function ActionFields({ form, isLinked, savedDueDate }: ActionFieldsProps
           <UserSelectField
             module="actions"
             label={t('actions.form.owner')}
-            hint={t('actions.form.required')}
+            hint={t('forms.required')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -44,7 +44,7 @@ export function ActionFields({ form, isLinked, savedDueDate }: ActionFieldsProps
         render={({ field, fieldState }) => (
           <DueDateField
             label={t('actions.form.dueDate')}
-            hint={t('actions.form.required')}
+            hint={t('forms.required')}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}

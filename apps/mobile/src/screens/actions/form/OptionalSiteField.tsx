@@ -23,7 +23,7 @@ export function OptionalSiteField({ value, onChange }: OptionalSiteFieldProps): 
   return (
     <SelectField
       label={getTerm('site')}
-      hint={t('actions.form.optional')}
+      hint={t('forms.optional')}
       options={[{ value: NO_SITE, label: noSiteLabel }, ...siteOptions]}
       value={value ?? NO_SITE}
       onChange={(siteId) => onChange(siteId === NO_SITE ? null : siteId)}

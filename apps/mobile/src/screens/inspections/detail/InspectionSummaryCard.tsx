@@ -22,7 +22,7 @@ export function InspectionSummaryCard({ inspection }: { inspection: Inspection }
   const run = useAppSelector((state) => selectOpenRun(state, id));
   const cancelReason = status_events.find(({ transition }) => transition === 'cancel')?.reason;
   const dueText =
-    scheduled_for && t('inspections.due', { date: formatDate(scheduled_for, { isInline: true }) });
+    scheduled_for && t('common.due', { date: formatDate(scheduled_for, { isInline: true }) });
   return (
     <RecordSummaryCard
       recordId={id}

@@ -22,7 +22,7 @@ export function MissingInspection({ inspectionId }: { inspectionId: string }): R
       icon="clipboard-outline"
       title={t('inspections.detail.missingTitle', { inspection: getInlineTerm('inspection') })}
       message={t('inspections.detail.missingMessage')}
-      action={{ label: t('inspections.detail.goBack'), onPress: navigation.goBack }}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
     />
   );
 }

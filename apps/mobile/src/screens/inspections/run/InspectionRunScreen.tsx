@@ -39,7 +39,7 @@ export function InspectionRunScreen({
         icon="clipboard-outline"
         title={t('inspections.run.missingTitle')}
         message={t('inspections.run.missingMessage')}
-        action={{ label: t('inspections.detail.goBack'), onPress: navigation.goBack }}
+        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
       />
     );
   }

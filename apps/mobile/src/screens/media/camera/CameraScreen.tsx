@@ -52,7 +52,7 @@ export function CameraScreen({ navigation, route }: RootStackScreenProps<'Camera
           message={t('media.camera.deniedMessage')}
           action={{
             icon: 'settings-outline',
-            label: t('media.camera.openSettings'),
+            label: t('common.openSettings'),
             onPress: openSettings,
           }}
         />

@@ -27,7 +27,7 @@ export function AnswerField({ field, index }: AnswerFieldProps): ReactElement {
   const text = typeof value === 'string' ? value : '';
   const fieldProps = {
     label: field.label,
-    hint: t(field.required ? 'reports.form.required' : 'reports.form.optional'),
+    hint: t(field.required ? 'forms.required' : 'forms.optional'),
     error: controller.fieldState.error?.message,
   };
   const choiceProps = { ...fieldProps, value, onChange, isClearable: !field.required };

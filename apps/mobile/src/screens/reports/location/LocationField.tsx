@@ -69,7 +69,7 @@ export function LocationField({
           <Notice
             tone="neutral"
             message={t('reports.location.deniedMessage')}
-            action={{ label: t('reports.location.openSettings'), onPress: openSettings }}
+            action={{ label: t('common.openSettings'), onPress: openSettings }}
           />
         )}
         <Button

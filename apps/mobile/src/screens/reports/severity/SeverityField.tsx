@@ -43,7 +43,7 @@ export function SeverityField({
   return (
     <FormField
       label={t('reports.severity.title')}
-      hint={t('reports.form.optional')}
+      hint={t('forms.optional')}
       error={fieldState.error?.message}
     >
       <SeverityCard rating={findRating(matrix, field.value)} onPress={openSheet} />

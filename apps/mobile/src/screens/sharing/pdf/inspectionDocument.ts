@@ -50,7 +50,7 @@ function formatResultSummary({ t, formatDate }: DocumentContext, inspection: Ins
       t(`sharing.pdf.total.${result}`, { count: counts[result] }),
     ),
     kind === 'ad_hoc' && t('inspections.adHoc'),
-    scheduled_for && t('inspections.due', { date: formatDate(scheduled_for) }),
+    scheduled_for && t('common.due', { date: formatDate(scheduled_for) }),
   ]);
 }
 

@@ -55,7 +55,7 @@ export function renderActions(
       formatReference(action.id),
       getSourceLabel?.(action),
       findUserName(context, action.owner_id),
-      t('actions.due', { date: formatDate(action.due_date) }),
+      t('common.due', { date: formatDate(action.due_date) }),
     ]);
     const isWorkDone = status !== 'reopened' && completion_note !== null;
     return html`<tr>
