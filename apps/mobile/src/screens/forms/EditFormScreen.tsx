@@ -53,7 +53,13 @@ export function EditFormScreen<Values extends FieldValues>({
       <FormScreen submitCount={submitCount} header={header} footer={saveButton}>
         {children}
       </FormScreen>
-      <UnsavedChangesDialog hasChanges={isDirty && !isSaved} />
+      <UnsavedChangesDialog
+        hasChanges={isDirty && !isSaved}
+        title={t('forms.unsaved.title')}
+        message={t('forms.unsaved.message')}
+        confirmLabel={t('forms.unsaved.discard')}
+        cancelLabel={t('forms.unsaved.keep')}
+      />
     </>
   );
 }

@@ -1,12 +1,21 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../../components';
 
-/** Asks before the user leaves a form that has changes and no draft, by any button or gesture. */
-export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
-  const { t } = useTranslation();
+interface UnsavedChangesDialogProps {
+  hasChanges: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Asks before the user leaves a screen that has changes and no draft, by any button or gesture. */
+export function UnsavedChangesDialog({
+  hasChanges,
+  ...textProps
+}: UnsavedChangesDialogProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -19,10 +28,7 @@ export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): R
   return (
     <ConfirmDialog
       isVisible
-      title={t('forms.unsaved.title')}
-      message={t('forms.unsaved.message')}
-      confirmLabel={t('forms.unsaved.discard')}
-      cancelLabel={t('forms.unsaved.keep')}
+      {...textProps}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

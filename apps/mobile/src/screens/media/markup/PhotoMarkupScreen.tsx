@@ -1,14 +1,15 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, ConfirmDialog, IconButton } from '../../../components';
+import { AppText, Button, IconButton } from '../../../components';
 import type { Size } from '../../../device/media/MediaDevices';
 import { useAppDispatch, useDevice } from '../../../hooks';
 import type { RootStackScreenProps } from '../../../navigation/types';
 import { useAutoGoBack } from '../../../navigation/useAutoGoBack';
 import { getLocalFileUri } from '../../../store';
 import { mediaColors, sizes, spacing } from '../../../theme';
+import { UnsavedChangesDialog } from '../../forms/UnsavedChangesDialog';
 import { FullScreenLayout } from '../fullScreen/FullScreenLayout';
 import { MarkupCanvas } from './MarkupCanvas';
 import { MarkupToolbar } from './MarkupToolbar';
@@ -28,14 +29,12 @@ export function PhotoMarkupScreen({
   const [photoSize, setPhotoSize] = useState<Size | null>(null);
   const [strokeStyle, setStrokeStyle] = useState<StrokeStyle>({ tool: 'pen', colorName: 'red' });
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const { status, startSave, storeCopy, handleSaveError } = useMarkupSave(draftId, photo.id);
   const hasStrokes = strokes.length > 0;
   const isEditing = status === 'editing';
 
-  usePreventRemove(hasStrokes && status !== 'saved', ({ data }) => {
-    if (isEditing) setLeaveAction(data.action);
-  });
+  // Leaving would unmount the compositor before it has rendered the copy.
+  usePreventRemove(status === 'saving', () => undefined);
 
   useAutoGoBack(status === 'saved');
 
@@ -87,17 +86,13 @@ export function PhotoMarkupScreen({
           <StrokeLayer strokes={strokes} photoSize={photoSize} />
         </PhotoCompositor>
       )}
-      {leaveAction && (
-        <ConfirmDialog
-          isVisible
-          title={t('media.markup.discardTitle')}
-          message={t('media.markup.discardMessage')}
-          confirmLabel={t('media.markup.discard')}
-          cancelLabel={t('media.markup.keepEditing')}
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <UnsavedChangesDialog
+        hasChanges={hasStrokes && isEditing}
+        title={t('media.markup.discardTitle')}
+        message={t('media.markup.discardMessage')}
+        confirmLabel={t('media.markup.discard')}
+        cancelLabel={t('media.markup.keepEditing')}
+      />
     </FullScreenLayout>
   );
 }
