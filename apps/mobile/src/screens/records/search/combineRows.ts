@@ -37,7 +37,8 @@ export function combineRows({
     // Opening an older record caches it, which must not move its row.
     return (onDemandIds.includes(id) && matchingRows.find((row) => row.id === id)) || [];
   });
-  if (olderRows.length === 0) return matchingRows;
+  // A page can hold only cached records, and FlashList repeats onEndReached only for a new array.
+  if (olderRows.length === 0) return [...matchingRows];
 
   const olderIds = new Set(olderRows.map(({ id }) => id));
   const recentRows = matchingRows.filter(({ id }) => !olderIds.has(id));
