@@ -1,5 +1,6 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { PHONE_SIZE } from '../../../dev/preview/phoneMetrics';
+import { DISABLED_FEATURES } from './disabledFeatures';
 import { findChromium } from './findChromium';
 
 export function getLaunchOptions(): LaunchOptions {
@@ -8,6 +9,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // A generated test pattern and tone replace the camera and the microphone.
       '--use-fake-device-for-media-stream',
     ],
