@@ -1,9 +1,7 @@
 import type { CorrectiveAction, Report } from '@toeboard/shared';
 import type { FakeBackend } from '../../dev/fake-backend';
-import { seedReport } from './jest/recordFixtures';
-import { getUserId, seedAction } from './workFixtures';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './durations';
+import { getUserId, seedAction, seedReport } from './workFixtures';
 
 function buildClosedFields(ageDays: number) {
   const timestamp = new Date(Date.now() - ageDays * DAY_MS).toISOString();

@@ -21,7 +21,7 @@ import { CONSTRUCTION_TENANT, DEMO_USERS, type TenantFile, type UserInput } from
 import type { FakeBackend } from '../../dev/fake-backend';
 import type { FakePhone } from '../../dev/fakes/runtime';
 import { generateId } from './builders/ids';
-import { buildUserContext } from './jest/recordFixtures';
+import { buildUserContext } from './workFixtures';
 
 export const CHECKLIST_NAME = 'Hoist check';
 export const FAIL_NOTE = 'Hook latch is broken';

@@ -5,16 +5,17 @@ import {
   type ActionPatch,
   type CorrectiveAction,
   type Inspection,
+  type Report,
+  type RuleContext,
 } from '@toeboard/shared';
 import {
   answerChecklistItem,
   startInspectionRun,
   type AppThunk,
 } from '../../apps/mobile/src/store';
-import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../dev/demo';
+import { CONSTRUCTION_TENANT, DEMO_USERS, type UserInput } from '../../dev/demo';
 import type { FakeBackend } from '../../dev/fake-backend';
-import { buildInspection, generateId } from './builders';
-import { buildUserContext } from './jest/recordFixtures';
+import { buildInspection, buildReport, generateId } from './builders';
 
 export const ACTION_TITLE = 'Fit toe board on level 3';
 
@@ -29,6 +30,29 @@ export function getUserId(backend: FakeBackend, userName: keyof typeof DEMO_USER
 export function getScaffoldChecklist(backend: FakeBackend) {
   const { checklists } = backend.getTenantConfig(CONSTRUCTION_TENANT.slug);
   return checklists.find(({ key }) => key === 'scaffold')!;
+}
+
+export function buildUserContext(
+  backend: FakeBackend,
+  user: UserInput = DEMO_USERS.worker,
+): RuleContext {
+  return {
+    actor: backend.getUser(user.email),
+    config: backend.getTenantConfig(user.tenantSlug),
+    now: new Date().toISOString(),
+    generateId,
+  };
+}
+
+/** Stores a report by `author` on the backend. By default it is a near miss in review. */
+export function seedReport(
+  backend: FakeBackend,
+  overrides: Partial<Report> = {},
+  author?: UserInput,
+) {
+  const record = buildReport(buildUserContext(backend, author), overrides);
+  backend.seedRecord({ table: 'reports', record });
+  return record;
 }
 
 /** Stores an action that the demo supervisor raised for the demo worker, due today. */
@@ -47,7 +71,7 @@ export function seedAction(backend: FakeBackend, overrides: Partial<CorrectiveAc
 }
 
 /** Stores a scaffold inspection for the demo worker, due today. */
-export function seedInspection(backend: FakeBackend, overrides: Partial<Inspection> = {}) {
+export function seedScaffoldInspection(backend: FakeBackend, overrides: Partial<Inspection> = {}) {
   const record = buildInspection(buildUserContext(backend), {
     checklist_id: getScaffoldChecklist(backend).id,
     scheduled_for: getDateFromToday(0),
@@ -58,7 +82,7 @@ export function seedInspection(backend: FakeBackend, overrides: Partial<Inspecti
 }
 
 /** Starts a run of a scaffold inspection and passes one item. */
-export function startAnsweredRun(inspection: Inspection): AppThunk<Promise<void>> {
+export function startScaffoldRun(inspection: Inspection): AppThunk<Promise<void>> {
   return (dispatch) =>
     dispatch(answerChecklistItem(dispatch(startInspectionRun(inspection)), 'ladder', 'pass'));
 }

@@ -14,9 +14,11 @@ import {
   type RootState,
   type Runtime,
 } from '../../apps/mobile/src/store';
+import { waitUntil } from '../../apps/mobile/src/store/waitUntil';
 import { FakePhone } from '../../dev/fakes/runtime';
 import { createBlobMediaFile } from '../../dev/fakes/runtime/createBlobMediaFile';
 import { buildReportInput } from '../support/builders';
+import { requireStore } from '../support/requireStore';
 
 interface Account {
   url: string;
@@ -43,9 +45,7 @@ export class ConnectedApp {
   }
 
   get store(): AppStore {
-    const snapshot = this.runtime.getSnapshot();
-    if (snapshot.status !== 'signed_in') throw new Error(`runtime status is ${snapshot.status}`);
-    return snapshot.store;
+    return requireStore(this.runtime);
   }
 
   /** Kills the app without letting it save, and launches it again. */
@@ -55,18 +55,12 @@ export class ConnectedApp {
   }
 
   waitForState(predicate: (state: RootState) => boolean): Promise<void> {
-    const { store } = this;
     return new Promise((resolve, reject) => {
       const timeoutError = new Error(`${predicate} is false after ${STATE_TIMEOUT_MS} ms`);
       const timer = setTimeout(reject, STATE_TIMEOUT_MS, timeoutError);
-      const unsubscribe = store.subscribe(checkState);
-      function checkState(): void {
-        if (!predicate(store.getState())) return;
-        clearTimeout(timer);
-        unsubscribe();
-        resolve();
-      }
-      checkState();
+      void waitUntil(this.store, predicate)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
     });
   }
 
@@ -79,7 +73,7 @@ export class ConnectedApp {
     const file = createBlobMediaFile(await openAsBlob(path));
     const { files } = this.phone;
     files.openMediaFile = async (relativePath) => (files.documents.has(relativePath) ? file : null);
-    const uri = files.createTemporaryFile(new Uint8Array(), { sizeBytes: blob.size });
+    const uri = files.createTemporaryFile(new Uint8Array(), { sizeBytes: file.sizeBytes });
     return { uri, kind: 'video' };
   }
 

@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { requestSync, selectIsSyncIdle, selectQueueItems } from '../../apps/mobile/src/store';
 import { FakeClock } from '../../dev/fakes/runtime';
+import { HOUR_MS } from '../support/durations';
 import { startFaultProxy, type ProxyFault } from '../support/faultProxy';
-import { HOUR_MS } from '../support/runtime';
 import { startTestServer, type TestServer } from '../support/server';
 import { createTestTenant, getReport } from '../support/server/testTenant';
 import { ConnectedApp } from './ConnectedApp';

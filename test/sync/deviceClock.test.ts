@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { FakeClock } from '../../dev/fakes/runtime';
-import { DAY_MS } from '../support/runtime';
+import { DAY_MS } from '../support/durations';
 import { startTestServer, type TestServer } from '../support/server';
 import { createTestTenant, getReport } from '../support/server/testTenant';
 import { ConnectedApp } from './ConnectedApp';

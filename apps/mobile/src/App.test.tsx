@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../dev/demo';
 import { createDemoBackend } from '../../../dev/fake-backend';
 import { FakeClock, FakePhone } from '../../../dev/fakes/runtime';
+import { DAY_MS } from '../../../test/support/durations';
 import { pressButton, renderApp, waitForTabTransition } from '../../../test/support/jest';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('App', () => {
   it('opens offline on a cached session', async () => {

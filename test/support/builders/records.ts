@@ -1,8 +1,8 @@
 import {
+  buildRecordBase,
   createReport,
   type CorrectiveAction,
   type Inspection,
-  type RecordBase,
   type Report,
   type ReportInput,
   type RuleContext,
@@ -36,27 +36,13 @@ export function buildReport(context: RuleContext, overrides: Partial<Report> = {
   };
 }
 
-function buildRecordBase({ actor, now }: RuleContext): RecordBase {
-  return {
-    id: generateId(),
-    tenant_id: actor.tenant_id,
-    status_version: 0,
-    created_at: now,
-    received_at: now,
-    updated_at: now,
-    media: [],
-    status_events: [],
-    field_changes: [],
-  };
-}
-
 /** An open action that `context.actor` raised and owns. */
 export function buildAction(
   context: RuleContext,
   overrides: Partial<CorrectiveAction> = {},
 ): CorrectiveAction {
   return {
-    ...buildRecordBase(context),
+    ...buildRecordBase(generateId(), context.now, context),
     source_type: 'none',
     source_id: null,
     site_id: null,
@@ -79,7 +65,7 @@ export function buildInspection(
   overrides: Partial<Inspection> = {},
 ): Inspection {
   return {
-    ...buildRecordBase(context),
+    ...buildRecordBase(generateId(), context.now, context),
     checklist_id: context.config.checklists[0]!.id,
     checklist_version: 1,
     site_id: context.config.sites[0]!.id,

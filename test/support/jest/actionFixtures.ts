@@ -1,14 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { applyTransition, type ActionTransition, type CorrectiveAction } from '@toeboard/shared';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../apps/mobile/src/components';
-import { requestSync } from '../../../apps/mobile/src/store';
 import type { UserInput } from '../../../dev/demo';
 import type { FakeBackend } from '../../../dev/fake-backend';
-import { ACTION_TITLE } from '../workFixtures';
+import { ACTION_TITLE, buildUserContext } from '../workFixtures';
 import { openTab, pressButton } from './interactions';
-import { buildUserContext } from './recordFixtures';
-import { renderApp, type RenderedApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 const table = 'corrective_actions';
 
@@ -42,22 +37,9 @@ export function seedEdit(backend: FakeBackend, changes: Partial<CorrectiveAction
   backend.seedRecord({ table, record: { ...findServerAction(backend)!, ...changes, updated_at } });
 }
 
-export async function refreshApp(app: RenderedApp) {
-  await app.dispatch(requestSync());
-  await app.waitForSync();
-}
-
 export async function openAction(backend: FakeBackend, user: UserInput) {
   const app = await renderApp({ backend, user });
   await openTab('Records');
   await pressButton(new RegExp(ACTION_TITLE));
   return app;
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function waitForDoubleTapGuard() {
-  await act(() => setTimeout(DOUBLE_TAP_INTERVAL_MS + 1));
 }

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import type { Inspection } from '@toeboard/shared';
-import { requestSync, type RunConflict } from '../../../apps/mobile/src/store';
+import type { RunConflict } from '../../../apps/mobile/src/store';
 import { DEMO_USERS } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
 import {
@@ -38,10 +38,6 @@ export async function pressInspectionCard() {
   await pressButton(new RegExp(`^${CHECKLIST_NAME}`));
 }
 
-export async function pressRadio(name: string) {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
-}
-
 export async function openRun(itemCount = 3) {
   const context = await openInspectionsTab({ itemCount });
   await pressInspectionCard();
@@ -71,6 +67,5 @@ export async function receiveConflict(
   conflict: RunConflict,
 ) {
   await act(async () => seedConflict(app.backend, inspection, conflict));
-  await app.dispatch(requestSync());
-  await app.waitForSync();
+  await app.syncNow();
 }

@@ -1,11 +1,17 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../apps/mobile/src/App';
-import { selectIsSyncIdle, type AppStore, type AppThunk } from '../../../apps/mobile/src/store';
+import {
+  requestSync,
+  selectIsSyncIdle,
+  type AppStore,
+  type AppThunk,
+} from '../../../apps/mobile/src/store';
 import { DEMO_USERS, type UserInput } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
 import { createFakeDevice, type FakeDevice } from '../../../dev/fakes/device/createFakeDevice';
 import { FakePhone } from '../../../dev/fakes/runtime';
 import { generateId } from '../builders/ids';
+import { requireStore } from '../requireStore';
 import { waitForTabTransition } from './interactions';
 
 export interface RenderAppOptions {
@@ -33,9 +39,7 @@ export async function renderApp({
   activePhones.push(phone);
 
   function getStore(): AppStore {
-    const snapshot = runtime.getSnapshot();
-    if (snapshot.status === 'signed_in') return snapshot.store;
-    throw new Error(`runtime status must be signed_in, received ${snapshot.status}`);
+    return requireStore(runtime);
   }
 
   async function waitForSync() {
@@ -48,6 +52,11 @@ export async function renderApp({
   /** Runs a store command, for arranging state without going through its screen. */
   async function dispatch<Result>(command: AppThunk<Result>): Promise<Awaited<Result>> {
     return await act(async () => await getStore().dispatch(command));
+  }
+
+  async function syncNow() {
+    await act(async () => getStore().dispatch(requestSync()));
+    await waitForSync();
   }
 
   async function setAirplaneMode(isEnabled: boolean) {
@@ -75,5 +84,15 @@ export async function renderApp({
   await runtime.start();
   if (user) await runtime.signIn(user);
   await mountApp();
-  return { backend, phone, device, getStore, dispatch, waitForSync, setAirplaneMode, restartApp };
+  return {
+    backend,
+    phone,
+    device,
+    getStore,
+    dispatch,
+    waitForSync,
+    syncNow,
+    setAirplaneMode,
+    restartApp,
+  };
 }

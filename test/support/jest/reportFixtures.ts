@@ -1,11 +1,13 @@
+import type { MediaKind, ReportInput } from '@toeboard/shared';
 import {
+  attachDraftMedia,
   flushDrafts,
   selectConfig,
   startReportDraft,
   submitReportDraft,
   updateReportDraft,
 } from '../../../apps/mobile/src/store';
-import { buildReportInput } from '../builders/records';
+import { buildMediaBytes, buildReportInput } from '../builders';
 import type { RenderedApp } from './renderApp';
 
 /** Stores a near-miss draft without opening the form, and returns its id. */
@@ -16,11 +18,29 @@ export async function createDraft(app: RenderedApp, title: string) {
   return draftId;
 }
 
-/** Submits a near miss without opening the form, and returns its id. */
-export async function enqueueReport(app: RenderedApp, title: string) {
-  const draftId = await createDraft(app, title);
-  const config = selectConfig(app.getStore().getState())!;
-  await app.dispatch(submitReportDraft(draftId, buildReportInput(config, { title })));
-  await app.waitForSync();
+interface ReportOptions extends Partial<ReportInput> {
+  mediaKinds?: MediaKind[];
+  mediaSizeBytes?: number;
+}
+
+/** Submits a report without opening the form, and returns its id. */
+export async function enqueueReportWithoutWaiting(
+  app: RenderedApp,
+  { mediaKinds = [], mediaSizeBytes = 1024, ...overrides }: ReportOptions,
+) {
+  const input = buildReportInput(selectConfig(app.getStore().getState())!, overrides);
+  const draftId = await app.dispatch(startReportDraft(input.type));
+  for (const kind of mediaKinds) {
+    const uri = app.phone.files.createTemporaryFile(buildMediaBytes(kind, mediaSizeBytes));
+    await app.dispatch(attachDraftMedia(draftId, { uri, kind }));
+  }
+  await app.dispatch(submitReportDraft(draftId, input));
   return draftId;
+}
+
+/** Also waits until nothing more can be sent. */
+export async function enqueueReport(app: RenderedApp, title: string) {
+  const reportId = await enqueueReportWithoutWaiting(app, { title });
+  await app.waitForSync();
+  return reportId;
 }

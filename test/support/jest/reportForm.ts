@@ -1,20 +1,11 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import type { TemplateField } from '@toeboard/shared';
 import type { LocationResult } from '../../../apps/mobile/src/device/location/LocationProvider';
-import { requestSync } from '../../../apps/mobile/src/store';
 import { CONSTRUCTION_TENANT, type TenantFile } from '../../../dev/demo';
-import { pressButton } from './interactions';
+import { enterText, pressButton } from './interactions';
 import { renderApp, type RenderedApp } from './renderApp';
 
 export const REPORT_TITLE = 'Coupler fell from level 3';
-
-export async function enterText(label: string, text: string) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
-export async function pressRadio(name: string) {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
-}
 
 export async function setLocationResult(app: RenderedApp, result: LocationResult) {
   await act(async () => app.device.location.setResult(result));
@@ -23,8 +14,7 @@ export async function setLocationResult(app: RenderedApp, result: LocationResult
 /** Changes the demo tenant on the backend, and lets the app refresh its configuration. */
 export async function changeTenant(app: RenderedApp, changes: Partial<TenantFile>) {
   app.backend.applyTenant({ ...CONSTRUCTION_TENANT, ...changes });
-  await app.dispatch((dispatch) => dispatch(requestSync()));
-  await app.waitForSync();
+  await app.syncNow();
 }
 
 export async function changeNearMissTemplate(app: RenderedApp, fields: TemplateField[]) {

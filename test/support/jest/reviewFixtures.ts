@@ -2,11 +2,10 @@ import { act } from '@testing-library/react-native';
 import { applyTransition, type Report, type ReportTransition } from '@toeboard/shared';
 import { DEMO_USERS, type UserInput } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
-import { refreshApp } from './actionFixtures';
-import { openTab, pressButton } from './interactions';
-import { buildUserContext, seedReport } from './recordFixtures';
+import { buildUserContext, seedReport } from '../workFixtures';
+import { enterText, openTab, pressButton, pressRadio } from './interactions';
 import { renderApp, type RenderedApp } from './renderApp';
-import { enterText, pressRadio, REPORT_TITLE } from './reportForm';
+import { REPORT_TITLE } from './reportForm';
 
 export const REJECTION_REASON = 'Say which bay it fell from.';
 
@@ -48,7 +47,7 @@ export async function openReport(user: UserInput, backend = createReviewBackend(
 /** Delivers a colleague's transition while the screen is open. */
 export async function receiveTransition(app: RenderedApp, transition: TransitionName) {
   await act(async () => seedReportTransition(app.backend, transition));
-  await refreshApp(app);
+  await app.syncNow();
 }
 
 export async function rejectReport(reason: string) {

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import type { MediaKind, ReportPatch } from '@toeboard/shared';
 import { onTestFinished } from 'vitest';
 import {
   attachDraftMedia,
   enqueueUpdate,
+  requestSync,
   selectConfig,
   selectQueueItems,
   selectSyncState,
@@ -18,22 +18,13 @@ import { DEMO_USERS, type UserInput } from '../../../dev/demo';
 import { createDemoBackend, type FakeBackend } from '../../../dev/fake-backend';
 import { FakeClock, FakePhone } from '../../../dev/fakes/runtime';
 import { buildMediaBytes } from '../builders';
+import { requireStore } from '../requireStore';
+import { flushPromises } from './promises';
 
 interface DraftOptions {
   title?: string;
   media?: MediaKind[];
   mediaSizeBytes?: number;
-}
-
-/** The fakes use no real timers, so one turn of the event loop completes all pending work. */
-export async function flushPromises() {
-  await setImmediate();
-}
-
-export function createDeferred() {
-  let resolve!: () => void;
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
 }
 
 /** The real runtime on a fake phone, a fake backend and a fake clock, without any screen. */
@@ -51,9 +42,7 @@ export class HeadlessApp {
   }
 
   get store(): AppStore {
-    const snapshot = this.runtime.getSnapshot();
-    if (snapshot.status !== 'signed_in') throw new Error(`runtime status is ${snapshot.status}`);
-    return snapshot.store;
+    return requireStore(this.runtime);
   }
 
   get state(): RootState {
@@ -93,6 +82,11 @@ export class HeadlessApp {
 
   async setForeground(isForeground: boolean) {
     this.phone.setForeground(isForeground);
+    await flushPromises();
+  }
+
+  async syncNow() {
+    this.store.dispatch(requestSync());
     await flushPromises();
   }
 

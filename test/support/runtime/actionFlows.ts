@@ -8,7 +8,8 @@ import {
 } from '../../../apps/mobile/src/store';
 import { DEMO_USERS } from '../../../dev/demo';
 import { buildMediaBytes } from '../builders';
-import { flushPromises, type HeadlessApp } from './HeadlessApp';
+import type { HeadlessApp } from './HeadlessApp';
+import { flushPromises } from './promises';
 
 type Overrides = Partial<ActionDraftValues>;
 

@@ -1,5 +1,2 @@
 export * from './HeadlessApp';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export * from './promises';

@@ -1,12 +1,7 @@
-import { requestSync, selectRunAnswers } from '../../../apps/mobile/src/store';
+import { selectRunAnswers } from '../../../apps/mobile/src/store';
 import { DEMO_USERS } from '../../../dev/demo';
 import { applyChecklist, seedInspection } from '../inspectionFixtures';
-import { flushPromises, startSignedInApp, type HeadlessApp } from './HeadlessApp';
-
-export async function refreshApp(app: HeadlessApp) {
-  app.store.dispatch(requestSync());
-  await flushPromises();
-}
+import { startSignedInApp, type HeadlessApp } from './HeadlessApp';
 
 /** Signs `user` in, with a three-item inspection that is assigned to them and due today. */
 export async function startAppWithInspection(user = DEMO_USERS.worker) {
@@ -15,7 +10,7 @@ export async function startAppWithInspection(user = DEMO_USERS.worker) {
   const inspection = seedInspection(app.backend, {
     assignee_id: app.backend.getUser(user.email).id,
   });
-  await refreshApp(app);
+  await app.syncNow();
   return { app, inspection };
 }
 

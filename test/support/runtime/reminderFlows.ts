@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { RECONCILE_DELAY_MS } from '../../../apps/mobile/src/reminders/reminderSaga';
 import { getDateFromToday, seedAction } from '../workFixtures';
-import { flushPromises, startSignedInApp, type HeadlessApp } from './HeadlessApp';
-import { refreshApp } from './inspectionFlows';
+import { startSignedInApp, type HeadlessApp } from './HeadlessApp';
+import { flushPromises } from './promises';
 
 export const DUE_DATE = getDateFromToday(2);
 export const DUE_TIME_MS = dayjs(DUE_DATE).hour(7).valueOf();
@@ -12,7 +12,7 @@ export function waitForReconciliation(app: HeadlessApp) {
 }
 
 export async function refreshReminders(app: HeadlessApp) {
-  await refreshApp(app);
+  await app.syncNow();
   await waitForReconciliation(app);
 }
 

@@ -8,6 +8,7 @@ import { FORMAT_VERSION } from '../../../apps/mobile/src/storage/rowFormat';
 import { retryRecordItems, selectQueueItems } from '../../../apps/mobile/src/store';
 import { FakeClock, FakePhone } from '../../../dev/fakes/runtime';
 import { buildTenantFile } from '../../support/builders';
+import { requireStore } from '../../support/requireStore';
 import {
   createEveryDraftKind,
   queueActionWork,
@@ -64,9 +65,7 @@ async function captureFixture(): Promise<PhoneStateFixture> {
   const phone = new FakePhone({ backend, clock });
   const runtime = phone.launchApp();
   await runtime.signIn({ email: SUPERVISOR_EMAIL, password: FIXTURE_PASSWORD });
-  const snapshot = runtime.getSnapshot();
-  assert(snapshot.status === 'signed_in');
-  const work = new SampleWork(snapshot.store, phone);
+  const work = new SampleWork(requireStore(runtime), phone);
 
   await createEveryDraftKind(work);
   const syncedReportId = await work.submitReport('Guard rail loose');

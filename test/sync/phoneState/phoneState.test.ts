@@ -8,7 +8,8 @@ import {
   selectUnreadableWorkCount,
 } from '../../../apps/mobile/src/store';
 import { FakeClock } from '../../../dev/fakes/runtime';
-import { DAY_MS, HeadlessApp } from '../../support/runtime';
+import { DAY_MS } from '../../support/durations';
+import { HeadlessApp } from '../../support/runtime';
 import { createBackend, FIXTURE_DIRECTORY, restorePhone, type PhoneStateFixture } from './fixture';
 
 const FORMAT_VERSIONS = Array.from({ length: FORMAT_VERSION }, (_value, index) => index + 1);

@@ -1,8 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { DAY_MS } from '../../../../test/support/durations';
 import { useToday } from './useToday';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('useToday', () => {
   beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T23:59:58') }));

@@ -3,15 +3,19 @@ import { DEMO_USERS } from '../../../../dev/demo';
 import { createDemoBackend } from '../../../../dev/fake-backend';
 import {
   enqueueReport,
+  enterText,
   pressButton,
   renderApp,
+  waitForDoubleTapGuard,
   waitForTabTransition,
   type RenderedApp,
 } from '../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../test/support/jest/actionFixtures';
-import { seedReport } from '../../../../test/support/jest/recordFixtures';
-import { enterText, openReportForm } from '../../../../test/support/jest/reportForm';
-import { seedAction, seedInspection } from '../../../../test/support/workFixtures';
+import { openReportForm } from '../../../../test/support/jest/reportForm';
+import {
+  seedAction,
+  seedReport,
+  seedScaffoldInspection,
+} from '../../../../test/support/workFixtures';
 
 const ACTION_DESCRIPTION = 'East edge is open above the walkway.';
 
@@ -60,7 +64,7 @@ it('opens the record of a reminder', async () => {
 
 it.each([
   ['My open actions', seedAction],
-  ['Inspections due', seedInspection],
+  ['Inspections due', seedScaffoldInspection],
 ])('opens %s for a reminder of several records', async (title, seedWork) => {
   const backend = createDemoBackend();
   seedWork(backend);

@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { QUARRY_USERS } from '../../../../dev/demo';
-import { openTab, pressButton, renderApp } from '../../../../test/support/jest';
-import { enterText, pressRadio } from '../../../../test/support/jest/reportForm';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '../../../../test/support/jest';
 import { darkTheme } from '../theme/colors';
 
 async function choosePreference(rowTitle: 'Theme' | 'Language', optionName: string) {

@@ -9,19 +9,23 @@ import { DEMO_USERS } from '../../../../dev/demo';
 import { createDemoBackend } from '../../../../dev/fake-backend';
 import { FakeClock } from '../../../../dev/fakes/runtime';
 import { buildInspection, generateId } from '../../../../test/support/builders';
+import { MINUTE_MS } from '../../../../test/support/durations';
 import {
   applyChecklist,
   deleteCachedRecord,
   seedInspection,
 } from '../../../../test/support/inspectionFixtures';
-import { buildUserContext, seedReport } from '../../../../test/support/jest/recordFixtures';
-import { HeadlessApp, MINUTE_MS, startSignedInApp } from '../../../../test/support/runtime';
-import { refreshApp } from '../../../../test/support/runtime/inspectionFlows';
+import { HeadlessApp, startSignedInApp } from '../../../../test/support/runtime';
 import {
   listDeliveredTitles,
   runBackgroundLaunch,
 } from '../../../../test/support/runtime/reminderFlows';
-import { getUserId, seedAction } from '../../../../test/support/workFixtures';
+import {
+  buildUserContext,
+  getUserId,
+  seedAction,
+  seedReport,
+} from '../../../../test/support/workFixtures';
 import { listNewWorkReminders } from './newWork';
 
 const table = 'corrective_actions';
@@ -37,7 +41,7 @@ async function startAppInBackground(user = DEMO_USERS.worker) {
 async function startAppWithSeenAction(overrides: Partial<CorrectiveAction> = {}) {
   const app = await startSignedInApp();
   const record = seedAction(app.backend, overrides);
-  await refreshApp(app);
+  await app.syncNow();
   await app.setForeground(false);
   return { app, record };
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createDemoBackend } from '../../../../dev/fake-backend';
 import { buildAction, buildInspection } from '../../../../test/support/builders';
-import { buildUserContext } from '../../../../test/support/jest/recordFixtures';
+import { buildUserContext } from '../../../../test/support/workFixtures';
 import type { PendingWork } from './pendingWork';
 import { planReminders } from './planReminders';
 

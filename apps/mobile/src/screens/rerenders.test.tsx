@@ -1,12 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MEBIBYTE } from '@toeboard/shared';
 import { DEMO_USERS } from '../../../../dev/demo';
 import { createDemoBackend } from '../../../../dev/fake-backend';
-import { openTab, pressButton, renderApp } from '../../../../test/support/jest';
-import { typeText, waitForDoubleTapGuard } from '../../../../test/support/jest/actionFixtures';
+import {
+  enqueueReportWithoutWaiting,
+  openTab,
+  pressButton,
+  renderApp,
+  waitForDoubleTapGuard,
+} from '../../../../test/support/jest';
 import { openRun, pressResults } from '../../../../test/support/jest/inspectionScreens';
-import { seedReport, submitReport } from '../../../../test/support/jest/recordFixtures';
 import { openReportForm } from '../../../../test/support/jest/reportForm';
+import { seedReport } from '../../../../test/support/workFixtures';
 import { selectActiveItem } from '../store';
 import { drainActions } from '../store/slices/drainSlice';
 
@@ -28,8 +33,8 @@ function listRerenders(change: () => void) {
 
 /** The first keystroke also changes the save status and the draft's buttons. */
 function listKeystrokeRerenders(label: string) {
-  typeText(label, 'Loose boar');
-  return listRerenders(() => typeText(label, 'Loose board'));
+  fireEvent.changeText(screen.getByLabelText(label), 'Loose boar');
+  return listRerenders(() => fireEvent.changeText(screen.getByLabelText(label), 'Loose board'));
 }
 
 async function mountEveryTab() {
@@ -73,8 +78,8 @@ it('re-renders no card or heading when an upload progresses', async () => {
     type: 'delay',
     until: new Promise(() => undefined),
   });
-  await submitReport(app, { mediaKinds: ['video'], mediaSizeBytes: 2 * MEBIBYTE });
-  await submitReport(app, { mediaKinds: ['photo'] });
+  await enqueueReportWithoutWaiting(app, { mediaKinds: ['video'], mediaSizeBytes: 2 * MEBIBYTE });
+  await enqueueReportWithoutWaiting(app, { mediaKinds: ['photo'] });
   const store = app.getStore();
   const itemId = selectActiveItem(store.getState())!.id;
 

@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
-import {
-  createDeferred,
-  DAY_MS,
-  flushPromises,
-  startSignedInApp,
-} from '../../../../test/support/runtime';
+import { DAY_MS } from '../../../../test/support/durations';
+import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { selectConfig, selectRecords } from '.';
 
 const { worker, supervisor } = DEMO_USERS;

@@ -1,13 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
-import {
-  createDeferred,
-  DAY_MS,
-  flushPromises,
-  HOUR_MS,
-  MINUTE_MS,
-  startSignedInApp,
-} from '../../../../test/support/runtime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../test/support/durations';
+import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { requestSync, retryRecordItems, selectQueuedRecordCount, selectReport } from '../store';
 
 const SERVER_ERROR = { type: 'status', status: 500 } as const;

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../dev/demo';
-import { flushPromises, HOUR_MS, startSignedInApp } from '../../../../test/support/runtime';
+import { HOUR_MS } from '../../../../test/support/durations';
+import { flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { raiseAction } from '../../../../test/support/runtime/actionFlows';
 import {
   enqueueUpdate,

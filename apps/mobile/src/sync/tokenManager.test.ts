@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../dev/demo';
-import {
-  createDeferred,
-  flushPromises,
-  HOUR_MS,
-  startSignedInApp,
-} from '../../../../test/support/runtime';
+import { HOUR_MS } from '../../../../test/support/durations';
+import { createDeferred, flushPromises, startSignedInApp } from '../../../../test/support/runtime';
 import { getRemoteMediaRequest, selectSessionEndReason } from '../store';
 
 const UNAUTHORIZED = { type: 'status', status: 401 } as const;

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { HOUR_MS } from '../../../../../test/support/durations';
 import { LOCATION_TIMEOUT_MS } from './LocationProvider';
 import { nativeLocationProvider } from './nativeLocationProvider';
 
@@ -15,7 +16,6 @@ jest.useFakeTimers();
 const location = jest.mocked(Location);
 const GRANTED = { granted: true } as Location.LocationPermissionResponse;
 const NOT_GRANTED = { granted: false } as Location.LocationPermissionResponse;
-const HOUR_MS = 3_600_000;
 let isWatching: boolean;
 
 beforeEach(() => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   enqueueReport,
+  enterText,
   openTab,
   pressButton,
   renderApp,
@@ -8,7 +9,6 @@ import {
   type RenderedApp,
 } from '../../../../../test/support/jest';
 import {
-  enterText,
   openReportForm,
   REPORT_TITLE,
   resumeDraft,

@@ -15,8 +15,8 @@ import {
   getDateFromToday,
   getUserId,
   seedAction,
-  seedInspection,
-  startAnsweredRun,
+  seedScaffoldInspection,
+  startScaffoldRun,
 } from '../../../../../test/support/workFixtures';
 import { lightTheme } from '../../theme/colors';
 
@@ -83,7 +83,7 @@ describe('count tiles', () => {
   it('count overdue inspections and those due within 7 days', async () => {
     const backend = createDemoBackend();
     for (const dayCount of [-1, 7, 8])
-      seedInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
+      seedScaffoldInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
 
     await renderApp({ backend });
 
@@ -199,9 +199,9 @@ describe('Up next', () => {
 
   it('resumes an unfinished run', async () => {
     const backend = createDemoBackend();
-    const inspection = seedInspection(backend);
+    const inspection = seedScaffoldInspection(backend);
     const app = await renderApp({ backend });
-    await app.dispatch(startAnsweredRun(inspection));
+    await app.dispatch(startScaffoldRun(inspection));
 
     await pressButton(/In progress · 1 answer/);
 

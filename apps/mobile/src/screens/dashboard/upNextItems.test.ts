@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { generateId } from '../../../../../test/support/builders';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   flushPromises,
   startSignedInApp,
@@ -11,8 +10,9 @@ import {
   getDateFromToday,
   getUserId,
   seedAction,
-  seedInspection,
-  startAnsweredRun,
+  seedReport,
+  seedScaffoldInspection,
+  startScaffoldRun,
 } from '../../../../../test/support/workFixtures';
 import { answerChecklistItem, startInspectionRun } from '../../store';
 import { selectUpNextItems } from './upNextItems';
@@ -36,7 +36,7 @@ function seedFailedInspection({ backend }: HeadlessApp) {
     result: 'fail',
     note: 'Not tied',
   } as const;
-  seedInspection(backend, {
+  seedScaffoldInspection(backend, {
     id,
     status: 'completed',
     completed_at: new Date().toISOString(),
@@ -49,7 +49,7 @@ describe('selectUpNextItems', () => {
   it('puts returned work first, then unfinished work, then work that is due', async () => {
     const app = await startSignedInApp();
     seedAction(app.backend, { due_date: getDateFromToday(-3) });
-    await app.store.dispatch(startAnsweredRun(seedInspection(app.backend)));
+    await app.store.dispatch(startScaffoldRun(seedScaffoldInspection(app.backend)));
     await app.createDraft();
     seedAction(app.backend, { status: 'reopened' });
     seedReport(app.backend, { status: 'rejected' });
@@ -70,7 +70,7 @@ describe('selectUpNextItems', () => {
     const app = await startSignedInApp();
     const expectedRecords = [
       seedAction(app.backend, { due_date: getDateFromToday(-2) }),
-      seedInspection(app.backend, { scheduled_for: getDateFromToday(-1) }),
+      seedScaffoldInspection(app.backend, { scheduled_for: getDateFromToday(-1) }),
       seedAction(app.backend, { due_date: getDateFromToday(1) }),
     ];
 
@@ -98,7 +98,7 @@ describe('selectUpNextItems', () => {
   it("omits other users' rejected reports and inspections", async () => {
     const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
     seedReport(app.backend, { status: 'rejected' });
-    seedInspection(app.backend);
+    seedScaffoldInspection(app.backend);
 
     expect(await listReasons(app)).toEqual([]);
   });
@@ -122,8 +122,8 @@ describe('selectUpNextItems', () => {
 
   it('returns the same array after a further answer in a run', async () => {
     const app = await startSignedInApp();
-    const inspection = seedInspection(app.backend);
-    await app.store.dispatch(startAnsweredRun(inspection));
+    const inspection = seedScaffoldInspection(app.backend);
+    await app.store.dispatch(startScaffoldRun(inspection));
     const previousItems = await listItems(app);
 
     const runId = app.store.dispatch(startInspectionRun(inspection));

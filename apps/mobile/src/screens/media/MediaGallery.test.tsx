@@ -11,7 +11,6 @@ import {
   generateId,
 } from '../../../../../test/support/builders';
 import { createDraft, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
-import { refreshApp } from '../../../../../test/support/jest/actionFixtures';
 import {
   openInspectionsTab,
   pressInspectionCard,
@@ -209,7 +208,7 @@ it("shows an inspection answer's pending photo that arrives while the viewer is 
       media: [{ ...photo, upload_state }],
     };
     await act(async () => app.backend.seedRecord({ table: 'inspections', record }));
-    await refreshApp(app);
+    await app.syncNow();
   }
   await receiveResult('pending');
   await pressInspectionCard();

@@ -10,8 +10,8 @@ import {
 } from '../../../../../test/support/jest';
 import {
   seedAction,
-  seedInspection,
-  startAnsweredRun,
+  seedScaffoldInspection,
+  startScaffoldRun,
 } from '../../../../../test/support/workFixtures';
 import { startActionCompletion, updateDraftValues } from '../../store';
 
@@ -72,9 +72,9 @@ describe('sign-out', () => {
 
   it('names an unfinished run that would be lost', async () => {
     const backend = createDemoBackend();
-    const inspection = seedInspection(backend);
+    const inspection = seedScaffoldInspection(backend);
     const app = await renderApp({ backend });
-    await app.dispatch(startAnsweredRun(inspection));
+    await app.dispatch(startScaffoldRun(inspection));
 
     await requestSignOut();
 

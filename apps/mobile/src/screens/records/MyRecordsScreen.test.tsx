@@ -11,11 +11,11 @@ import {
   selectOption,
   type RenderAppOptions,
 } from '../../../../../test/support/jest';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   getDateFromToday,
   seedAction,
-  seedInspection,
+  seedReport,
+  seedScaffoldInspection,
 } from '../../../../../test/support/workFixtures';
 import { startActionDraft, updateDraftValues } from '../../store';
 
@@ -79,7 +79,7 @@ describe('My records', () => {
   it('lists actions and inspections with their status', async () => {
     const backend = createDemoBackend();
     seedAction(backend, { title: 'Replace sling', due_date: getDateFromToday(-1) });
-    seedInspection(backend, { status: 'cancelled' });
+    seedScaffoldInspection(backend, { status: 'cancelled' });
 
     await renderMyRecords({ backend });
 

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { DEMO_USERS, QUARRY_USERS } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { pressButton, renderApp } from '../../../../../test/support/jest';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   getDateFromToday,
   seedAction,
-  seedInspection,
+  seedReport,
+  seedScaffoldInspection,
 } from '../../../../../test/support/workFixtures';
 
 describe('the list behind a Dashboard count', () => {
@@ -53,7 +53,7 @@ describe('the list behind a Dashboard count', () => {
   it('lists only the inspections that are overdue or due within 7 days', async () => {
     const backend = createDemoBackend();
     for (const dayCount of [-1, 7, 8])
-      seedInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
+      seedScaffoldInspection(backend, { scheduled_for: getDateFromToday(dayCount) });
     await renderApp({ backend });
 
     await pressButton(/^Inspections due/);

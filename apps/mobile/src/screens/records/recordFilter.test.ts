@@ -1,18 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { buildAction } from '../../../../../test/support/builders';
-import { buildUserContext, seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   flushPromises,
   startSignedInApp,
   type HeadlessApp,
 } from '../../../../../test/support/runtime';
 import {
+  buildUserContext,
   getDateFromToday,
   getUserId,
   seedAction,
-  seedInspection,
-  startAnsweredRun,
+  seedReport,
+  seedScaffoldInspection,
+  startScaffoldRun,
 } from '../../../../../test/support/workFixtures';
 import { selectConfig } from '../../store';
 import { recordActions } from '../../store/slices/recordsSlice';
@@ -40,7 +41,7 @@ async function startAppWithEachKind() {
   seedReport(app.backend, { type: 'incident', severity_label: 'High' });
   seedReport(app.backend, { type: 'observation', status: 'approved' }, DEMO_USERS.office);
   seedAction(app.backend, { due_date: getDateFromToday(-1) });
-  seedInspection(app.backend, { scheduled_for: getDateFromToday(-1) });
+  seedScaffoldInspection(app.backend, { scheduled_for: getDateFromToday(-1) });
   return app;
 }
 
@@ -113,13 +114,13 @@ describe('order', () => {
   it('places an inspection by its completion time, and a future one last', async () => {
     const app = await startSignedInApp();
     const expectedRecords = [
-      seedInspection(app.backend, {
+      seedScaffoldInspection(app.backend, {
         status: 'completed',
         created_at: '2020-01-01T00:00:00.000Z',
         completed_at: new Date().toISOString(),
       }),
       seedReport(app.backend, { created_at: '2021-01-01T00:00:00.000Z' }),
-      seedInspection(app.backend, { scheduled_for: getDateFromToday(1) }),
+      seedScaffoldInspection(app.backend, { scheduled_for: getDateFromToday(1) }),
     ];
 
     expect(await listRows(app)).toMatchObject(expectedRecords.map(({ id }) => ({ id })));
@@ -127,8 +128,11 @@ describe('order', () => {
 
   it('places a cancelled future inspection after the planned ones', async () => {
     const app = await startSignedInApp();
-    seedInspection(app.backend, { status: 'cancelled', scheduled_for: getDateFromToday(1) });
-    seedInspection(app.backend, { scheduled_for: getDateFromToday(2) });
+    seedScaffoldInspection(app.backend, {
+      status: 'cancelled',
+      scheduled_for: getDateFromToday(1),
+    });
+    seedScaffoldInspection(app.backend, { scheduled_for: getDateFromToday(2) });
 
     expect((await listRows(app)).map((row) => row.status)).toEqual(['planned', 'cancelled']);
   });
@@ -143,7 +147,7 @@ describe('an unfinished run', () => {
     async (status, expectedStatuses) => {
       const app = await startSignedInApp();
 
-      await app.store.dispatch(startAnsweredRun(seedInspection(app.backend, { status })));
+      await app.store.dispatch(startScaffoldRun(seedScaffoldInspection(app.backend, { status })));
 
       expect((await listRows(app)).map((row) => row.status)).toEqual(expectedStatuses);
     },

@@ -4,8 +4,7 @@ import { createDemoBackend, type FakeBackend } from '../../../../../dev/fake-bac
 import { FakePhone } from '../../../../../dev/fakes/runtime';
 import { generateId } from '../../../../../test/support/builders';
 import { enqueueReport, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
-import { seedAction } from '../../../../../test/support/workFixtures';
+import { seedAction, seedReport } from '../../../../../test/support/workFixtures';
 import type { NotificationPermission } from '../../store';
 
 const OFFER_TITLE = 'Get reminders';

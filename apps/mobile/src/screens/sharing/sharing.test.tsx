@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { openTab, pressButton, renderApp, selectOption } from '../../../../../test/support/jest';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
+import { seedReport } from '../../../../../test/support/workFixtures';
 
 async function openRecords() {
   const backend = createDemoBackend();

@@ -1,6 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { enqueueReport, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
-import { submitReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  enqueueReport,
+  enqueueReportWithoutWaiting,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/jest';
 
 const TITLE = 'Loose board';
 
@@ -16,7 +21,7 @@ async function confirmDiscard() {
 async function renderDialogForUnsentReport() {
   const app = await renderApp();
   await app.setAirplaneMode(true);
-  await submitReport(app, { title: TITLE, mediaKinds: ['photo', 'photo', 'video'] });
+  await enqueueReportWithoutWaiting(app, { title: TITLE, mediaKinds: ['photo', 'photo', 'video'] });
   await openDiscardDialog();
   return app;
 }
@@ -24,7 +29,7 @@ async function renderDialogForUnsentReport() {
 async function renderDialogForFailedPhoto() {
   const app = await renderApp();
   app.backend.injectFault('uploadMedia', { type: 'status', status: 413 });
-  await submitReport(app, { title: TITLE, mediaKinds: ['photo', 'photo'] });
+  await enqueueReportWithoutWaiting(app, { title: TITLE, mediaKinds: ['photo', 'photo'] });
   await app.waitForSync();
   await openDiscardDialog();
 }

@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { MEBIBYTE } from '@toeboard/shared';
-import { enqueueReport, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
-import { submitReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  enqueueReport,
+  enqueueReportWithoutWaiting,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/jest';
 import { flushDrafts, retryRecordItems, selectActiveItem } from '../../store';
 import { drainActions } from '../../store/slices/drainSlice';
 import { FAILED_ATTEMPT_COUNT } from '../../sync/retryPolicy';
@@ -18,7 +23,7 @@ describe('a card in the Sync queue', () => {
   it('shows the progress of an upload', async () => {
     const app = await renderSyncScreen();
     app.backend.injectFault('uploadMediaResumable', STALLED_REQUEST);
-    await submitReport(app, { mediaKinds: ['video'], mediaSizeBytes: 2 * MEBIBYTE });
+    await enqueueReportWithoutWaiting(app, { mediaKinds: ['video'], mediaSizeBytes: 2 * MEBIBYTE });
     const store = app.getStore();
     const itemId = selectActiveItem(store.getState())!.id;
 
@@ -68,7 +73,7 @@ describe('a card in the Sync queue', () => {
   it('names the fields of a validation refusal by their labels', async () => {
     const app = await renderSyncScreen();
 
-    await submitReport(app, {
+    await enqueueReportWithoutWaiting(app, {
       type: 'incident',
       answers: { work_stopped: false, immediate_action: 'None' },
     });
@@ -80,7 +85,7 @@ describe('a card in the Sync queue', () => {
     const app = await renderSyncScreen();
     app.backend.injectFault('uploadMedia', { type: 'status', status: 413 });
 
-    await submitReport(app, { mediaKinds: ['photo'] });
+    await enqueueReportWithoutWaiting(app, { mediaKinds: ['photo'] });
 
     expect(
       await screen.findByText(
@@ -153,8 +158,8 @@ describe('Send first', () => {
   it("delivers a report that waits behind another record's video", async () => {
     const app = await renderSyncScreen();
     app.backend.injectFault('uploadMediaResumable', STALLED_REQUEST, Infinity);
-    await submitReport(app, { title: 'Loose board', mediaKinds: ['video'] });
-    await submitReport(app, { title: 'Cut hand' });
+    await enqueueReportWithoutWaiting(app, { title: 'Loose board', mediaKinds: ['video'] });
+    await enqueueReportWithoutWaiting(app, { title: 'Cut hand' });
 
     await pressButton('Send first: Cut hand');
 
@@ -165,7 +170,7 @@ describe('Send first', () => {
   it('delivers a report that waits behind its own video', async () => {
     const app = await renderSyncScreen();
     app.backend.injectFault('uploadMediaResumable', STALLED_REQUEST, Infinity);
-    await submitReport(app, { title: 'Cut hand', mediaKinds: ['video'] });
+    await enqueueReportWithoutWaiting(app, { title: 'Cut hand', mediaKinds: ['video'] });
 
     await pressButton('Send first: Cut hand');
 

@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { buildReportInput, generateId } from '../../../../../test/support/builders';
-import { enqueueReport, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
-import { buildUserContext, submitReport } from '../../../../../test/support/jest/recordFixtures';
+import {
+  enqueueReport,
+  enqueueReportWithoutWaiting,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/jest';
+import { buildUserContext } from '../../../../../test/support/workFixtures';
 import { enqueueItems } from '../../store';
 import type { QueueOperation } from '../../sync/queueItem';
 
@@ -19,7 +25,7 @@ describe('Sync queue list', () => {
   it('shows a report and its media as one item', async () => {
     const app = await renderApp();
     await app.setAirplaneMode(true);
-    await submitReport(app, { mediaKinds: ['photo', 'photo', 'video'] });
+    await enqueueReportWithoutWaiting(app, { mediaKinds: ['photo', 'photo', 'video'] });
 
     await openTab('Sync');
 
@@ -84,7 +90,10 @@ describe('Sync queue list', () => {
   it('opens a queued report from its card', async () => {
     const app = await renderApp();
     await app.setAirplaneMode(true);
-    await submitReport(app, { title: 'Loose board', description: 'Third lift, east side.' });
+    await enqueueReportWithoutWaiting(app, {
+      title: 'Loose board',
+      description: 'Third lift, east side.',
+    });
     await openTab('Sync');
 
     await pressButton(/^Loose board/);

@@ -9,13 +9,13 @@ import {
   renderApp,
   type RenderedApp,
 } from '../../../../../test/support/jest';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   getDateFromToday,
   getScaffoldChecklist,
   getUserId,
   seedAction,
-  seedInspection,
+  seedReport,
+  seedScaffoldInspection,
 } from '../../../../../test/support/workFixtures';
 import {
   answerChecklistItem,
@@ -104,7 +104,7 @@ describe('a change whose record is no longer cached', () => {
 describe('a refused Finish', () => {
   it('can be sent as an ad hoc inspection', async () => {
     const backend = createDemoBackend();
-    const inspection = seedInspection(backend);
+    const inspection = seedScaffoldInspection(backend);
     const app = await renderApp({ backend });
     await app.setAirplaneMode(true);
     const runId = await app.dispatch(startInspectionRun(inspection));
@@ -112,7 +112,7 @@ describe('a refused Finish', () => {
       await app.dispatch(answerChecklistItem(runId, item.id, 'pass'));
     }
     await app.dispatch(finishInspectionRun(runId));
-    seedInspection(backend, { ...inspection, status: 'cancelled', status_version: 1 });
+    seedScaffoldInspection(backend, { ...inspection, status: 'cancelled', status_version: 1 });
     await app.setAirplaneMode(false);
     await openTab('Sync');
 

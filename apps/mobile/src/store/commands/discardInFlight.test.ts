@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from '../../../../../test/support/durations';
 import {
   createDeferred,
   flushPromises,
-  HOUR_MS,
   startSignedInApp,
 } from '../../../../../test/support/runtime';
 import {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { flushPromises, MINUTE_MS, startSignedInApp } from '../../../../../test/support/runtime';
+import { MINUTE_MS } from '../../../../../test/support/durations';
+import { flushPromises, startSignedInApp } from '../../../../../test/support/runtime';
 import { selectDrafts, updateReportDraft } from '..';
 
 describe('a draft whose report is on the server', () => {

@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import { flushPromises, startSignedInApp } from '../../../../../test/support/runtime';
 import {
   attachPhoto,
   findServerAction,
   startFilledActionDraft,
 } from '../../../../../test/support/runtime/actionFlows';
+import { seedReport } from '../../../../../test/support/workFixtures';
 import { editActionAsDraft, enqueueTransition, selectDrafts, submitActionDraft } from '..';
 
 async function raiseActionFromReport(app) {

@@ -10,7 +10,6 @@ import { flushPromises, type HeadlessApp } from '../../../../../test/support/run
 import { attachPhoto, raiseAction } from '../../../../../test/support/runtime/actionFlows';
 import {
   getFirstAnswerId,
-  refreshApp,
   startAppWithInspection,
 } from '../../../../../test/support/runtime/inspectionFlows';
 import {
@@ -139,7 +138,7 @@ describe('sendAsAdHoc', () => {
     await finishAndReconnect(app, runId);
 
     const adHocId = await app.store.dispatch(sendAsAdHoc(inspection.id));
-    await refreshApp(app);
+    await app.syncNow();
 
     expect(selectLinkedActions(app.state, answerId)).toMatchObject([{ id: actionId }]);
     expect(selectAnswerSource(app.state, answerId)?.inspectionId).toBe(adHocId);

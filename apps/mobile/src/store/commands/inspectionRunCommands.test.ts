@@ -1,5 +1,6 @@
 import { getLocalDate, LIMITS } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../../../../test/support/durations';
 import {
   answerItems,
   applyChecklist,
@@ -7,11 +8,10 @@ import {
   listServerInspections,
   startAnsweredRun,
 } from '../../../../../test/support/inspectionFixtures';
-import { createDeferred, DAY_MS, flushPromises } from '../../../../../test/support/runtime';
+import { createDeferred, flushPromises } from '../../../../../test/support/runtime';
 import { attachPhoto } from '../../../../../test/support/runtime/actionFlows';
 import {
   getFirstAnswerId,
-  refreshApp,
   startAppWithInspection,
 } from '../../../../../test/support/runtime/inspectionFlows';
 import {
@@ -35,7 +35,7 @@ describe('startInspectionRun', () => {
   it('starts on the latest checklist version, not the scheduled one', async () => {
     const { app, inspection } = await startAppWithInspection();
     applyChecklist(app.backend, 4);
-    await refreshApp(app);
+    await app.syncNow();
 
     const runId = app.store.dispatch(startInspectionRun(inspection));
 
@@ -83,7 +83,7 @@ describe('starting again after the row of a run became unreadable', () => {
   it('counts no answer to an item that the checklist has since dropped', async () => {
     const { app, inspection } = await corruptRunRow();
     applyChecklist(app.backend, 2);
-    await refreshApp(app);
+    await app.syncNow();
 
     const runId = app.store.dispatch(startInspectionRun(inspection));
 
@@ -107,7 +107,7 @@ describe('answerChecklistItem', () => {
   it('writes no more for the last answer of 500 than for the second', async () => {
     const { app, inspection } = await startAppWithInspection();
     applyChecklist(app.backend, 500);
-    await refreshApp(app);
+    await app.syncNow();
     const runId = await app.store.dispatch(startAnsweredRun(inspection, ['pass']));
     async function measureWrite(itemId: string) {
       app.phone.durableStore.writtenLength = 0;
@@ -154,7 +154,7 @@ describe('finishInspectionRun', () => {
     const { app, inspection } = await startAppWithInspection();
     const runId = await app.store.dispatch(startAnsweredRun(inspection));
     applyChecklist(app.backend, 4);
-    await refreshApp(app);
+    await app.syncNow();
 
     await app.store.dispatch(finishInspectionRun(runId));
     await flushPromises();

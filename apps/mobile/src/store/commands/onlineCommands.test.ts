@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
 import { seedOldAction, seedOldReport } from '../../../../../test/support/archiveFixtures';
 import { startSignedInApp, type HeadlessApp } from '../../../../../test/support/runtime';
-import { refreshApp } from '../../../../../test/support/runtime/inspectionFlows';
 import { getUserId, seedAction } from '../../../../../test/support/workFixtures';
 import { compareNewestFirst } from '../selectors/lists';
 import { selectOnDemandRecordIds } from '../selectors/openRecordSelectors';
@@ -66,7 +65,7 @@ describe('a record outside the working set', () => {
     const { app, report, action } = await startAppWithOldReport();
     await openRecord(app, report.id);
 
-    await refreshApp(app);
+    await app.syncNow();
 
     expect(listCachedIds(app)).toEqual([action.id, report.id]);
   });
@@ -78,7 +77,7 @@ describe('a record outside the working set', () => {
     const previousIds = selectOnDemandRecordIds(app.state);
 
     seedOldReport(app.backend, { id, status: 'in_review' });
-    await refreshApp(app);
+    await app.syncNow();
 
     expect([previousIds, selectOnDemandRecordIds(app.state)]).toEqual([[id], []]);
   });
@@ -88,7 +87,7 @@ describe('a record outside the working set', () => {
     const closeRecord = await openRecord(app, report.id);
 
     closeRecord();
-    await refreshApp(app);
+    await app.syncNow();
 
     expect(listCachedIds(app)).toEqual([]);
   });

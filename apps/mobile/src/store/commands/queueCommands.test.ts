@@ -4,7 +4,7 @@ import {
   flushPromises,
   startSignedInApp,
 } from '../../../../../test/support/runtime';
-import { discardRecordItems, flushDrafts, requestSync, selectRecords, sendRecordFirst } from '..';
+import { discardRecordItems, flushDrafts, selectRecords, sendRecordFirst } from '..';
 
 async function startAppWithStalledVideo() {
   const app = await startSignedInApp();
@@ -92,8 +92,7 @@ describe('discardRecordItems', () => {
     app.phone.cacheStore.injectFailure('multiSet');
     await app.submitReport({ title: 'Not cached' });
     app.backend.injectFault('getManifest', { type: 'delay', until: slowRefresh.promise });
-    app.store.dispatch(requestSync());
-    await flushPromises();
+    await app.syncNow();
     const reportId = await app.submitReport({ title: 'Kept' });
     app.phone.cacheStore.injectDelay('multiSet', slowCacheWrite.promise);
     app.phone.durableStore.injectDelay('multiRemove', slowRemoval.promise);

@@ -1,6 +1,7 @@
 import { addDays, getLocalDate, type Inspection } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { DEMO_USERS } from '../../../../../dev/demo';
+import { DAY_MS } from '../../../../../test/support/durations';
 import {
   applyChecklist,
   CHECKLIST_NAME,
@@ -9,12 +10,8 @@ import {
   seedInspection,
   startAnsweredRun,
 } from '../../../../../test/support/inspectionFixtures';
-import { DAY_MS } from '../../../../../test/support/runtime';
 import { raiseAction } from '../../../../../test/support/runtime/actionFlows';
-import {
-  refreshApp,
-  startAppWithInspection,
-} from '../../../../../test/support/runtime/inspectionFlows';
+import { startAppWithInspection } from '../../../../../test/support/runtime/inspectionFlows';
 import {
   finishInspectionRun,
   getDueGroup,
@@ -57,7 +54,7 @@ it.each([
 it('offers only the latest version of each active checklist', async () => {
   const { app } = await startAppWithInspection();
   applyChecklist(app.backend, 4);
-  await refreshApp(app);
+  await app.syncNow();
 
   expect(selectActiveChecklists(app.state)).toMatchObject([{ name: CHECKLIST_NAME, version: 2 }]);
 });
@@ -67,7 +64,7 @@ describe('selectDueInspections', () => {
     const { app } = await startAppWithInspection();
     for (const dayCount of [8, 7, -3])
       seedInspection(app.backend, { scheduled_for: addDays(TODAY, dayCount) });
-    await refreshApp(app);
+    await app.syncNow();
 
     const dueDates = selectDueInspections(app.state, TODAY).map(
       ({ scheduled_for }) => scheduled_for,
@@ -79,7 +76,7 @@ describe('selectDueInspections', () => {
   it("omits another user's inspection", async () => {
     const { app, inspection } = await startAppWithInspection(DEMO_USERS.supervisor);
     seedInspection(app.backend);
-    await refreshApp(app);
+    await app.syncNow();
 
     expect(selectDueInspections(app.state, TODAY)).toEqual([inspection]);
   });
@@ -101,7 +98,7 @@ describe('selectUnactionedFailures', () => {
   async function startAppWithFailures() {
     const { app, inspection } = await startAppWithInspection();
     seedCompletion(app.backend, inspection, ['fail', 'fail', 'pass']);
-    await refreshApp(app);
+    await app.syncNow();
     return { app, inspection: selectInspection(app.state, inspection.id)! };
   }
 

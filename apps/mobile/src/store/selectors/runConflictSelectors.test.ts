@@ -5,10 +5,7 @@ import {
   seedConflict,
   startAnsweredRun,
 } from '../../../../../test/support/inspectionFixtures';
-import {
-  refreshApp,
-  startAppWithInspection,
-} from '../../../../../test/support/runtime/inspectionFlows';
+import { startAppWithInspection } from '../../../../../test/support/runtime/inspectionFlows';
 import { finishInspectionRun, flushDrafts, selectCanSendAsAdHoc, selectRunConflict } from '..';
 
 describe('a run whose cached inspection is lost in an offline restart', () => {
@@ -63,7 +60,7 @@ describe('a run whose reassignment the server has confirmed', () => {
     const { app, inspection } = await startAppWithInspection();
     const runId = await app.store.dispatch(startAnsweredRun(inspection));
     seedConflict(app.backend, inspection, 'reassigned');
-    await refreshApp(app);
+    await app.syncNow();
     await app.store.dispatch(flushDrafts());
     return { app, inspection, runId };
   }
@@ -80,7 +77,7 @@ describe('a run whose reassignment the server has confirmed', () => {
   it('has no conflict once it is assigned back, even if the cached inspection is lost', async () => {
     const { app, inspection, runId } = await startReassignedRun();
     app.backend.seedRecord({ table: 'inspections', record: inspection });
-    await refreshApp(app);
+    await app.syncNow();
     await app.store.dispatch(flushDrafts());
     await app.setOnline(false);
     deleteCachedRecord(app.phone, inspection.id);

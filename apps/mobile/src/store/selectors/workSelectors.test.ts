@@ -1,15 +1,18 @@
 import type { TableRecord } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../../dev/demo';
-import { seedReport } from '../../../../../test/support/jest/recordFixtures';
 import {
   flushPromises,
   startSignedInApp,
   type HeadlessApp,
 } from '../../../../../test/support/runtime';
-import { getDateFromToday, getUserId, seedAction } from '../../../../../test/support/workFixtures';
+import {
+  getDateFromToday,
+  getUserId,
+  seedAction,
+  seedReport,
+} from '../../../../../test/support/workFixtures';
 import { enqueueTransition } from '../commands/recordCommands';
-import { requestSync } from '../commands/syncCommands';
 import {
   selectActionsToVerify,
   selectApprovals,
@@ -114,8 +117,7 @@ describe('selectReportsToClose', () => {
     seedReport(app.backend, { status: 'approved' });
 
     app.backend.applyTenant({ ...CONSTRUCTION_TENANT, role_modules: { supervisor: ['reports'] } });
-    app.store.dispatch(requestSync());
-    await flushPromises();
+    await app.syncNow();
 
     expect(selectReportsToClose(app.state)).toEqual([]);
   });
@@ -126,8 +128,7 @@ describe('after the role loses the reports module', () => {
   async function removeReportsModule(app: HeadlessApp) {
     app.backend.applyTenant({ ...CONSTRUCTION_TENANT, modules: ['actions'] });
     app.backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
-    app.store.dispatch(requestSync());
-    await flushPromises();
+    await app.syncNow();
   }
 
   it('selectApprovals omits a cached report', async () => {

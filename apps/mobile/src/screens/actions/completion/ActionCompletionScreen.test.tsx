@@ -3,15 +3,12 @@ import { addMedia, getActionMediaOwner } from '@toeboard/shared';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { generateId } from '../../../../../../test/support/builders';
-import { pressButton } from '../../../../../../test/support/jest';
+import { enterText, pressButton, waitForDoubleTapGuard } from '../../../../../../test/support/jest';
 import {
   findServerAction,
   openAction,
-  refreshApp,
   seedEdit,
   seedTransition,
-  typeText,
-  waitForDoubleTapGuard,
 } from '../../../../../../test/support/jest/actionFixtures';
 import { seedAction } from '../../../../../../test/support/workFixtures';
 
@@ -34,7 +31,7 @@ async function openCompletionForm() {
 describe('marking an action done', () => {
   it('sends the note for verification', async () => {
     const app = await openCompletionForm();
-    typeText('Work done', NOTE);
+    await enterText('Work done', NOTE);
     await pressButton('Submit');
     await app.waitForSync();
     expect(await screen.findByText('Awaiting verification')).toBeOnTheScreen();
@@ -43,7 +40,7 @@ describe('marking an action done', () => {
 
   it('asks for a note when it is blank', async () => {
     await openCompletionForm();
-    typeText('Work done', '  ');
+    await enterText('Work done', '  ');
     await pressButton('Submit');
     expect(await screen.findByText('Say what you did')).toBeOnTheScreen();
   });
@@ -61,7 +58,7 @@ describe('marking an action done', () => {
 
   it('resumes the note after the user goes back', async () => {
     await openCompletionForm();
-    typeText('Work done', NOTE);
+    await enterText('Work done', NOTE);
     await pressButton('Back');
     await waitForDoubleTapGuard();
     await pressButton('Mark done');
@@ -70,10 +67,10 @@ describe('marking an action done', () => {
 
   it('keeps the note readable when the action is closed meanwhile', async () => {
     const app = await openCompletionForm();
-    typeText('Work done', NOTE);
+    await enterText('Work done', NOTE);
     await pressButton('Back');
     seedTransition(backend, supervisor, 'close', 'Raised twice');
-    await refreshApp(app);
+    await app.syncNow();
     await pressButton('Open draft');
     expect(screen.getByText('This action was closed before you marked it done')).toBeOnTheScreen();
     expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
@@ -82,9 +79,9 @@ describe('marking an action done', () => {
 
   it('keeps the note readable when the action is reassigned meanwhile', async () => {
     const app = await openCompletionForm();
-    typeText('Work done', NOTE);
+    await enterText('Work done', NOTE);
     seedEdit(backend, { owner_id: backend.getUser(office.email).id });
-    await refreshApp(app);
+    await app.syncNow();
     expect(screen.getByText('This action is no longer available to you')).toBeOnTheScreen();
     expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
   });
@@ -92,7 +89,7 @@ describe('marking an action done', () => {
   it('shows the note with the refusal when the action was reassigned before it synced', async () => {
     const app = await openCompletionForm();
     await app.setAirplaneMode(true);
-    typeText('Work done', NOTE);
+    await enterText('Work done', NOTE);
     await pressButton('Submit');
     seedEdit(backend, { owner_id: backend.getUser(office.email).id });
     await app.setAirplaneMode(false);

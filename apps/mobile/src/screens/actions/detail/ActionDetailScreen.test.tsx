@@ -2,16 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { buildInspection, generateId } from '../../../../../../test/support/builders';
-import { pressButton } from '../../../../../../test/support/jest';
+import { enterText, pressButton } from '../../../../../../test/support/jest';
 import {
   findServerAction,
   openAction,
-  refreshApp,
   seedTransition,
-  typeText,
 } from '../../../../../../test/support/jest/actionFixtures';
-import { buildUserContext, seedReport } from '../../../../../../test/support/jest/recordFixtures';
-import { getDateFromToday, seedAction } from '../../../../../../test/support/workFixtures';
+import {
+  buildUserContext,
+  getDateFromToday,
+  seedAction,
+  seedReport,
+} from '../../../../../../test/support/workFixtures';
 
 const { worker, supervisor, office } = DEMO_USERS;
 
@@ -85,7 +87,7 @@ describe('an open action', () => {
     seedAction(backend);
     const app = await openAction(backend, supervisor);
     await pressButton('Close action');
-    typeText('Reason', 'Raised twice');
+    await enterText('Reason', 'Raised twice');
     await pressButton('Close without verifying');
     await app.waitForSync();
     expect(findServerAction(backend).status_events.at(-1)).toMatchObject({
@@ -124,7 +126,7 @@ describe('an action that awaits verification', () => {
     seedCompletedAction();
     const app = await openAction(backend, supervisor);
     await pressButton('Reopen');
-    typeText('Reason', 'One clip is missing');
+    await enterText('Reason', 'One clip is missing');
     await pressButton('Reopen action');
     await app.waitForSync();
     expect(findServerAction(backend).status_events.at(-1)).toMatchObject({
@@ -137,10 +139,10 @@ describe('an action that awaits verification', () => {
     seedCompletedAction();
     const app = await openAction(backend, supervisor);
     await pressButton('Reopen');
-    typeText('Reason', 'One clip is missing');
+    await enterText('Reason', 'One clip is missing');
     seedTransition(backend, office, 'reopen', 'Wrong edge');
     seedTransition(backend, worker, 'complete', 'Moved to the east edge');
-    await refreshApp(app);
+    await app.syncNow();
     await pressButton('Reopen action');
     expect(await screen.findByText('Record changed by someone else')).toBeOnTheScreen();
     expect(screen.getByText(/One clip is missing/)).toBeOnTheScreen();

@@ -1,14 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
-import { pressButton, selectOption } from '../../../../../../test/support/jest';
+import { enterText, pressButton, selectOption } from '../../../../../../test/support/jest';
 import {
   findServerAction,
   openAction,
-  refreshApp,
   seedEdit,
   seedTransition,
-  typeText,
 } from '../../../../../../test/support/jest/actionFixtures';
 import { getDateFromToday, seedAction } from '../../../../../../test/support/workFixtures';
 
@@ -32,7 +30,7 @@ describe('editing an action', () => {
   it('keeps a title that a colleague changed while the form was open', async () => {
     const app = await openEditForm();
     seedEdit(app.backend, { title: 'Fit two toe boards' });
-    await refreshApp(app);
+    await app.syncNow();
     fireEvent.press(screen.getByRole('radio', { name: 'In a week' }));
     await pressButton('Save changes');
     await app.waitForSync();
@@ -44,7 +42,7 @@ describe('editing an action', () => {
 
   it('asks before it discards typed text', async () => {
     await openEditForm();
-    typeText('Title', 'Fit two toe boards');
+    await enterText('Title', 'Fit two toe boards');
     await pressButton('Back');
     await pressButton('Keep editing');
     expect(screen.getByDisplayValue('Fit two toe boards')).toBeOnTheScreen();
@@ -53,7 +51,7 @@ describe('editing an action', () => {
   it('disables Save once the action is closed', async () => {
     const app = await openEditForm();
     seedTransition(app.backend, DEMO_USERS.office, 'close', 'Raised twice');
-    await refreshApp(app);
+    await app.syncNow();
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   });
 });

@@ -2,10 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
-import { openTab, pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
-import { findServerAction, typeText } from '../../../../../../test/support/jest/actionFixtures';
-import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
-import { ACTION_TITLE, getDateFromToday } from '../../../../../../test/support/workFixtures';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../../../../test/support/jest';
+import { findServerAction } from '../../../../../../test/support/jest/actionFixtures';
+import {
+  ACTION_TITLE,
+  getDateFromToday,
+  seedReport,
+} from '../../../../../../test/support/workFixtures';
 
 async function openReport(backend) {
   const report = seedReport(backend, {}, DEMO_USERS.supervisor);
@@ -27,8 +36,8 @@ function createBackend(tenantOverrides) {
   return backend;
 }
 
-function fillRequiredFields() {
-  typeText('Title', ACTION_TITLE);
+async function fillRequiredFields() {
+  await enterText('Title', ACTION_TITLE);
   selectOption('Owner', 'Demo Worker');
   fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' }));
 }
@@ -36,7 +45,7 @@ function fillRequiredFields() {
 describe('raising an action from a report', () => {
   it('links it to the report and its site', async () => {
     const { app, report } = await openFormFromReport();
-    fillRequiredFields();
+    await fillRequiredFields();
     await pressButton('Raise');
     await app.waitForSync();
     expect(findServerAction(app.backend)).toMatchObject({
@@ -49,14 +58,14 @@ describe('raising an action from a report', () => {
   it('lists it on the report while offline', async () => {
     const { app } = await openFormFromReport();
     await app.setAirplaneMode(true);
-    fillRequiredFields();
+    await fillRequiredFields();
     await pressButton('Raise');
     expect(await screen.findByText('Demo Worker · Due tomorrow')).toBeOnTheScreen();
   });
 
   it('names each missing field', async () => {
     await openFormFromReport();
-    typeText('Title', '');
+    await enterText('Title', '');
     await pressButton('Raise');
     expect(await screen.findByText('Enter a title of at least 3 characters')).toBeOnTheScreen();
     expect(screen.getByText('Choose who will do it')).toBeOnTheScreen();
@@ -73,7 +82,7 @@ describe('raising an action from a report', () => {
 
   it('sends the calendar date that was picked', async () => {
     const { app } = await openFormFromReport();
-    fillRequiredFields();
+    await fillRequiredFields();
     await pressButton('Due date');
     act(() => app.device.dateTimePicker.confirm(new Date(2099, 2, 15, 23, 30)));
     await pressButton('Raise');
@@ -89,7 +98,7 @@ describe('raising an action from a report', () => {
 
   it('resumes an unfinished form', async () => {
     await openFormFromReport();
-    typeText('Title', ACTION_TITLE);
+    await enterText('Title', ACTION_TITLE);
     await pressButton('Back');
     await pressButton('Raise action');
     expect(screen.getByDisplayValue(ACTION_TITLE)).toBeOnTheScreen();
@@ -102,7 +111,7 @@ describe('raising an action on its own', () => {
     const [site] = app.backend.getTenantConfig(CONSTRUCTION_TENANT.slug).sites;
     await pressButton(/My open actions/);
     await pressButton('Raise action');
-    fillRequiredFields();
+    await fillRequiredFields();
     selectOption('Site', site.name);
     await pressButton('Raise');
     await app.waitForSync();

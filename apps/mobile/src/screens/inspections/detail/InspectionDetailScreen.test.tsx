@@ -9,11 +9,10 @@ import {
   seedConflict,
   startAnsweredRun,
 } from '../../../../../../test/support/inspectionFixtures';
-import { pressButton, selectOption } from '../../../../../../test/support/jest';
+import { pressButton, pressRadio, selectOption } from '../../../../../../test/support/jest';
 import {
   openInspectionsTab,
   pressInspectionCard,
-  pressRadio,
 } from '../../../../../../test/support/jest/inspectionScreens';
 import { finishInspectionRun, selectQueueItems } from '../../../store';
 

@@ -9,11 +9,15 @@ import {
   seedInspection,
   startAnsweredRun,
 } from '../../../../../../test/support/inspectionFixtures';
-import { pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
+import {
+  pressButton,
+  pressRadio,
+  renderApp,
+  selectOption,
+} from '../../../../../../test/support/jest';
 import {
   openInspectionsTab,
   pressInspectionCard,
-  pressRadio,
   pressResults,
   receiveConflict,
 } from '../../../../../../test/support/jest/inspectionScreens';

@@ -4,13 +4,17 @@ import {
   FAIL_NOTE,
   listServerInspections,
 } from '../../../../../../test/support/inspectionFixtures';
-import { openTab, pressButton, selectOption } from '../../../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  selectOption,
+  waitForDoubleTapGuard,
+} from '../../../../../../test/support/jest';
 import {
   getResultButton,
   openRun,
   pressInspectionCard,
-  pressRadio,
   pressResults,
   receiveConflict,
   typeNote,

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { FAIL_NOTE, startAnsweredRun } from '../../../../../../test/support/inspectionFixtures';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
+import { waitForDoubleTapGuard } from '../../../../../../test/support/jest';
 import {
   getResultButton,
   openInspectionsTab,

@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MEBIBYTE } from '@toeboard/shared';
-import { pressButton, type RenderedApp } from '../../../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
+import {
+  pressButton,
+  waitForDoubleTapGuard,
+  type RenderedApp,
+} from '../../../../../../test/support/jest';
 import { createDelay } from '../../../../../../test/support/jest/mediaForm';
 import { listImageProps } from '../../../../../../test/support/jest/mediaGestures';
 import {

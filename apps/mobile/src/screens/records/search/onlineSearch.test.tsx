@@ -3,8 +3,7 @@ import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { seedOldAction, seedOldReport } from '../../../../../../test/support/archiveFixtures';
 import { openTab, pressButton, renderApp } from '../../../../../../test/support/jest';
-import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
-import { seedAction } from '../../../../../../test/support/workFixtures';
+import { seedAction, seedReport } from '../../../../../../test/support/workFixtures';
 import { enqueueUpdate } from '../../../store';
 
 async function renderOfficeApp() {

@@ -5,11 +5,12 @@ import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { generateId } from '../../../../../../test/support/builders';
 import {
   enqueueReport,
+  enqueueReportWithoutWaiting,
   openTab,
   pressButton,
   renderApp,
 } from '../../../../../../test/support/jest';
-import { seedReport, submitReport } from '../../../../../../test/support/jest/recordFixtures';
+import { seedReport } from '../../../../../../test/support/workFixtures';
 import { requestSync } from '../../../store';
 
 const TITLE = 'Cut hand';
@@ -50,7 +51,7 @@ describe('Report detail', () => {
 
   it('shows a thumbnail for each photo', async () => {
     const app = await renderApp();
-    await submitReport(app, { title: TITLE, mediaKinds: ['photo', 'photo'] });
+    await enqueueReportWithoutWaiting(app, { title: TITLE, mediaKinds: ['photo', 'photo'] });
     await app.waitForSync();
 
     await openReport();
@@ -79,7 +80,7 @@ describe('Report detail', () => {
   it('shows a report that synced after its template and site changed with its own version', async () => {
     const app = await renderApp();
     await app.setAirplaneMode(true);
-    await submitReport(app, { title: TITLE, answers: { work_stopped: true } });
+    await enqueueReportWithoutWaiting(app, { title: TITLE, answers: { work_stopped: true } });
     const newField = {
       key: 'height',
       label: 'Fall height',

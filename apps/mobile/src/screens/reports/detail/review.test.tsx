@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CONSTRUCTION_TENANT, DEMO_USERS } from '../../../../../../dev/demo';
-import { pressButton } from '../../../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
-import { enterText } from '../../../../../../test/support/jest/reportForm';
+import { enterText, pressButton, waitForDoubleTapGuard } from '../../../../../../test/support/jest';
 import {
   createReviewBackend,
   openReport,

@@ -2,9 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { addMedia } from '@toeboard/shared';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { generateId } from '../../../../../../test/support/builders';
-import { pressButton, selectOption, type RenderedApp } from '../../../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
-import { enterText, pressRadio } from '../../../../../../test/support/jest/reportForm';
+import {
+  enterText,
+  pressButton,
+  pressRadio,
+  selectOption,
+  waitForDoubleTapGuard,
+  type RenderedApp,
+} from '../../../../../../test/support/jest';
 import {
   createReviewBackend,
   openReport,

@@ -2,15 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 import type { FieldKind, TemplateField } from '@toeboard/shared';
 import {
   createDraft,
+  enterText,
   pressButton,
+  pressRadio,
   renderApp,
   selectOption,
 } from '../../../../../../test/support/jest';
 import {
   changeNearMissTemplate,
-  enterText,
   getSiteId,
-  pressRadio,
   renderFilledForm,
   REPORT_TITLE,
   resumeDraft,

@@ -1,9 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { CONSTRUCTION_TENANT } from '../../../../../../dev/demo';
-import { pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../../../../test/support/jest';
 import {
   changeTenant,
-  enterText,
   getSiteId,
   openReportForm,
   renderFilledForm,

@@ -1,8 +1,7 @@
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../../../../test/support/jest';
+import { enterText, pressButton, renderApp } from '../../../../../../test/support/jest';
 import {
   changeTenant,
-  enterText,
   openReportForm,
   renderFilledForm,
   REPORT_TITLE,

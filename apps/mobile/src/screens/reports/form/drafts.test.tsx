@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../../../../test/support/jest';
+import { enterText, pressButton, pressRadio, renderApp } from '../../../../../../test/support/jest';
 import {
   changeNearMissTemplate,
-  enterText,
   openReportForm,
-  pressRadio,
   renderFilledForm,
   REPORT_TITLE,
   resumeDraft,

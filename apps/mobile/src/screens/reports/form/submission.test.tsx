@@ -1,8 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderApp, type RenderedApp } from '../../../../../../test/support/jest';
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  type RenderedApp,
+} from '../../../../../../test/support/jest';
 import {
   changeTenant,
-  enterText,
   getSiteId,
   openReportForm,
   renderFilledForm,

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
 import {
   enterText,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../../../../test/support/jest';
+import {
   getSiteId,
   openReportForm,
   renderFilledForm,

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_USERS, QUARRY_TENANT } from '../../../../../../dev/demo';
-import { pressButton, renderApp, selectOption } from '../../../../../../test/support/jest';
-import { waitForDoubleTapGuard } from '../../../../../../test/support/jest/actionFixtures';
+import {
+  enterText,
+  pressButton,
+  pressRadio,
+  renderApp,
+  selectOption,
+  waitForDoubleTapGuard,
+} from '../../../../../../test/support/jest';
 import {
   changeTenant,
-  enterText,
   openReportForm,
-  pressRadio,
   REPORT_TITLE,
   submitReport,
 } from '../../../../../../test/support/jest/reportForm';

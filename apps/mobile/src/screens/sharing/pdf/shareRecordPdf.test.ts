@@ -9,11 +9,9 @@ import {
   seedCompletion,
   seedInspection,
 } from '../../../../../../test/support/inspectionFixtures';
-import { seedReport } from '../../../../../../test/support/jest/recordFixtures';
 import { ENGLISH_LOCALE, SPANISH_LOCALE } from '../../../../../../test/support/locales';
 import { startSignedInApp, type HeadlessApp } from '../../../../../../test/support/runtime';
-import { refreshApp } from '../../../../../../test/support/runtime/inspectionFlows';
-import { seedAction } from '../../../../../../test/support/workFixtures';
+import { seedAction, seedReport } from '../../../../../../test/support/workFixtures';
 import { createI18n } from '../../../i18n/createI18n';
 import { selectConfig, selectInspection, selectRecord } from '../../../store';
 import { MAX_TOTAL_PHOTO_LENGTH } from './embedPhotos';
@@ -56,7 +54,7 @@ function buildPhoto(overrides: Partial<Media> = {}): Media {
 async function startAppWithReport(overrides: Partial<Report> = {}) {
   const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
   const { id } = seedReport(app.backend, overrides);
-  await refreshApp(app);
+  await app.syncNow();
   return { app, id };
 }
 
@@ -89,7 +87,7 @@ describe('a report', () => {
       name: MARKUP,
       terminology: { site: MARKUP },
     });
-    await refreshApp(app);
+    await app.syncNow();
 
     const { markup } = await sharePdf(app, id);
 
@@ -123,7 +121,7 @@ describe('a report', () => {
     const app = await startSignedInApp({ user: DEMO_USERS.office });
     const report = seedOldReport(app.backend, {}, 1);
     seedOldAction(app.backend, report, { title: 'Issue safety cutters' });
-    await refreshApp(app);
+    await app.syncNow();
 
     expect((await sharePdf(app, report.id)).text).toContain('Issue safety cutters');
   });
@@ -161,7 +159,7 @@ it('lists the failed items of an inspection first, then its actions and the othe
   applyChecklist(app.backend);
   const inspection = seedInspection(app.backend);
   seedCompletion(app.backend, inspection, ['pass', 'fail', 'na']);
-  await refreshApp(app);
+  await app.syncNow();
   const source_id = selectInspection(app.state, inspection.id)!.answers[1]!.id;
   seedAction(app.backend, { source_type: 'inspection_answer', source_id, title: 'Fit a latch' });
 
