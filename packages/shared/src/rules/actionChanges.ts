@@ -23,7 +23,7 @@ const SCALAR_FIELDS = [
   'due_date',
 ] as const;
 
-function getMediaOwner(actionId: string, actor: Actor): MediaOwner {
+export function getActionMediaOwner(actionId: string, actor: Actor): MediaOwner {
   return { parent_type: 'action', parent_id: actionId, uploader_id: actor.id };
 }
 
@@ -33,7 +33,7 @@ export function addCompletionMedia(
   references: MediaReference[],
   actor: Actor,
 ): Media[] {
-  return addMedia(action.media, references, getMediaOwner(action.id, actor)).map((item) =>
+  return addMedia(action.media, references, getActionMediaOwner(action.id, actor)).map((item) =>
     action.media.includes(item) ? item : { ...item, is_completion_evidence: true },
   );
 }
@@ -54,7 +54,7 @@ export function buildRaisedAction(
     completion_note: null,
     completed_by: null,
     closed_at: null,
-    media: addMedia([], media, getMediaOwner(id, context.actor)),
+    media: addMedia([], media, getActionMediaOwner(id, context.actor)),
   };
   return appendStatusEvent(
     action,
@@ -81,7 +81,7 @@ export function applyActionPatch(
     ...omitUndefined(scalarFields),
     site_id: action.source_type === 'none' ? site_id : action.site_id,
     media: media
-      ? replaceOwnMedia(action.media, media, getMediaOwner(action.id, actor))
+      ? replaceOwnMedia(action.media, media, getActionMediaOwner(action.id, actor))
       : action.media,
   };
 }
