@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PHONE_SIZE } from '../../../../dev/preview/phoneMetrics';
-import { COLOR_SCHEMES, setColorScheme, showWholeScreen } from './display';
+import { forEachColorScheme, showWholeScreen } from './display';
 
 /** The same phone with Display Zoom on. */
 const SMALL_PHONE_SIZE = { width: 320, height: 693 };
@@ -14,10 +14,9 @@ export async function captureScene(
 ): Promise<void> {
   for (const phoneSize of [PHONE_SIZE, SMALL_PHONE_SIZE]) {
     await showWholeScreen(page, phoneSize);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await setColorScheme(page, colorScheme);
+    await forEachColorScheme(page, async (colorScheme) => {
       const fileName = `${language}-${phoneSize.width}-${colorScheme}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
-    }
+    });
   }
 }

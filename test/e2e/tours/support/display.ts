@@ -1,6 +1,6 @@
 import type { Page, ViewportSize } from '@playwright/test';
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
+type ColorScheme = 'light' | 'dark';
 
 /** The rows of a longer list only repeat those above them. */
 const MAX_VIEWPORT_HEIGHT = 2400;
@@ -54,10 +54,16 @@ export async function showWholeScreen(page: Page, phoneSize: ViewportSize): Prom
   }
 }
 
-export async function setColorScheme(
+/** Starts with the current scheme and ends in the other, since each switch renders the whole app. */
+export async function forEachColorScheme(
   page: Page,
-  colorScheme: (typeof COLOR_SCHEMES)[number],
+  callback: (colorScheme: ColorScheme) => Promise<void>,
 ): Promise<void> {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  await callback(isDark ? 'dark' : 'light');
+
+  const colorScheme = isDark ? 'light' : 'dark';
   await page.emulateMedia({ colorScheme });
   await waitUntilRendered(page);
+  await callback(colorScheme);
 }

@@ -8,7 +8,6 @@ import type { Phone } from '../../pages/Phone';
 import { expect, test as baseTest } from '../../support/fixtures';
 import { auditScene } from './auditScene';
 import { captureScene } from './captureScene';
-import { setColorScheme } from './display';
 import { seedDemoTenant } from './seedDemoTenant';
 
 export interface TourOptions {
@@ -43,7 +42,6 @@ export const test = baseTest.extend<TourOptions & TourFixtures>({
         await captureScene(page, path.join(screenshotDirectory, sceneName), language);
       }
       await page.setViewportSize(PHONE_SIZE);
-      await setColorScheme(page, 'light');
     }),
 });
 
