@@ -41,7 +41,7 @@ describe.each(BACKENDS)('corrective actions on %s', (_name, setUpBackend) => {
   });
 
   it("carries its report's site", async () => {
-    const { id, site_id } = await worker.createReport();
+    const { id, site_id } = await worker.reports.create();
     const otherSiteId = worker.config.sites[1]!.id;
 
     const action = await raiseAction({
@@ -75,9 +75,9 @@ describe.each(BACKENDS)('corrective actions on %s', (_name, setUpBackend) => {
   });
 
   it('refuses a change of source', async () => {
-    const [action, report] = [await raiseAction(), await worker.createReport()];
+    const [action, report] = [await raiseAction(), await worker.reports.create()];
 
-    const result = supervisor.actions.update(action.id, {
+    const result = supervisor.actions.upsert(action.id, {
       source_type: 'report',
       source_id: report.id,
     });
@@ -88,7 +88,7 @@ describe.each(BACKENDS)('corrective actions on %s', (_name, setUpBackend) => {
   it('records a moved due date', async () => {
     const { id } = await raiseAction({ due_date: '2026-03-15' });
 
-    const { field_changes } = await supervisor.actions.update(id, { due_date: '2026-04-01' });
+    const { field_changes } = await supervisor.actions.upsert(id, { due_date: '2026-04-01' });
 
     expect(field_changes).toMatchObject([
       { field: 'due_date', old_value: '2026-03-15', new_value: '2026-04-01' },

@@ -2,7 +2,7 @@ import { formatReference, type ExportTable, type SearchFilter } from '@toeboard/
 import { describe, expect, it } from 'vitest';
 import { parseCsv } from '../support/parseCsv';
 import { buildAnswer } from '../support/server/testRecords';
-import { buildTenantFile } from '../support/server/testTenant';
+import { buildMinimalTenantFile } from '../support/server/testTenant';
 import { BACKENDS, createTestTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
@@ -29,9 +29,9 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
   it("gives a report's reference, names and date in the tenant's time zone", async () => {
     const { worker } = await createTestTenant(
       backend,
-      buildTenantFile({ time_zone: 'Asia/Tokyo' }),
+      buildMinimalTenantFile({ time_zone: 'Asia/Tokyo' }),
     );
-    const { id, site_id } = await worker.createReport({ occurred_at: '2020-03-15T20:00:00Z' });
+    const { id, site_id } = await worker.reports.create({ occurred_at: '2020-03-15T20:00:00Z' });
 
     expect(await exportRows(worker, 'reports')).toMatchObject([
       {
@@ -48,7 +48,7 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
   it('preserves quotes, separators, line breaks and non-Latin text', async () => {
     const { worker } = await createTestTenant(backend);
     const description = ' "Loose", he said;\r\n脚手架\nسقالة\r🔥 ';
-    await worker.createReport({ description });
+    await worker.reports.create({ description });
 
     expect(await exportRows(worker, 'reports')).toMatchObject([{ description }]);
   });
@@ -57,7 +57,7 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
     'keeps %j as text',
     async (description) => {
       const { worker } = await createTestTenant(backend);
-      await worker.createReport({ description });
+      await worker.reports.create({ description });
 
       expect(await exportRows(worker, 'reports')).toMatchObject([
         { description: `'${description}` },
@@ -67,7 +67,7 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
 
   it('keeps a header that looks like a formula as text', async () => {
     const { worker } = await createTestTenant(backend, buildTemplates('slope', '+/- slope'));
-    await worker.createReport({ answers: { slope: 'Steep' } });
+    await worker.reports.create({ answers: { slope: 'Steep' } });
 
     expect(await exportRows(worker, 'reports')).toMatchObject([
       { "'+/- slope (near_miss.slope)": 'Steep' },
@@ -76,7 +76,7 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
 
   it('keeps a negative number as a number', async () => {
     const { worker } = await createTestTenant(backend);
-    await worker.createReport({ lat: 0, lng: -2.24 });
+    await worker.reports.create({ lat: 0, lng: -2.24 });
 
     expect(await exportRows(worker, 'reports')).toMatchObject([{ lat: '0', lng: '-2.24' }]);
   });
@@ -86,9 +86,9 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
       backend,
       buildTemplates('cause', 'Cause'),
     );
-    await worker.createReport({ answers: { cause: 'Ice' } });
+    await worker.reports.create({ answers: { cause: 'Ice' } });
     await updateTenant(buildTemplates('weather', 'Weather'));
-    await worker.createReport({ template_version: 2, answers: { weather: 'Rain' } });
+    await worker.reports.create({ template_version: 2, answers: { weather: 'Rain' } });
 
     const rows = await exportRows(worker, 'reports');
 
@@ -116,7 +116,7 @@ describe.each(BACKENDS)('CSV exports on %s', (_name, setUpBackend) => {
     ['inspections', { status: 'completed', pass_count: '0', fail_count: '1' }],
     ['inspection_answers', { item_text: 'Rungs sound', result: 'fail', note: 'Bent' }],
   ])('describes a completed inspection in %s', async (table, expectedCells) => {
-    const { worker } = await createTestTenant(backend, buildTenantFile());
+    const { worker } = await createTestTenant(backend, buildMinimalTenantFile());
     await worker.inspections.transition(await worker.inspections.create(), 'complete', {
       checklist_version: 1,
       answers: [buildAnswer({ result: 'fail', note: 'Bent' })],

@@ -1,7 +1,7 @@
 import type { InsightsQuery } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
 import { buildAnswer } from '../support/server/testRecords';
-import { buildTenantFile } from '../support/server/testTenant';
+import { buildMinimalTenantFile } from '../support/server/testTenant';
 import { BACKENDS, createTestTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
@@ -36,7 +36,7 @@ describe.each(BACKENDS)('insights on %s', (_name, setUpBackend) => {
   async function createAucklandTenant() {
     const { worker, addUser } = await createTestTenant(
       backend,
-      buildTenantFile({
+      buildMinimalTenantFile({
         time_zone: 'Pacific/Auckland',
         sites: ['depot', 'quay'].map((key) => ({ key, name: key, lat: 0, lng: 0 })),
         checklists: [{ key: 'ladder', name: 'Ladder', items: ITEMS }],
@@ -50,9 +50,9 @@ describe.each(BACKENDS)('insights on %s', (_name, setUpBackend) => {
 
   it("counts reports by type in weeks that start on the tenant's Monday", async () => {
     const { worker, getInsights } = await createAucklandTenant();
-    await worker.createReport({ occurred_at: '2020-03-15T10:59:59Z' });
-    await worker.createReport({ occurred_at: '2020-03-15T11:00:00Z' });
-    await worker.createReport({ occurred_at: '2020-03-20T00:00:00Z', type: 'observation' });
+    await worker.reports.create({ occurred_at: '2020-03-15T10:59:59Z' });
+    await worker.reports.create({ occurred_at: '2020-03-15T11:00:00Z' });
+    await worker.reports.create({ occurred_at: '2020-03-20T00:00:00Z', type: 'observation' });
 
     expect((await getInsights()).reports?.weeks).toEqual([
       { week_start: '2020-03-09', counts: { incident: 0, near_miss: 1, observation: 0 } },
@@ -62,10 +62,10 @@ describe.each(BACKENDS)('insights on %s', (_name, setUpBackend) => {
 
   it('counts reports by matrix cell', async () => {
     const { office, getInsights } = await createAucklandTenant();
-    await office.createReport();
-    await office.createReport({ likelihood: 4, consequence: 3 });
-    await office.createReport({ likelihood: 4, consequence: 3, type: 'observation' });
-    await office.createReport({ likelihood: 3, consequence: 4 });
+    await office.reports.create();
+    await office.reports.create({ likelihood: 4, consequence: 3 });
+    await office.reports.create({ likelihood: 4, consequence: 3, type: 'observation' });
+    await office.reports.create({ likelihood: 3, consequence: 4 });
 
     expect((await getInsights()).reports).toMatchObject({
       total_count: 4,
@@ -132,7 +132,7 @@ describe.each(BACKENDS)('insights on %s', (_name, setUpBackend) => {
     const { worker, getInsights } = await createAucklandTenant();
     for (const { id: site_id } of worker.config.sites) {
       for (const time of ['2020-03-15T10:59:59Z', '2020-03-15T11:00:00Z']) {
-        await worker.createReport({ site_id, occurred_at: time });
+        await worker.reports.create({ site_id, occurred_at: time });
         await worker.actions.create({ site_id, created_at: time });
         await completeInspection(worker, { site_id }, time, ['feet']);
       }

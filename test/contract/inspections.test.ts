@@ -38,7 +38,7 @@ describe.each(BACKENDS)('inspections on %s', (_name, setUpBackend) => {
   it('refuses a change of site', async () => {
     const { id } = await scheduleInspection();
 
-    const result = supervisor.inspections.update(id, { site_id: worker.config.sites[1]!.id });
+    const result = supervisor.inspections.upsert(id, { site_id: worker.config.sites[1]!.id });
 
     await expect(result).rejects.toThrow('site_id: cannot change');
   });
@@ -51,12 +51,17 @@ describe.each(BACKENDS)('inspections on %s', (_name, setUpBackend) => {
     expect(await supervisor.inspections.get(id)).toMatchObject({ status: 'completed', ...run });
   });
 
-  it('dates a run that syncs late by its finish, and does not count it as overdue', async () => {
+  it("dates a run that syncs late by the device's time", async () => {
     const run = { ...buildRun(), transitioned_at: '2026-03-15T16:00:00.000Z' };
 
     const inspection = await completeInspection(await scheduleInspection(), run);
 
     expect(inspection.completed_at).toBe(run.transitioned_at);
+  });
+
+  it('does not count a completed inspection as overdue', async () => {
+    const inspection = await completeInspection(await scheduleInspection());
+
     expect(isInspectionOverdue(inspection, '2026-03-20')).toBe(false);
   });
 
@@ -124,7 +129,7 @@ describe.each(BACKENDS)('inspections on %s', (_name, setUpBackend) => {
     [
       'reassigned',
       404,
-      ({ id }) => supervisor.inspections.update(id, { assignee_id: supervisor.id }),
+      ({ id }) => supervisor.inspections.upsert(id, { assignee_id: supervisor.id }),
     ],
     [
       'cancelled',

@@ -20,7 +20,7 @@ import type { SignedInUser } from './signInUser';
 const PHOTO_BYTES = readMediaFixture('scaffold-day.jpg');
 
 function createParentReport(user: SignedInUser, { id, kind, parent_id }: MediaUpload) {
-  return user.createReport({ id: parent_id, media: [{ id, kind }] });
+  return user.reports.create({ id: parent_id, media: [{ id, kind }] });
 }
 
 describe.each(BACKENDS)('media on %s', (_name, setUpBackend) => {
@@ -50,15 +50,25 @@ describe.each(BACKENDS)('media on %s', (_name, setUpBackend) => {
       ]);
     });
 
-    it('attaches a file that arrives after its report, and advances updated_at', async () => {
+    it('attaches a file that arrives after its report', async () => {
       const { worker } = await createTestTenant(backend);
       const upload = buildMediaUpload();
       const report = await createParentReport(worker, upload);
 
       const result = await uploadFile(worker.options, upload);
 
-      const { media, updated_at } = await worker.getReport(report.id);
+      const { media } = await worker.reports.get(report.id);
       expect(media).toMatchObject([{ ...result, upload_state: 'uploaded' }]);
+    });
+
+    it("advances a report's updated_at when its file arrives", async () => {
+      const { worker } = await createTestTenant(backend);
+      const upload = buildMediaUpload();
+      const report = await createParentReport(worker, upload);
+
+      await uploadFile(worker.options, upload);
+
+      const { updated_at } = await worker.reports.get(report.id);
       expect(Date.parse(updated_at)).toBeGreaterThan(Date.parse(report.updated_at));
     });
 

@@ -31,7 +31,7 @@ async function connectThroughProxy(selectFault?: FaultSelector) {
     client,
     worker,
     submitReport: () =>
-      worker.upsertReport(upload.parent_id, buildReportInput(worker.config), idempotencyKey),
+      worker.reports.upsert(upload.parent_id, buildReportInput(worker.config), idempotencyKey),
     uploadVideo: (methodName: 'uploadMedia' | 'uploadMediaResumable' = 'uploadMediaResumable') =>
       client[methodName](upload, buildMediaFile(VIDEO_BYTES), worker.options),
     selectRows: (table: 'reports' | 'status_events' | 'media_files') =>

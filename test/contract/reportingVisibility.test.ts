@@ -2,7 +2,7 @@ import { exportTableSchema, recordTableSchema } from '@toeboard/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { parseCsv } from '../support/parseCsv';
 import { buildAnswer } from '../support/server/testRecords';
-import { buildTenantFile } from '../support/server/testTenant';
+import { buildMinimalTenantFile } from '../support/server/testTenant';
 import { BACKENDS, createStaffedTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
@@ -14,12 +14,12 @@ describe.each(BACKENDS)('reporting visibility on %s', (_name, setUpBackend) => {
   >;
 
   beforeAll(async () => {
-    const file = buildTenantFile({
+    const file = buildMinimalTenantFile({
       role_modules: { office: [] },
       approval_chains: { incident: [], near_miss: [], observation: [] },
     });
     const { worker, supervisor, office, addUser } = await createStaffedTenant(backend, file);
-    await worker.createReport();
+    await worker.reports.create();
     await worker.actions.create();
     await worker.inspections.transition(await worker.inspections.create(), 'complete', {
       checklist_version: 1,
@@ -29,7 +29,7 @@ describe.each(BACKENDS)('reporting visibility on %s', (_name, setUpBackend) => {
       owner: worker,
       supervisor,
       otherWorker: await addUser('worker'),
-      otherTenantOffice: (await createStaffedTenant(backend, buildTenantFile())).office,
+      otherTenantOffice: (await createStaffedTenant(backend, buildMinimalTenantFile())).office,
       officeWithoutModules: office,
     };
   });

@@ -2,7 +2,7 @@ import { SEARCH_PAGE_SIZE, type RecordTable, type SearchQuery } from '@toeboard/
 import { beforeAll, describe, expect, it } from 'vitest';
 import { generateId } from '../support/builders';
 import { buildAnswer } from '../support/server/testRecords';
-import { buildTenantFile } from '../support/server/testTenant';
+import { buildMinimalTenantFile } from '../support/server/testTenant';
 import { BACKENDS, createStaffedTenant, createTestTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
@@ -15,19 +15,19 @@ describe.each(BACKENDS)('search filters on %s', (_name, setUpBackend) => {
   let labelById: Map<string, string>;
 
   beforeAll(async () => {
-    const file = buildTenantFile({ time_zone: 'Pacific/Pago_Pago' });
+    const file = buildMinimalTenantFile({ time_zone: 'Pacific/Pago_Pago' });
     ({ worker, office } = await createStaffedTenant(backend, file));
     const scheduleInspection = (scheduled_for: string) =>
       office.inspections.create({ kind: 'scheduled', scheduled_for });
     // The zone is UTC-11, so 15 March starts at 11:00 UTC.
     const recordByLabel = {
-      unrated: await worker.createReport({ occurred_at: '2020-03-15T10:59:59.999Z' }),
-      low: await office.createReport({
+      unrated: await worker.reports.create({ occurred_at: '2020-03-15T10:59:59.999Z' }),
+      low: await office.reports.create({
         occurred_at: '2020-03-15T11:00:00Z',
         likelihood: 2,
         consequence: 2,
       }),
-      high: await office.createReport({
+      high: await office.reports.create({
         occurred_at: '2020-03-16T11:00:00Z',
         type: 'observation',
         likelihood: 4,
@@ -113,11 +113,11 @@ describe.each(BACKENDS)('search filters on %s', (_name, setUpBackend) => {
   it('pages through equal times once each while a newer record arrives', async () => {
     const { worker: author } = await createTestTenant(backend);
     const reports = await Promise.all(
-      Array.from({ length: SEARCH_PAGE_SIZE + 1 }, () => author.createReport()),
+      Array.from({ length: SEARCH_PAGE_SIZE + 1 }, () => author.reports.create()),
     );
 
     const firstPage = await backend.client.searchRecords('reports', {}, author.options);
-    await author.createReport({ occurred_at: '2999-01-01T00:00:00Z' });
+    await author.reports.create({ occurred_at: '2999-01-01T00:00:00Z' });
     const cursor = firstPage.next_cursor!;
     const lastPage = await backend.client.searchRecords('reports', { cursor }, author.options);
 

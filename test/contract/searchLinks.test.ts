@@ -1,13 +1,13 @@
 import type { RecordTable } from '@toeboard/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { buildAnswer } from '../support/server/testRecords';
-import { buildTenantFile } from '../support/server/testTenant';
+import { buildMinimalTenantFile } from '../support/server/testTenant';
 import { BACKENDS, createStaffedTenant } from './backends';
 import type { SignedInUser } from './signInUser';
 
 async function createLinkedRecords(user: SignedInUser) {
   const answer = buildAnswer({ result: 'fail', note: 'Bent' });
-  const report = await user.createReport();
+  const report = await user.reports.create();
   const inspection = await user.inspections.transition(
     await user.inspections.create(),
     'complete',
@@ -32,7 +32,7 @@ describe.each(BACKENDS)('search by linked_record_id on %s', (_name, setUpBackend
   let records: LinkedRecords;
 
   beforeAll(async () => {
-    ({ office } = await createStaffedTenant(backend, buildTenantFile()));
+    ({ office } = await createStaffedTenant(backend, buildMinimalTenantFile()));
     await createLinkedRecords(office);
     records = await createLinkedRecords(office);
   });

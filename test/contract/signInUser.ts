@@ -1,5 +1,4 @@
-import type { BackendClient, Credentials, Report, ReportPatch } from '@toeboard/shared';
-import { buildReportInput, generateId } from '../support/builders';
+import type { BackendClient, Credentials } from '@toeboard/shared';
 import { createTableClients } from './tableClients';
 
 /** Signs in, and returns the session with shorthands for the calls that most tests make. */
@@ -13,22 +12,6 @@ export async function signInUser(client: BackendClient, credentials: Credentials
 
   const config = await getConfig();
 
-  async function upsertReport(id: string, fields: ReportPatch, idempotencyKey?: string) {
-    const { record } = await client.upsertRecord(
-      { table: 'reports', id, fields, idempotencyKey },
-      options,
-    );
-    return record as Report;
-  }
-
-  function createReport({ id = generateId(), ...overrides }: ReportPatch & { id?: string } = {}) {
-    return upsertReport(id, buildReportInput(config, overrides));
-  }
-
-  async function getReport(id: string) {
-    return (await client.getRecord('reports', id, options)).record as Report;
-  }
-
   return {
     ...user,
     credentials,
@@ -36,9 +19,6 @@ export async function signInUser(client: BackendClient, credentials: Credentials
     options,
     config,
     getConfig,
-    upsertReport,
-    createReport,
-    getReport,
     ...createTableClients(client, options, user, config),
   };
 }

@@ -11,6 +11,8 @@ import type {
 import { generateId } from '../support/builders';
 import { buildRecordInput } from '../support/server/testRecords';
 
+type NewRecordFields = { id?: string; [field: string]: unknown };
+
 /** The same four calls for each table. A new record is the user's own unless `fields` says otherwise. */
 export function createTableClients(
   client: BackendClient,
@@ -19,13 +21,13 @@ export function createTableClients(
   config: TenantConfig,
 ) {
   function createTableClient<Table extends RecordTable>(table: Table) {
-    async function update(id: string, fields: object) {
-      const { record } = await client.upsertRecord({ table, id, fields }, options);
+    async function upsert(id: string, fields: object, idempotencyKey?: string) {
+      const { record } = await client.upsertRecord({ table, id, fields, idempotencyKey }, options);
       return record as RecordByTable[Table];
     }
 
-    function create(fields: object = {}, id = generateId()) {
-      return update(id, buildRecordInput({ id: user.id, config }, table, fields));
+    function create({ id = generateId(), ...fields }: NewRecordFields = {}) {
+      return upsert(id, buildRecordInput({ id: user.id, config }, table, fields));
     }
 
     async function get(id: string) {
@@ -43,7 +45,7 @@ export function createTableClients(
       return record as RecordByTable[Table];
     }
 
-    return { create, update, get, transition };
+    return { create, upsert, get, transition };
   }
 
   return {

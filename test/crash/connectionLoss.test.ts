@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
+import { buildMediaUpload, buildReportInput } from '../support/builders';
 import { subscribeToEvents } from '../support/server/eventClient';
 import { sendRequest, type TestResponse } from '../support/server/httpClient';
 import { runMaintenanceStatement } from '../support/server/testDatabase';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   downloadFile,
@@ -13,7 +13,7 @@ import {
   patchTusUpload,
   uploadFile,
 } from '../support/server/testMedia';
-import { buildReportInput, createReport, getReport, putReport } from '../support/server/testTenant';
+import { createReport, getReport, putReport } from '../support/server/testTenant';
 import { waitUntil } from '../support/server/waitUntil';
 import { expectStoredOnce, runWorkloadWithFaults, startDeployment } from './deployment';
 
@@ -51,8 +51,8 @@ describe('terminated database connections', () => {
   it('roll back a half-written report, with a 503', async () => {
     const deployment = await startDeployment();
     const { worker } = deployment;
-    const upload = buildUpload();
-    const input = buildReportInput(worker, { media: [upload] });
+    const upload = buildMediaUpload();
+    const input = buildReportInput(worker.config, { media: [upload] });
 
     const { status } = await interruptRequest(deployment, () =>
       putReport(worker, upload.parent_id, input),
@@ -67,7 +67,7 @@ describe('terminated database connections', () => {
   it('serve no file from an interrupted multipart upload', async () => {
     const deployment = await startDeployment();
     const { worker } = deployment;
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     await createParentReport(worker, upload);
 
     const { status } = await interruptRequest(deployment, () =>
@@ -83,7 +83,7 @@ describe('terminated database connections', () => {
   it("let an empty PATCH repeat a tus upload's interrupted finish", async () => {
     const deployment = await startDeployment();
     const { worker } = deployment;
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     const file = generatePhotoBytes();
     await createTusUpload(worker, upload, file.length);
 

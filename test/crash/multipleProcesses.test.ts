@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload } from '../support/builders';
 import { spawnServerProcess, startTestServer } from '../support/server';
 import { subscribeToEvents } from '../support/server/eventClient';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   downloadFile,
@@ -48,7 +48,7 @@ it('makes one report from identical PUTs to both processes', async () => {
 });
 
 it('continues a tus upload on another process', async () => {
-  const upload = buildUpload({ kind: 'video' });
+  const upload = buildMediaUpload({ kind: 'video' });
   const video = generateVideoBytes();
   await createParentReport(firstClient, upload);
   await createTusUpload(firstClient, upload, video.length);

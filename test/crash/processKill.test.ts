@@ -1,9 +1,9 @@
 import { utimes } from 'node:fs/promises';
 import { MEBIBYTE } from '@toeboard/shared';
 import { describe, expect, it } from 'vitest';
+import { buildMediaUpload } from '../support/builders';
 import { startPartialPatch, startPartialUpload } from '../support/server/partialRequest';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   downloadFile,
@@ -21,7 +21,7 @@ const VIDEO = generateVideoBytes(2 * MEBIBYTE);
 async function killDuringUpload(route: 'multipart' | 'tus') {
   const deployment = await startDeployment();
   const { worker, environment } = deployment;
-  const upload = buildUpload({ kind: 'video' });
+  const upload = buildMediaUpload({ kind: 'video' });
   await createParentReport(worker, upload);
   if (route === 'multipart') {
     startPartialUpload(worker, upload, VIDEO);

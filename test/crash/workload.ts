@@ -1,7 +1,7 @@
 import type { MediaUpload } from '@toeboard/shared';
+import { buildMediaUpload, buildReportInput } from '../support/builders';
 import type { TestResponse } from '../support/server/httpClient';
 import {
-  buildUpload,
   createTusUpload,
   generatePhotoBytes,
   generateVideoBytes,
@@ -9,7 +9,7 @@ import {
   patchTusUpload,
   uploadFile,
 } from '../support/server/testMedia';
-import { buildReportInput, putReport, type TestUser } from '../support/server/testTenant';
+import { putReport, type TestUser } from '../support/server/testTenant';
 import { waitUntil } from '../support/server/waitUntil';
 
 const CLIENT_COUNT = 6;
@@ -47,12 +47,12 @@ export function startWorkload(user: TestUser) {
   }
 
   async function submitReport(): Promise<Submission> {
-    const photo = buildUpload();
+    const photo = buildMediaUpload();
     const reportId = photo.parent_id;
-    const video = buildUpload({ kind: 'video', parent_id: reportId });
+    const video = buildMediaUpload({ kind: 'video', parent_id: reportId });
     const photoBytes = generatePhotoBytes(2 * CHUNK_BYTES);
     const videoBytes = generateVideoBytes(3 * CHUNK_BYTES);
-    const input = buildReportInput(user, { media: [photo, video] });
+    const input = buildReportInput(user.config, { media: [photo, video] });
     await Promise.all([
       repeatUntilAcknowledged(() => uploadFile(user, photo, photoBytes)),
       repeatUntilAcknowledged(() => advanceTusUpload(user, video, videoBytes)),

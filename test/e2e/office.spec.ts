@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { buildMediaUpload } from '../support/builders';
 import {
   buildFinishedColumns,
   getTimestampDaysAgo,
   seedRecord,
   seedRecords,
 } from '../support/server/seedRecords';
-import { buildUpload, uploadFile } from '../support/server/testMedia';
+import { uploadFile } from '../support/server/testMedia';
 import type { TestServer } from '../support/server/testServer';
 import { createReport, createTestTenant, type TestUser } from '../support/server/testTenant';
 import { expect, test } from './support/fixtures';
@@ -17,7 +18,7 @@ const ACTION_TITLE = 'Replace the ladder';
 
 /** A report with a photo and an action, both closed too long ago for a reviewer's phone to cache. */
 async function seedOldReport(server: TestServer, author: TestUser) {
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   const id = upload.parent_id;
   const timestamp = getTimestampDaysAgo(200);
   await uploadFile(author, upload, (await buildPhoto({ width: 2000, height: 1500 })).buffer);

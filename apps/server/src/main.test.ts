@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import net, { type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { buildMediaUpload } from '../../../test/support/builders';
 import {
   createTestEnvironment,
   spawnServerProcess,
@@ -12,7 +13,6 @@ import { startDatabaseProxy } from '../../../test/support/server/databaseProxy';
 import { subscribeToEvents } from '../../../test/support/server/eventClient';
 import { startPartialUpload } from '../../../test/support/server/partialRequest';
 import {
-  buildUpload,
   generatePhotoBytes,
   waitForTemporaryFileCount,
 } from '../../../test/support/server/testMedia';
@@ -76,7 +76,7 @@ describe('SIGTERM', () => {
     let log = '';
     const server = await spawnServerProcess({ ...environment, onLogLine: (line) => (log += line) });
     const { worker } = await createTestTenant({ ...environment, url: server.url });
-    const request = startPartialUpload(worker, buildUpload(), generatePhotoBytes(100_000));
+    const request = startPartialUpload(worker, buildMediaUpload(), generatePhotoBytes(100_000));
     await waitForTemporaryFileCount(environment, 1);
 
     const exitCode = server.stop();

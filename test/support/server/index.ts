@@ -1,4 +1,4 @@
-export { spawnServerProcess, type ServerProcess, type ServerProcessOptions } from './serverProcess';
-export { createTestDatabase, type TestDatabase } from './testDatabase';
+export { spawnServerProcess, type ServerProcess } from './serverProcess';
+export { createTestDatabase } from './testDatabase';
 export { createTestEnvironment, type TestEnvironment } from './testEnvironment';
-export { startTestServer, type TestServer, type TestServerOptions } from './testServer';
+export { startTestServer, type TestServer } from './testServer';

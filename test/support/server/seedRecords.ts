@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordTable } from '@toeboard/shared';
+import { buildReportInput } from '../builders';
 import type { TestEnvironment } from './testEnvironment';
-import { buildReportInput, type TestUser } from './testTenant';
+import type { TestUser } from './testTenant';
 
 type Environment = Pick<TestEnvironment, 'query'>;
 
@@ -13,7 +14,7 @@ function buildRow(table: RecordTable, user: TestUser) {
   switch (table) {
     case 'reports':
       return {
-        ...buildReportInput(user),
+        ...buildReportInput(user.config),
         author_id: user.id,
         status: 'in_review',
         approval_chain: ['supervisor'],

@@ -1,13 +1,12 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaUpload } from '@toeboard/shared';
+import { buildMediaBytes } from '../builders';
 import { sendRequest } from './httpClient';
 import { createReport, type TestUser } from './testTenant';
 import { waitUntil } from './waitUntil';
 
-const JPEG_SIGNATURE = Buffer.from('ffd8ffe000104a46494600', 'hex');
-const MP4_SIGNATURE = Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isommp42', 'latin1');
 const BOUNDARY = 'toeboard-test-boundary';
 
 export const FORM_HEADERS = { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` };
@@ -15,16 +14,11 @@ export const TUS_HEADERS = { 'tus-resumable': '1.0.0' };
 
 /** Random bytes that start as a JPEG does. They cannot be decoded. */
 export function generatePhotoBytes(sizeBytes = 2048) {
-  return Buffer.concat([JPEG_SIGNATURE, randomBytes(sizeBytes - JPEG_SIGNATURE.length)]);
+  return Buffer.from(buildMediaBytes('photo', sizeBytes, randomUUID()));
 }
 
 export function generateVideoBytes(sizeBytes = 4096) {
-  return Buffer.concat([MP4_SIGNATURE, randomBytes(sizeBytes - MP4_SIGNATURE.length)]);
-}
-
-export function buildUpload(overrides: Partial<MediaUpload> = {}): MediaUpload {
-  const parent = { parent_type: 'report', parent_id: randomUUID() } as const;
-  return { id: randomUUID(), ...parent, kind: 'photo', ...overrides };
+  return Buffer.from(buildMediaBytes('video', sizeBytes, randomUUID()));
 }
 
 /** Encodes `parts` in order as a multipart form. A Buffer becomes a file part. */

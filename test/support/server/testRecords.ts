@@ -33,7 +33,7 @@ export function buildRecordInput(
   return { ...inputByTable[table], ...overrides };
 }
 
-/** Answers the one item of the checklist in `buildTenantFile`. */
+/** Answers the one item of the checklist in `buildMinimalTenantFile`. */
 export function buildAnswer(overrides: object = {}) {
   return { id: randomUUID(), item_id: 'rungs', result: 'pass', ...overrides };
 }

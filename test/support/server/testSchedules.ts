@@ -9,7 +9,7 @@ import { createTestTenant } from './testTenant';
 /** A Monday. */
 const START_TIME = '2026-03-02T09:00:00.000Z';
 
-/** A daily schedule for the checklist and the site of `buildTenantFile`. */
+/** A daily schedule for the checklist and the site of `buildMinimalTenantFile`. */
 export function buildSchedule({ email }: { email: string }) {
   return {
     key: 'ladders',

@@ -2,7 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import { runAdmin } from '../../../../test/support/server/adminProcess';
 import { sendRequest } from '../../../../test/support/server/httpClient';
-import { buildTenantFile } from '../../../../test/support/server/testTenant';
+import { buildMinimalTenantFile } from '../../../../test/support/server/testTenant';
 import { createApiKey } from './apiKeys';
 
 const SLUG = 'example';
@@ -10,7 +10,7 @@ const SLUG = 'example';
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
-  await server.applyTenant(buildTenantFile({ slug: SLUG }));
+  await server.applyTenant(buildMinimalTenantFile({ slug: SLUG }));
   return server.stop;
 });
 

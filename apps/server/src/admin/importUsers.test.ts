@@ -78,7 +78,7 @@ describe('importUsers', () => {
     ).rejects.toThrow('row 2: name "Crew\\u001b[2K": must not contain a control character');
   });
 
-  it('creates nobody when one row is invalid', async () => {
+  it('creates no user when one row is invalid', async () => {
     const { file } = await createTestTenant(server);
 
     await expect(
@@ -103,13 +103,22 @@ describe('importUsers', () => {
     expect(userLists.map((users) => users.length).sort()).toEqual([1, 3]);
   });
 
-  it("updates an existing user's name and role, and keeps their password", async () => {
+  it("updates an existing user's name and role", async () => {
     const { file, worker } = await createTestTenant(server);
 
     await importRows(file.slug, [`Renamed,${worker.email},office`]);
 
-    const { body } = await signIn(server, worker.email, worker.password);
-    expect(body.user).toMatchObject({ id: worker.id, name: 'Renamed', role: 'office' });
+    expect(await listUsers(server.database, file.slug)).toMatchObject([
+      { id: worker.id, name: 'Renamed', role: 'office' },
+    ]);
+  });
+
+  it("keeps an existing user's password", async () => {
+    const { file, worker } = await createTestTenant(server);
+
+    await importRows(file.slug, [`Renamed,${worker.email},office`]);
+
+    expect((await signIn(server, worker.email, worker.password)).status).toBe(200);
   });
 
   it('leaves a disabled user disabled', async () => {
@@ -123,12 +132,21 @@ describe('importUsers', () => {
 });
 
 describe('user import', () => {
-  it('reads a byte-order mark and any script, and prints a password that signs in', async () => {
+  it('stores a name in any script from a file with a byte-order mark', async () => {
     const email = generateEmail();
 
-    const { rows } = await runImport(`\ufeff${buildFile([`Équipe 作業員,${email},worker`])}`);
+    await runImport(`\ufeff${buildFile([`Équipe 作業員,${email},worker`])}`);
 
-    expect((await signIn(server, email, rows[0]!.password!)).body.user.name).toBe('Équipe 作業員');
+    const rows = await server.query('select name from users where email = $1', [email]);
+    expect(rows).toEqual([{ name: 'Équipe 作業員' }]);
+  });
+
+  it('prints a password that signs in', async () => {
+    const email = generateEmail();
+
+    const { rows } = await runImport(buildFile([`Crew,${email},worker`]));
+
+    expect((await signIn(server, email, rows[0]!.password!)).status).toBe(200);
   });
 
   it('prints a name that looks like a formula as text', async () => {

@@ -6,7 +6,7 @@ import { startTestServer, type TestServer } from '../../../../test/support/serve
 import { runAdmin, writeInputFile } from '../../../../test/support/server/adminProcess';
 import { createEmptyDatabase } from '../../../../test/support/server/testDatabase';
 import {
-  buildTenantFile,
+  buildMinimalTenantFile,
   createTestTenant,
   signIn,
 } from '../../../../test/support/server/testTenant';
@@ -57,7 +57,7 @@ describe('migrate', () => {
 
 describe('tenant apply', () => {
   it('prints with --dry-run the changes that a later apply still makes', async () => {
-    const file = buildTenantFile();
+    const file = buildMinimalTenantFile();
 
     const { stdout } = await applyFile(stringifyYaml(file), '--dry-run');
 
@@ -66,7 +66,7 @@ describe('tenant apply', () => {
   });
 
   it('reads the same tenant from YAML, and from JSON with a byte-order mark and tabs', async () => {
-    const file = buildTenantFile();
+    const file = buildMinimalTenantFile();
 
     const yamlResult = await applyFile(stringifyYaml(file));
     const jsonResult = await applyFile(`\uFEFF${JSON.stringify(file, null, '\t')}`);
@@ -76,7 +76,11 @@ describe('tenant apply', () => {
   });
 
   it.each([
-    ['the path of a mistake', stringifyYaml(buildTenantFile({ time_zone: 'x' })), 'time_zone:'],
+    [
+      'the path of an invalid value',
+      stringifyYaml(buildMinimalTenantFile({ time_zone: 'x' })),
+      'time_zone:',
+    ],
     ['the line of a syntax error', 'slug: a\nslug: b\n', 'line 2'],
     ['the expected encoding', Buffer.from('name: Café', 'latin1'), 'not UTF-8'],
   ])('fails and prints %s', async (_name, content, expectedText) => {

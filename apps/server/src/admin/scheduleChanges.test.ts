@@ -4,7 +4,10 @@ import {
   buildSchedule,
   createScheduledTenant,
 } from '../../../../test/support/server/testSchedules';
-import { buildTenantFile, createTestTenant } from '../../../../test/support/server/testTenant';
+import {
+  buildMinimalTenantFile,
+  createTestTenant,
+} from '../../../../test/support/server/testTenant';
 import { findTenantId } from '../db/owner/tenantRepository';
 
 let server: TestServer;
@@ -37,7 +40,7 @@ it('treats a new key as another schedule', async () => {
 });
 
 it('creates no tenant from a file with schedules, and says what to do', async () => {
-  const file = buildTenantFile({
+  const file = buildMinimalTenantFile({
     inspection_schedules: [buildSchedule({ email: 'a@example.test' })],
   });
 

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { buildTenantFile } from '../../../../test/support/server/testTenant';
+import { buildMinimalTenantFile } from '../../../../test/support/server/testTenant';
 import { parseCommandInput } from '../commandErrors';
 import { tenantFileSchema } from './tenantFile';
 
-const FILE = buildTenantFile();
+const FILE = buildMinimalTenantFile();
 const FIELD = { key: 'cause', label: 'Cause', kind: 'text' };
 const ITEM = { id: 'rungs', text: 'Rungs sound' };
 
@@ -88,7 +88,7 @@ it('refuses more than 200 fields in a template', () => {
   expect(() => parseFile(buildFields(...fields))).toThrow(/form_templates.incident: .*200/);
 });
 
-it('reports the mistakes of different sections together', () => {
+it('reports the issues of different sections together', () => {
   const overrides = { name: undefined, sites: [{}], ...buildBands({ max: 24 }) };
 
   expect(() => parseFile(overrides)).toThrow(/name: .*sites\[0\].key: .*covers score 25/s);

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import { sendRequest } from '../../../../test/support/server/httpClient';
 import {
-  buildUpload,
   createParentReport,
   generatePhotoBytes,
   uploadFile,
@@ -10,7 +10,7 @@ import {
 import { createTestTenant } from '../../../../test/support/server/testTenant';
 import { createApiKey, revokeApiKey } from '../admin/apiKeys';
 
-const UPLOAD = buildUpload();
+const UPLOAD = buildMediaUpload();
 const PHOTO = generatePhotoBytes();
 const REPORT_ID = UPLOAD.parent_id;
 
@@ -37,7 +37,7 @@ beforeAll(async () => {
 
 describe.each([
   ['a search', '/records/reports', REPORT_ID],
-  ['a record', `/records/reports/${REPORT_ID}`, 'Loose board'],
+  ['a record', `/records/reports/${REPORT_ID}`, 'Coupler fell'],
   ['an export', '/exports/reports.csv', REPORT_ID],
   ['insights', '/insights', '"total_count":1'],
   ['the configuration', '/config', 'Example Construction'],

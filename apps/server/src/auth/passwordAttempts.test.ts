@@ -55,7 +55,7 @@ it('accepts the right password after 9 failures', async () => {
 it.each([
   ['an existing', {}],
   ['an unknown', { email: 'unknown@example.test' }],
-])('answers only 10 of 15 parallel guesses at %s account', async (_name, overrides) => {
+])('returns 429 for 5 of 15 parallel wrong passwords for %s account', async (_name, overrides) => {
   const { worker } = await createTestTenant(server);
 
   const statuses = await failSignIns({ ...worker, ...overrides }, 15);

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 import { createTestEnvironment, type TestEnvironment } from '../../../../test/support/server';
-import { buildTenantFile } from '../../../../test/support/server/testTenant';
+import { buildMinimalTenantFile } from '../../../../test/support/server/testTenant';
 import { getTenantId } from '../admin/getTenantId';
 import { createConfigCache } from './configCache';
 
@@ -8,7 +8,7 @@ let environment: TestEnvironment;
 let tenantId: string;
 beforeAll(async () => {
   environment = await createTestEnvironment();
-  const file = buildTenantFile();
+  const file = buildMinimalTenantFile();
   await environment.applyTenant(file);
   tenantId = await getTenantId(environment.database, file.slug);
   return environment.destroy;

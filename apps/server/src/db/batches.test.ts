@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeAll, expect, it } from 'vitest';
 import { createTestEnvironment, type TestEnvironment } from '../../../../test/support/server';
-import { buildTenantFile } from '../../../../test/support/server/testTenant';
+import { buildMinimalTenantFile } from '../../../../test/support/server/testTenant';
 import { getTenantId } from '../admin/getTenantId';
 import { buildInsert, buildUpdate, executeBatch, type BatchStatement } from './batches';
 
@@ -10,7 +10,7 @@ let environment: TestEnvironment;
 let tenantId: string;
 beforeAll(async () => {
   environment = await createTestEnvironment();
-  const file = buildTenantFile();
+  const file = buildMinimalTenantFile();
   await environment.applyTenant(file);
   tenantId = await getTenantId(environment.database, file.slug);
   return environment.destroy;

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import {
-  buildUpload,
   createParentReport,
   generatePhotoBytes,
   uploadFile,
@@ -27,7 +27,7 @@ function isPreparedAfterExecution(statement: RawBuilder<unknown>) {
 }
 
 async function createReportWithPhoto(user: TestUser) {
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   await uploadFile(user, upload, generatePhotoBytes());
   return createParentReport(user, upload);
 }

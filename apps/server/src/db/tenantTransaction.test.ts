@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import { seedAnswer, seedRecord } from '../../../../test/support/server/seedRecords';
 import {
-  buildUpload,
   createParentReport,
   generatePhotoBytes,
   uploadFile,
@@ -26,7 +26,7 @@ async function createPopulatedTenant() {
   const { file, addUser } = await createTestTenant(server);
   const supervisor = await addUser('supervisor');
   await server.applyTenant({ ...file, inspection_schedules: [buildSchedule(supervisor)] });
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   await uploadFile(supervisor, upload, generatePhotoBytes());
   await createParentReport(supervisor, upload);
   await putReport(supervisor, upload.parent_id, { likelihood: 1, consequence: 1 }, 'key');

@@ -18,7 +18,7 @@ it.each([
   expect((await sendRequest(server, method, path)).status).toBe(204);
 });
 
-it('is not ready when the media directory is gone', async () => {
+it('returns 503 from /ready when the media directory is missing', async () => {
   await rm(server.mediaDirectory, { recursive: true });
 
   const { status, body } = await sendRequest(server, 'GET', '/ready');

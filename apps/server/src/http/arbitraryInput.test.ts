@@ -8,10 +8,10 @@ import {
 } from '@toeboard/shared';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload, buildReportInput } from '../../../../test/support/builders';
 import { startTestServer } from '../../../../test/support/server';
 import { sendRequest, type TestResponse } from '../../../../test/support/server/httpClient';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   downloadFile,
@@ -29,7 +29,6 @@ import {
   putRecord,
 } from '../../../../test/support/server/testRecords';
 import {
-  buildReportInput,
   createReport,
   createTestTenant,
   getReport,
@@ -85,7 +84,7 @@ it('handles any value in any report field', async () => {
   const value = fc.oneof(anyValue, fc.dictionary(anyText, anyValue));
 
   await assertNoServerError(fc.dictionary(field, value, { maxKeys: 2 }), (fields) =>
-    putReport(worker, randomUUID(), buildReportInput(worker, fields)),
+    putReport(worker, randomUUID(), buildReportInput(worker.config, fields)),
   );
 });
 
@@ -180,7 +179,7 @@ it('handles a multipart form that is cut or corrupted anywhere', async () => {
   const edit = fc.tuple(offset, offset, fc.uint8Array());
 
   await assertNoServerError(edit, ([start, removedCount, inserted]) => {
-    const form = encodeForm({ ...buildUpload(), file: generatePhotoBytes(64) });
+    const form = encodeForm({ ...buildMediaUpload(), file: generatePhotoBytes(64) });
     const pieces = [form.subarray(0, start), inserted, form.subarray(start + removedCount)];
     return postForm(worker, Buffer.concat(pieces));
   });
@@ -199,7 +198,7 @@ it('handles any bytes after a known file signature', async () => {
   await assertNoServerError(
     fc.tuple(signature, fc.uint8Array({ size: 'medium' })),
     ([hex, bytes]) =>
-      uploadFile(worker, buildUpload(), Buffer.concat([Buffer.from(hex, 'hex'), bytes])),
+      uploadFile(worker, buildMediaUpload(), Buffer.concat([Buffer.from(hex, 'hex'), bytes])),
   );
 });
 
@@ -212,16 +211,16 @@ it('handles any tus header', async () => {
   );
   const metadata = fc
     .dictionary(fc.constantFrom('id', 'kind', 'filename', '__proto__'), anyText)
-    .map((values) => encodeTusMetadata({ ...buildUpload(), ...values }));
+    .map((values) => encodeTusMetadata({ ...buildMediaUpload(), ...values }));
   const value = fc.oneof(fc.string(), fc.bigInt().map(String), metadata);
 
   await assertNoServerError(fc.dictionary(name, value), (headers) =>
-    createTusUpload(worker, buildUpload(), 100, headers),
+    createTusUpload(worker, buildMediaUpload(), 100, headers),
   );
 });
 
 it('handles any range or precondition on a download', async () => {
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   await uploadFile(worker, upload, generatePhotoBytes());
   await createParentReport(worker, upload);
   const name = fc.constantFrom('range', 'if-range', 'if-match', 'if-unmodified-since');

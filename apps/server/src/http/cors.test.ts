@@ -1,7 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer } from '../../../../test/support/server';
 import { sendRequest } from '../../../../test/support/server/httpClient';
-import { buildUpload, createTusUpload } from '../../../../test/support/server/testMedia';
+import { createTusUpload } from '../../../../test/support/server/testMedia';
 import { createTestTenant, type TestUser } from '../../../../test/support/server/testTenant';
 
 const ALLOWED_ORIGIN = 'https://app.example.test';
@@ -21,7 +22,7 @@ const REQUESTS = {
   config: (origin: string) => sendRequest(worker, 'GET', '/config', { headers: { origin } }),
   unauthenticated: (origin: string) =>
     sendRequest({ url: worker.url }, 'GET', '/config', { headers: { origin } }),
-  tus: (origin: string) => createTusUpload(worker, buildUpload(), 100, { origin }),
+  tus: (origin: string) => createTusUpload(worker, buildMediaUpload(), 100, { origin }),
 };
 
 it.each(Object.entries(REQUESTS))('allows a listed origin: %s', async (_name, sendFromOrigin) => {

@@ -4,16 +4,15 @@ import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { LIMITS, MEBIBYTE } from '@toeboard/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildMediaUpload, buildReportInput } from '../../../../test/support/builders';
 import { startTestServer } from '../../../../test/support/server';
 import { sendRequest, type TestResponse } from '../../../../test/support/server/httpClient';
 import {
-  buildUpload,
   encodeForm,
   FORM_HEADERS,
   generatePhotoBytes,
 } from '../../../../test/support/server/testMedia';
 import {
-  buildReportInput,
   createTestTenant,
   putReport,
   type TestUser,
@@ -54,7 +53,7 @@ describe('a malformed request', () => {
     ['lat', 1e308],
     ['type', undefined],
   ])('names an invalid %s (%#)', async (field, value) => {
-    const input = buildReportInput(worker, { [field]: value });
+    const input = buildReportInput(worker.config, { [field]: value });
 
     expectFieldError(await putReport(worker, randomUUID(), input), field);
   });
@@ -126,7 +125,7 @@ describe('a body over a limit', () => {
   });
 
   it('gets a readable 413 from POST /media', async () => {
-    const body = encodeForm({ ...buildUpload(), file: generatePhotoBytes(30 * MEBIBYTE) });
+    const body = encodeForm({ ...buildMediaUpload(), file: generatePhotoBytes(30 * MEBIBYTE) });
 
     const response = await sendThenRead('POST /media', FORM_HEADERS['content-type'], body);
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { buildReportInput } from '../../../../test/support/builders';
 import { createTestEnvironment, spawnServerProcess } from '../../../../test/support/server';
 import { subscribeToEvents } from '../../../../test/support/server/eventClient';
 import { sendRequest, type TestResponse } from '../../../../test/support/server/httpClient';
 import {
-  buildReportInput,
   createReport,
   createTestTenant,
   putReport,
@@ -25,7 +25,9 @@ beforeAll(async () => {
     onLogLine: (line) => logLines.push(line),
   });
   ({ worker } = await createTestTenant({ ...environment, url: server.url }));
-  const input = buildReportInput(worker, { description: `${REPORT_TEXT}\n    at ${REPORT_TEXT}` });
+  const input = buildReportInput(worker.config, {
+    description: `${REPORT_TEXT}\n    at ${REPORT_TEXT}`,
+  });
 
   await subscribeToEvents(worker);
   await createReport(worker, input);

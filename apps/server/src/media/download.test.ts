@@ -3,10 +3,10 @@ import path from 'node:path';
 import type { MediaKind } from '@toeboard/shared';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import { sendRequest } from '../../../../test/support/server/httpClient';
 import {
-  buildUpload,
   createParentReport,
   downloadFile,
   generatePhotoBytes,
@@ -23,7 +23,7 @@ beforeAll(async () => {
 
 async function createAttachedFile(file: Buffer, kind: MediaKind = 'photo') {
   const tenant = await createTestTenant(server);
-  const upload = buildUpload({ kind });
+  const upload = buildMediaUpload({ kind });
   const { body } = await uploadFile(tenant.worker, upload, file);
   await createParentReport(tenant.worker, upload);
   const filePath = path.join(server.mediaDirectory, 'files', body.remote_key);
@@ -93,7 +93,7 @@ describe('GET /media/{id}', () => {
     const { id, addUser } = await createAttachedFile(generatePhotoBytes());
     const colleague = await addUser('worker');
 
-    await createParentReport(colleague, buildUpload({ id }));
+    await createParentReport(colleague, buildMediaUpload({ id }));
 
     expect((await downloadFile(colleague, id)).status).toBe(404);
   });

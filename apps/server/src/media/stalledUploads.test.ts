@@ -1,11 +1,11 @@
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import {
   startPartialPatch,
   startPartialUpload,
 } from '../../../../test/support/server/partialRequest';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   generatePhotoBytes,
@@ -29,7 +29,7 @@ beforeAll(async () => {
 
 async function stallMultipartUploads() {
   const requests = Array.from({ length: UPLOAD_COUNT }, () =>
-    startPartialUpload(worker, buildUpload(), FILE),
+    startPartialUpload(worker, buildMediaUpload(), FILE),
   );
   await waitForTemporaryFileCount(server, UPLOAD_COUNT);
   return requests;
@@ -37,7 +37,7 @@ async function stallMultipartUploads() {
 
 function stallTusUploads() {
   const requests = Array.from({ length: UPLOAD_COUNT }, async () => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     await createTusUpload(worker, upload, FILE.length);
     const request = startPartialPatch(worker, upload.id, FILE);
     await waitForTusBytes(server, upload.id, FILE.length / 2);
@@ -53,7 +53,7 @@ it.each([
   'syncs a report while more %s uploads stall than the pool has connections',
   async (_route, stallUploads) => {
     const stalledRequests = await stallUploads();
-    const photo = buildUpload();
+    const photo = buildMediaUpload();
 
     await uploadFile(worker, photo, FILE);
     const report = await createParentReport(worker, photo);

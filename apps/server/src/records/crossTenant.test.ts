@@ -1,9 +1,9 @@
 import { recordTableSchema, type RecordTable } from '@toeboard/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer } from '../../../../test/support/server';
 import { sendRequest } from '../../../../test/support/server/httpClient';
 import {
-  buildUpload,
   createParentReport,
   createTusUpload,
   downloadFile,
@@ -156,7 +156,7 @@ describe("another tenant's answer", () => {
 
 describe("another tenant's media", () => {
   it.each(['', '/thumbnail'])('is not found at /media/{id}%s', async (suffix) => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     await uploadFile(foreignUser, upload, generatePhotoBytes());
     await createParentReport(foreignUser, upload);
 
@@ -164,7 +164,7 @@ describe("another tenant's media", () => {
   });
 
   it('is not attached to a report that lists it', async () => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     await uploadFile(foreignUser, upload, generatePhotoBytes());
 
     const { media } = await createParentReport(user, upload);
@@ -173,7 +173,7 @@ describe("another tenant's media", () => {
   });
 
   it('does not change the 404 for a report that reuses its id and its parent id', async () => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     const { id } = await createParentReport(foreignUser, upload);
 
     const input = buildRecordInput(user, 'reports', { media: [upload] });
@@ -183,7 +183,7 @@ describe("another tenant's media", () => {
 
   it('is not attached to an action that lists it', async () => {
     const action = await createRecord(user, 'corrective_actions');
-    const upload = buildUpload({ parent_type: 'action', parent_id: action.id });
+    const upload = buildMediaUpload({ parent_type: 'action', parent_id: action.id });
     await uploadFile(foreignUser, upload, generatePhotoBytes());
 
     const { media } = await transitionRecord(user, action, 'complete', { media: [upload] });
@@ -193,7 +193,7 @@ describe("another tenant's media", () => {
 
   it('is not attached to an answer that lists it', async () => {
     const inspection = await createRecord(user, 'inspections');
-    const upload = buildUpload({ parent_type: 'inspection_answer' });
+    const upload = buildMediaUpload({ parent_type: 'inspection_answer' });
     await uploadFile(foreignUser, upload, generatePhotoBytes());
 
     const answers = [buildAnswer({ id: upload.parent_id, media: [upload] })];
@@ -203,7 +203,7 @@ describe("another tenant's media", () => {
   });
 
   it('stays pending when a file is uploaded under its id', async () => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     const report = await createParentReport(foreignUser, upload);
 
     await uploadFile(user, upload, generatePhotoBytes());
@@ -212,7 +212,7 @@ describe("another tenant's media", () => {
   });
 
   it('is not found as a resumable upload', async () => {
-    const upload = buildUpload();
+    const upload = buildMediaUpload();
     const file = generatePhotoBytes();
     await createTusUpload(foreignUser, upload, file.length);
 

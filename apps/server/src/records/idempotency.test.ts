@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { buildReportInput } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import {
-  buildReportInput,
   createReport,
   createTestTenant,
   getReport,
@@ -27,7 +27,7 @@ it.each([
 ])('makes one record and one status event from five parallel PUTs %s', async (_name, key) => {
   const { worker } = await createTestTenant(server);
   const id = randomUUID();
-  const input = buildReportInput(worker, { media: [{ id: randomUUID(), kind: 'photo' }] });
+  const input = buildReportInput(worker.config, { media: [{ id: randomUUID(), kind: 'photo' }] });
 
   const responses = await Promise.all(
     Array.from({ length: 5 }, () => putReport(worker, id, input, key)),

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { addMedia } from '@toeboard/shared';
 import { sql } from 'kysely';
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import {
-  buildUpload,
   downloadFile,
   generatePhotoBytes,
   uploadFile,
@@ -57,7 +57,7 @@ it('attaches files that arrive before, during and after the completion', async (
   const uploads = answers
     .slice(-8)
     .map(({ id, media }) =>
-      buildUpload({ id: media[0]!.id, parent_type: 'inspection_answer', parent_id: id }),
+      buildMediaUpload({ id: media[0]!.id, parent_type: 'inspection_answer', parent_id: id }),
     );
   const file = generatePhotoBytes();
 

@@ -12,7 +12,7 @@ import {
 } from '../../../../test/support/server/testRecords';
 import { createTestTenant, type TestUser } from '../../../../test/support/server/testTenant';
 
-const CLIENT_ERROR = { status: 403, body: { error: { code: 'module_disabled' } } };
+const MODULE_DISABLED = { status: 403, body: { error: { code: 'module_disabled' } } };
 
 let server: TestServer;
 beforeAll(async () => {
@@ -38,15 +38,15 @@ describe.each(['tenant', 'role'])('when the %s', (scope) => {
     });
 
     it('refuses a new record', async () => {
-      expect(await putNewRecord(supervisor, table)).toMatchObject(CLIENT_ERROR);
+      expect(await putNewRecord(supervisor, table)).toMatchObject(MODULE_DISABLED);
     });
 
     it('refuses an edit', async () => {
-      expect(await putRecord(supervisor, record, edit)).toMatchObject(CLIENT_ERROR);
+      expect(await putRecord(supervisor, record, edit)).toMatchObject(MODULE_DISABLED);
     });
 
     it('refuses a transition', async () => {
-      expect(await postTransition(supervisor, record, transition)).toMatchObject(CLIENT_ERROR);
+      expect(await postTransition(supervisor, record, transition)).toMatchObject(MODULE_DISABLED);
     });
 
     it('hides an existing record', async () => {
@@ -70,7 +70,7 @@ describe('with the actions module alone', () => {
     const source = { source_type: 'report', source_id: report.id };
 
     expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(
-      CLIENT_ERROR,
+      MODULE_DISABLED,
     );
   });
 
@@ -78,7 +78,7 @@ describe('with the actions module alone', () => {
     const source = { source_type: 'inspection_answer', source_id: buildAnswer().id };
 
     expect(await putNewRecord(supervisor, 'corrective_actions', source)).toMatchObject(
-      CLIENT_ERROR,
+      MODULE_DISABLED,
     );
   });
 

@@ -3,6 +3,7 @@ import { get } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { createHttpBackendClient } from '@toeboard/shared';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { buildMediaUpload } from '../../../../test/support/builders';
 import { parseCsv } from '../../../../test/support/parseCsv';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import { sendRequest } from '../../../../test/support/server/httpClient';
@@ -12,12 +13,12 @@ import {
   seedRecords,
 } from '../../../../test/support/server/seedRecords';
 import {
-  buildUpload,
   createParentReport,
   generatePhotoBytes,
   uploadFile,
 } from '../../../../test/support/server/testMedia';
 import { createTestTenant, type TestUser } from '../../../../test/support/server/testTenant';
+import { POOL_SIZE } from '../db/database';
 import { createExportStream } from './exportService';
 
 /** Several batches. */
@@ -51,7 +52,7 @@ it('sends a UTF-8 attachment that starts with a byte-order mark', async () => {
 
 it('gives the address of a media file', async () => {
   const { worker } = await createTestTenant(server);
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   await uploadFile(worker, upload, generatePhotoBytes());
   await createParentReport(worker, upload);
 
@@ -78,7 +79,7 @@ it('leaves the pool usable while more readers stall than it has connections', as
   const { worker } = await createTestTenant(server);
   await seedRecords(server, 'reports', worker, REPORT_COUNT);
 
-  await Promise.all(Array.from({ length: 12 }, () => startExport(worker)));
+  await Promise.all(Array.from({ length: POOL_SIZE + 2 }, () => startExport(worker)));
 
   expect(await server.query('select 1 as value')).toEqual([{ value: 1 }]);
 });

@@ -121,9 +121,7 @@ it('indexes the start of a report that has more words than a tsvector holds', as
 
   const { id } = await createReport(worker, { answers });
 
-  expect((await searchReports(worker, { search_text: 'scaffold' })).records).toMatchObject([
-    { id },
-  ]);
+  expect((await searchReports(worker, { search_text: 'coupler' })).records).toMatchObject([{ id }]);
 });
 
 it('reveals no hidden record through next_cursor', async () => {
@@ -144,6 +142,6 @@ it('indexes the records that have no search terms when a server starts', async (
   onTestFinished(async () => void (await serverProcess.stop()));
 
   await expect
-    .poll(() => searchReports(worker, { search_text: 'scaffold' }))
+    .poll(() => searchReports(worker, { search_text: 'coupler' }))
     .toMatchObject({ records: [{ id }] });
 });

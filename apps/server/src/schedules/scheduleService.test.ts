@@ -87,7 +87,7 @@ describe('expanding a schedule', () => {
     expect((await tenant.listInspections()).at(-1)).toMatchObject({ checklist_version: 2 });
   });
 
-  it('goes on planning for an assignee who was disabled', async () => {
+  it('continues to plan for an assignee who was disabled', async () => {
     await server.setUserActive(tenant.worker.email, false);
 
     await tenant.runExpansion('2026-03-09T09:00:00.000Z');
@@ -163,7 +163,7 @@ describe.each([
     expect(await tenant.listDates('cancelled')).toEqual(FUTURE_MONDAYS);
   });
 
-  it('gets its dates back once the change is undone', async () => {
+  it('plans its dates again when the change is reverted', async () => {
     await tenant.applySchedule();
 
     expect(await tenant.listDates()).toEqual([TODAY, ...FUTURE_MONDAYS]);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
+import { buildMediaUpload, buildReportInput } from '../../../../test/support/builders';
 import { startTestServer, type TestServer } from '../../../../test/support/server';
 import {
-  buildUpload,
   createParentReport,
   generatePhotoBytes,
   uploadFile,
@@ -10,7 +10,6 @@ import {
 import { createRecord, transitionRecord } from '../../../../test/support/server/testRecords';
 import { buildSchedule } from '../../../../test/support/server/testSchedules';
 import {
-  buildReportInput,
   createReport,
   createTestTenant,
   getReport,
@@ -72,7 +71,7 @@ it('sends each change with the record as it was then', async () => {
 
 it('sends the updated record when a listed file arrives', async () => {
   const { worker, webhook } = await createTenantWithWebhook();
-  const upload = buildUpload();
+  const upload = buildMediaUpload();
   await createParentReport(worker, upload);
 
   await uploadFile(worker, upload, generatePhotoBytes());
@@ -103,8 +102,8 @@ it('enqueues one event for a request and its replay', async () => {
   const { worker, webhook } = await createTenantWithWebhook();
   const id = randomUUID();
 
-  await putReport(worker, id, buildReportInput(worker), 'key');
-  await putReport(worker, id, buildReportInput(worker), 'key');
+  await putReport(worker, id, buildReportInput(worker.config), 'key');
+  await putReport(worker, id, buildReportInput(worker.config), 'key');
 
   expect(await webhook.listDeliveries()).toHaveLength(1);
 });

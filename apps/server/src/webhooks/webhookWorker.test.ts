@@ -7,6 +7,7 @@ import {
 } from '../../../../test/support/server';
 import { createReport, createTestTenant } from '../../../../test/support/server/testTenant';
 import { addTestWebhook } from '../../../../test/support/server/testWebhooks';
+import { POOL_SIZE } from '../db/database';
 import { pruneDeliveries } from './deliveryService';
 
 let server: TestServer;
@@ -67,7 +68,7 @@ describe('a failed attempt', () => {
 it('serves writes and other webhooks while more receivers hang than the pool has connections', async () => {
   const { file, worker } = await createTestTenant(server);
   const hangingWebhooks = await Promise.all(
-    Array.from({ length: 12 }, () => addTestWebhook(server, file.slug, sendNothing)),
+    Array.from({ length: POOL_SIZE + 2 }, () => addTestWebhook(server, file.slug, sendNothing)),
   );
   await createReport(worker);
   await Promise.all(hangingWebhooks.map(({ waitForEvents }) => waitForEvents(1)));
