@@ -33,33 +33,42 @@ function createInterruptedError(): ApiError {
  */
 export class EventHub implements NotificationHandler {
   private readonly sessionBySubscriber = new Map<Subscriber, Session>();
+  private readonly pendingSubscribers = new Set<Subscriber>();
   private lastOperation = Promise.resolve();
   private isConnected = false;
+  /** Rises whenever a session that was loaded earlier may have become stale. */
+  private accessVersion = 0;
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** From `ready` on, the subscriber either gets every event that it may see, or is closed. */
+  /**
+   * From `ready` on, the subscriber either gets every event that it may see, or is closed. Its
+   * session loads outside the queue, so that a burst of connections delays no event.
+   */
   addSubscriber(subscriber: Subscriber, claims: TokenClaims): void {
-    this.enqueueOperation(async () => {
-      try {
-        const session = await loadSession(this.dependencies, claims);
-        if (!this.isConnected) throw createInterruptedError();
-        this.sessionBySubscriber.set(subscriber, session);
-        subscriber.sendEvent({ type: 'ready' });
-      } catch (error) {
-        subscriber.closeWithError(error);
-      }
-    });
+    const { accessVersion } = this;
+    this.pendingSubscribers.add(subscriber);
+    loadSession(this.dependencies, claims).then(
+      (session) =>
+        this.enqueueOperation(() => {
+          if (!this.pendingSubscribers.delete(subscriber)) return;
+          if (accessVersion === this.accessVersion) this.activateSubscriber(subscriber, session);
+          else this.addSubscriber(subscriber, claims);
+        }),
+      (error: unknown) => subscriber.closeWithError(error),
+    );
   }
 
   removeSubscriber(subscriber: Subscriber): void {
     this.enqueueOperation(() => {
+      this.pendingSubscribers.delete(subscriber);
       this.sessionBySubscriber.delete(subscriber);
     });
   }
 
   handleConnect(): void {
     this.isConnected = true;
+    this.accessVersion += 1;
   }
 
   /** A phone refreshes when it reconnects, which covers the events that it missed. */
@@ -69,6 +78,7 @@ export class EventHub implements NotificationHandler {
   }
 
   handleNotification(notification: Notification): void {
+    if (notification.type !== 'record_changed') this.accessVersion += 1;
     this.enqueueOperation(() => {
       switch (notification.type) {
         case 'record_changed':
@@ -86,6 +96,12 @@ export class EventHub implements NotificationHandler {
     this.lastOperation = this.lastOperation
       .then(operation)
       .catch((error: unknown) => this.closeAllSubscribers(error));
+  }
+
+  private activateSubscriber(subscriber: Subscriber, session: Session): void {
+    if (!this.isConnected) return subscriber.closeWithError(createInterruptedError());
+    this.sessionBySubscriber.set(subscriber, session);
+    subscriber.sendEvent({ type: 'ready' });
   }
 
   private sendRecordChanged(recordId: string, audience: RecordAudience): void {
