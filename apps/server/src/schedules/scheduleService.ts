@@ -3,7 +3,7 @@ import { addDays, getDateInTimeZone, type HistoryContext } from '@toeboard/share
 import type { Database, Transaction } from '../db/database';
 import { lockRecord, lockSchedule } from '../db/locks';
 import { withTenantTransaction } from '../db/tenantTransaction';
-import { findRecord } from '../records/recordReadRepository';
+import { findRecord, selectRecords } from '../records/recordReadRepository';
 import { saveRecord } from '../records/saveRecord';
 import { buildScheduledInspection, reconcileInspection } from './occurrenceChanges';
 import { listUpcomingDates } from './recurrence';
@@ -12,6 +12,7 @@ import {
   getSchedule,
   insertOccurrence,
   selectOccurrences,
+  type Occurrence,
   type Schedule,
 } from './scheduleRepository';
 
@@ -24,9 +25,24 @@ interface Expansion {
 }
 
 /** Today's inspection is left as it is, because its run may be under way on a phone. */
-async function reconcileFutureOccurrences(expansion: Expansion): Promise<void> {
+async function findOutdatedOccurrences(expansion: Expansion): Promise<Occurrence[]> {
   const { transaction, schedule, today, context } = expansion;
-  for (const occurrence of await selectOccurrences(transaction, schedule.id, addDays(today, 1))) {
+  const occurrences = await selectOccurrences(transaction, schedule.id, addDays(today, 1));
+  const ids = occurrences.map(({ inspection_id }) => inspection_id);
+  const inspections = await selectRecords(transaction, 'inspections', ids);
+  return occurrences.filter(({ inspection_id, date }) =>
+    inspections.some(
+      ({ record }) =>
+        record.id === inspection_id &&
+        reconcileInspection(record, date, schedule, context) !== record,
+    ),
+  );
+}
+
+/** Reads each inspection again under its lock, because a user may have changed it meanwhile. */
+async function reconcileFutureOccurrences(expansion: Expansion): Promise<void> {
+  const { transaction, schedule, context } = expansion;
+  for (const occurrence of await findOutdatedOccurrences(expansion)) {
     await lockRecord(transaction, occurrence.inspection_id);
     const current = await findRecord(transaction, 'inspections', occurrence.inspection_id);
     if (!current) throw new Error(`no inspection with id ${occurrence.inspection_id}`);
