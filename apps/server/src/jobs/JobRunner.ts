@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
 
@@ -19,7 +20,10 @@ export class JobRunner {
   /** Aborted by `stop`. */
   readonly signal = this.controller.signal;
 
-  constructor(private readonly logger: Pick<FastifyBaseLogger, 'error'>) {}
+  constructor(private readonly logger: Pick<FastifyBaseLogger, 'error'>) {
+    // Every running job can listen to `signal`, and Node warns above ten listeners.
+    setMaxListeners(Infinity, this.signal);
+  }
 
   startJob(name: string, job: Job): void {
     if (this.runByJobName.has(name) || this.signal.aborted) return;
