@@ -38,7 +38,9 @@ describe('SignInScreen', () => {
     await submitCredentials({ ...newWorker, ...overrides });
 
     expect(await screen.findByText('Account not found or disabled')).toBeOnTheScreen();
-    expect(screen.getByText('Check both your e-mail and your password.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Check both your e-mail and your password.*administrator/),
+    ).toBeOnTheScreen();
   });
 
   it('refuses a disabled account', async () => {

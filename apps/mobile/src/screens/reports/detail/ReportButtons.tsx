@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components';
 import { useAppDispatch, useQueueCommand } from '../../../hooks';
+import { useTerms } from '../../../i18n';
 import { enqueueTransition, startReportEditDraft } from '../../../store';
 import { useCloseDisabledReason } from './useCloseDisabledReason';
 import type { ReportPermissions } from './useReportPermissions';
@@ -22,14 +23,23 @@ export function hasFooterButtons(permissions: ReportPermissions): boolean {
 export function ReportButtons({ report, permissions, onReject }: ReportButtonsProps): ReactElement {
   const { id, status_version } = report;
   const { t } = useTranslation();
+  const { getInlineTerm } = useTerms();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runCommand, isRunning } = useQueueCommand();
   const closeDisabledReason = useCloseDisabledReason(id);
 
+  function getSuccessTitle(transition: 'approve' | 'close'): string {
+    const nextRole = report.approval_chain[report.approval_step + 1];
+    if (transition === 'approve' && nextRole) {
+      return t('reportDetail.approvedStep', { role: getInlineTerm(nextRole) });
+    }
+    return t(`reportDetail.history.${transition}`);
+  }
+
   function runTransition(transition: 'approve' | 'close'): void {
     const command = enqueueTransition(id, { table: 'reports', transition, status_version });
-    void runCommand(command, t(`reportDetail.history.${transition}`));
+    void runCommand(command, getSuccessTitle(transition));
   }
 
   function openEditForm(): void {

@@ -58,6 +58,27 @@ describe('approving and closing', () => {
     expect(screen.getByLabelText('Step 2, Safety office: waiting')).toBeOnTheScreen();
   });
 
+  it('says who reviews the report next', async () => {
+    await openReport(
+      supervisor,
+      createReviewBackend([], { approval_chain: ['supervisor', 'office'] }),
+    );
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText(/The safety office reviews it next/)).toBeOnTheScreen();
+  });
+
+  it('says that an approval waits for the next sign-in after the session has ended', async () => {
+    const app = await openReport(supervisor);
+    app.backend.setUserActive(supervisor.email, false);
+    await app.syncNow();
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText(/sent after you sign in again/)).toBeOnTheScreen();
+  });
+
   it('delivers an approval and a closing that were both made offline', async () => {
     const app = await openReport(supervisor);
     await app.setAirplaneMode(true);

@@ -1,4 +1,5 @@
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { DEMO_USERS } from '../../../../../../dev/demo';
 import { enterText, pressButton, renderApp } from '../../../../../../test/support/jest';
 import {
   changeTenant,
@@ -68,4 +69,27 @@ it('replaces the warning with a confirmation when the incident arrives', async (
 
   await waitForElementToBeRemoved(() => screen.getByText('Report sent'));
   expect(screen.queryByText(URGENT_WARNING)).toBeNull();
+});
+
+describe('after the session has ended', () => {
+  async function disableAccount(app) {
+    app.backend.setUserActive(DEMO_USERS.worker.email, false);
+    await app.syncNow();
+  }
+
+  it('says that a report is sent only after the next sign-in', async () => {
+    await disableAccount(await renderFilledForm());
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('It will be sent after you sign in again.')).toBeVisible();
+  });
+
+  it('warns that nobody has received an incident', async () => {
+    await disableAccount(await renderIncidentForm());
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText(URGENT_WARNING)).toBeVisible();
+  });
 });

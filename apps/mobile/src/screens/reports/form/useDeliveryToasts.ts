@@ -42,7 +42,7 @@ export function useDeliveryToasts(reportId: string, type: ReportType): () => Pro
       await waitUntil(store, () => getStatus() !== 'sending');
     }
     const firstOutcome = getStatus();
-    if (type === 'incident' && (firstOutcome === 'waiting' || firstOutcome === 'failed')) {
+    if (type === 'incident' && firstOutcome !== 'received' && firstOutcome !== 'discarded') {
       await warnUntilReceived(buildToast(firstOutcome));
     }
     const status = getStatus();
