@@ -8,19 +8,26 @@ function buildSite(id: string, overrides: Partial<Site> = {}): Site {
 
 describe('findNearestSite', () => {
   it('skips a retired site', () => {
-    const sites = [buildSite('retired', { active: false }), buildSite('active', { lat: 5 })];
+    const sites = [buildSite('retired', { active: false }), buildSite('active', { lat: 0.01 })];
 
     expect(findNearestSite(sites, { lat: 0, lng: 0 })?.id).toBe('active');
   });
 
-  it('measures across the antimeridian', () => {
-    const sites = [buildSite('far', { lng: 178 }), buildSite('near', { lng: -179.9 })];
+  it.each([
+    ['4.4 km', 0.04, 'quarry'],
+    ['5.6 km', 0.05, undefined],
+  ])('at %s from the only site (latitude %f) returns %s', (_distance, lat, expectedId) => {
+    expect(findNearestSite([buildSite('quarry')], { lat, lng: 0 })?.id).toBe(expectedId);
+  });
 
-    expect(findNearestSite(sites, { lat: 0, lng: 179.9 })?.id).toBe('near');
+  it('measures across the antimeridian', () => {
+    const sites = [buildSite('far', { lng: 179.96 }), buildSite('near', { lng: -179.99 })];
+
+    expect(findNearestSite(sites, { lat: 0, lng: 179.99 })?.id).toBe('near');
   });
 
   it('allows for the shorter degree of longitude at high latitudes', () => {
-    const sites = [buildSite('far', { lat: 71 }), buildSite('near', { lat: 70, lng: 2 })];
+    const sites = [buildSite('far', { lat: 70.01 }), buildSite('near', { lat: 70, lng: 0.02 })];
 
     expect(findNearestSite(sites, { lat: 70, lng: 0 })?.id).toBe('near');
   });
