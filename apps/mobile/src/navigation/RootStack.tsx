@@ -4,6 +4,7 @@ import { ActionCompletionScreen } from '../screens/actions/completion/ActionComp
 import { ActionDetailScreen } from '../screens/actions/detail/ActionDetailScreen';
 import { ActionEditScreen } from '../screens/actions/form/ActionEditScreen';
 import { ActionFormScreen } from '../screens/actions/form/ActionFormScreen';
+import { InsightsActionsScreen } from '../screens/insights/InsightsActionsScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { InspectionDetailScreen } from '../screens/inspections/detail/InspectionDetailScreen';
 import { InspectionRunScreen } from '../screens/inspections/run/InspectionRunScreen';
@@ -73,6 +74,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="InspectionRun" component={InspectionRunScreen} />
       <Stack.Screen name="SyncQueue" component={SyncScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
+      <Stack.Screen name="InsightsActions" component={InsightsActionsScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       {/* A full-width back swipe would take the drags that page through media or draw on a photo. */}
       <Stack.Group screenOptions={{ animation: 'fade', fullScreenGestureEnabled: false }}>

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Media } from '@toeboard/shared';
+import type { ActionTotal } from '../screens/insights/insightTotals';
 import type { DraftMedia } from '../store';
 
 export type TabParamList = {
@@ -29,6 +30,7 @@ export type RootStackParamList = {
   /** The Sync tab's content, for a reminder that opens it on top of another screen. */
   SyncQueue: undefined;
   Insights: undefined;
+  InsightsActions: { total: ActionTotal; siteId: string | null };
   ChangePassword: undefined;
   Camera: { draftId: string };
   DraftMediaViewer: { draftId: string; initialIndex: number };

@@ -13,14 +13,15 @@ import { buildWeeklySeries } from './weeklySeries';
 interface InsightsContentProps {
   insights: Insights;
   period: Period;
+  siteId: string | null;
 }
 
-export function InsightsContent({ insights, period }: InsightsContentProps): ReactElement {
+export function InsightsContent({ insights, period, siteId }: InsightsContentProps): ReactElement {
   const { today, reports, actions, inspections } = insights;
   const matrix = useAppSelector(selectConfig)?.severity_matrix;
   return (
     <>
-      <StatGrid insights={insights} />
+      <StatGrid insights={insights} siteId={siteId} />
       {reports && reports.total_count > 0 && (
         <>
           <WeeklyReportsCard {...buildWeeklySeries(reports.weeks, period, today)} />

@@ -82,3 +82,41 @@ it('offers another attempt after a failure', async () => {
 
   expect(await screen.findByText('Reports per week')).toBeVisible();
 });
+
+describe('the list behind an action total', () => {
+  async function openInsights() {
+    const backend = createDemoBackend();
+    const { sites } = backend.getTenantConfig(CONSTRUCTION_TENANT.slug);
+    const site_id = sites.find(({ name }) => name === 'Depot')!.id;
+    const due_date = getDateFromToday(-5);
+    seedAction(backend, { title: 'Record A', due_date });
+    seedAction(backend, { title: 'Record B', due_date: getDateFromToday(5), site_id });
+    seedAction(backend, { title: 'Record C', due_date, status: 'closed' });
+    await renderApp({ backend, user: DEMO_USERS.office });
+    await pressButton('Insights');
+  }
+
+  function listTitles() {
+    return screen.getAllByText(/^Record [A-Z]$/).map(({ props }) => props.children);
+  }
+
+  it.each([
+    [/^Open actions: 2/, ['Record A', 'Record B']],
+    [/^Overdue actions: 1/, ['Record A']],
+  ])('for %s has %j', async (label, expectedTitles) => {
+    await openInsights();
+
+    await pressButton(label);
+
+    expect(listTitles()).toEqual(expectedTitles);
+  });
+
+  it('keeps the site filter', async () => {
+    await openInsights();
+    await selectOption('Site', 'Depot');
+
+    await pressButton(/^Open actions: 1/);
+
+    expect(listTitles()).toEqual(['Record B']);
+  });
+});

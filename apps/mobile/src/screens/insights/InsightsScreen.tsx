@@ -41,7 +41,7 @@ export function InsightsScreen({ navigation }: RootStackScreenProps<'Insights'>)
 
   function renderContent(): ReactElement {
     if (insights && hasAnyRecords(insights))
-      return <InsightsContent insights={insights} period={period} />;
+      return <InsightsContent insights={insights} period={period} siteId={siteId} />;
     if (insights) {
       const message = t('insights.empty.message', { site: getInlineTerm('site') });
       return <EmptyState icon="stats-chart" title={t('insights.empty.title')} message={message} />;

@@ -7,18 +7,20 @@ export interface Statistic extends IconAppearance {
   label: string;
   value: string;
   caption: string;
+  onPress?: () => void;
 }
 
 /** In points at the default text size. Two cards share a row when both have this width. */
 const MIN_CARD_WIDTH = 132;
 
-export function StatCard({ icon, tone, label, value, caption }: Statistic): ReactElement {
+export function StatCard({ icon, tone, label, value, caption, onPress }: Statistic): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Card
       accessible
-      role="summary"
+      role={onPress ? 'button' : 'summary'}
       aria-label={`${label}: ${value}, ${caption}`}
+      onPress={onPress}
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <View style={styles.valueRow}>
@@ -26,6 +28,7 @@ export function StatCard({ icon, tone, label, value, caption }: Statistic): Reac
         <AppText variant="count" tone={tone}>
           {value}
         </AppText>
+        {onPress && <Icon name="chevron-forward" size={iconSizes.sm} />}
       </View>
       <AppText variant="label" style={styles.text}>
         {label}

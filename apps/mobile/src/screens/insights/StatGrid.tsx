@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type {
   ActionInsights,
   Insights,
@@ -11,7 +12,7 @@ import { useLabelContext } from '../../hooks';
 import type { LabelContext } from '../../i18n/labelContext';
 import { formatNumber } from '../../i18n/localeFormats';
 import { spacing } from '../../theme';
-import { calculateOnTimePercentage, countDueInspections } from './insightTotals';
+import { calculateOnTimePercentage, countDueInspections, type ActionTotal } from './insightTotals';
 import { StatCard, type Statistic } from './StatCard';
 
 function describeReports({ t, locale }: LabelContext, reports: ReportInsights): Statistic {
@@ -45,6 +46,7 @@ function describeInspections(
 function describeActions(
   { t, locale, getInlineTerm }: LabelContext,
   actions: ActionInsights,
+  openActionList: (total: ActionTotal) => void,
 ): Statistic[] {
   const terms = { actions: getInlineTerm('actions') };
   const overdueCount = actions.overdue_count + actions.earlier_overdue_count;
@@ -54,6 +56,7 @@ function describeActions(
       label: t('insights.stats.open', terms),
       value: formatNumber(actions.open_count + actions.earlier_open_count, locale),
       caption: t('insights.stats.earlier', { count: actions.earlier_open_count }),
+      onPress: () => openActionList('open'),
     },
     {
       icon: 'alarm',
@@ -61,19 +64,31 @@ function describeActions(
       label: t('insights.stats.overdue', terms),
       value: formatNumber(overdueCount, locale),
       caption: t('insights.stats.earlier', { count: actions.earlier_overdue_count }),
+      onPress: () => openActionList('overdue'),
     },
   ];
 }
 
-export function StatGrid({ insights }: { insights: Insights }): ReactElement {
+interface StatGridProps {
+  insights: Insights;
+  siteId: string | null;
+}
+
+export function StatGrid({ insights, siteId }: StatGridProps): ReactElement {
   const context = useLabelContext();
+  const navigation = useNavigation();
   const { reports, actions, inspections } = insights;
+
+  function openActionList(total: ActionTotal): void {
+    navigation.navigate('InsightsActions', { total, siteId });
+  }
+
   return (
     <View style={styles.grid}>
       {reports && <StatCard {...describeReports(context, reports)} />}
       {inspections && <StatCard {...describeInspections(context, inspections)} />}
       {actions &&
-        describeActions(context, actions).map((statistic) => (
+        describeActions(context, actions, openActionList).map((statistic) => (
           <StatCard key={statistic.label} {...statistic} />
         ))}
     </View>

@@ -1,5 +1,7 @@
 import type { Insights, InspectionInsights } from '@toeboard/shared';
 
+export type ActionTotal = 'open' | 'overdue';
+
 export function sumCounts(counts: number[]): number {
   return counts.reduce((total, count) => total + count, 0);
 }

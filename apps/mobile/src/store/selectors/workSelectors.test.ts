@@ -123,6 +123,42 @@ describe('selectReportsToClose', () => {
   });
 });
 
+describe('a report that an empty approval chain approved', () => {
+  const overrides = { status: 'approved' as const, approval_chain: [] };
+
+  function countApprovals({ state }: HeadlessApp) {
+    return {
+      toReview: selectReportsToReview(state).length,
+      toClose: selectReportsToClose(state).length,
+    };
+  }
+
+  it('is to review while it has no severity and no action', async () => {
+    const app = await startSupervisorApp();
+    seedReport(app.backend, overrides);
+    await flushPromises();
+
+    expect(countApprovals(app)).toEqual({ toReview: 1, toClose: 0 });
+  });
+
+  it('is to close once it has a severity', async () => {
+    const app = await startSupervisorApp();
+    seedReport(app.backend, { ...overrides, likelihood: 1, consequence: 2, risk_score: 2 });
+    await flushPromises();
+
+    expect(countApprovals(app)).toEqual({ toReview: 0, toClose: 1 });
+  });
+
+  it('is to close once its action is closed', async () => {
+    const app = await startSupervisorApp();
+    const report = seedReport(app.backend, overrides);
+    seedAction(app.backend, { status: 'closed', source_type: 'report', source_id: report.id });
+    await flushPromises();
+
+    expect(countApprovals(app)).toEqual({ toReview: 0, toClose: 1 });
+  });
+});
+
 describe('after the role loses the reports module', () => {
   /** The manifest request fails, so the cache still holds the reports. */
   async function removeReportsModule(app: HeadlessApp) {

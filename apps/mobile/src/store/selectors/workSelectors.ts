@@ -57,11 +57,16 @@ function sortByWaitStart<Item extends TableRecord>(records: Item[]): Item[] {
 }
 
 /** Earliest due date first. */
-export const selectMyOpenActions = createSelector([selectActions, selectUser], (actions, user) =>
+export const selectOpenActions = createSelector([selectActions], (actions) =>
   sortRecordsByKey(
-    actions.filter(({ record }) => record.owner_id === user.id && record.status !== 'closed'),
+    actions.filter(({ record }) => record.status !== 'closed'),
     ({ record }) => Date.parse(record.due_date),
   ),
+);
+
+export const selectMyOpenActions = createSelector(
+  [selectOpenActions, selectUser],
+  (actions, user) => actions.filter(({ record }) => record.owner_id === user.id),
 );
 
 export const selectMyRejectedReports = createSelector(
@@ -70,12 +75,6 @@ export const selectMyRejectedReports = createSelector(
     reports
       .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.resubmit))
       .sort((first, second) => compareNewestFirst(first.record, second.record)),
-);
-
-export const selectReportsToReview = createSelector([selectReports, selectUser], (reports, user) =>
-  sortByWaitStart(
-    reports.filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.approve)),
-  ),
 );
 
 export const selectActionsToVerify = createSelector([selectActions, selectUser], (actions, user) =>
@@ -90,7 +89,7 @@ export const selectCloseOutRole = createSelector([selectConfig, selectUser], (co
   config ? getCloseOutRole(config.tenant, role) : role,
 );
 
-export const selectReportsToClose = createSelector(
+const selectClosableReports = createSelector(
   [selectReports, selectActionsBySourceId, selectUser, selectCloseOutRole],
   (reports, actionsBySourceId, user, closeOutRole) =>
     sortByWaitStart(
@@ -98,6 +97,35 @@ export const selectReportsToClose = createSelector(
         .filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.close))
         .filter(({ record }) => countOpenActions(actionsBySourceId.get(record.id) ?? []) === 0),
     ),
+);
+
+/** An empty approval chain approves a report unread. A severity or an action shows a review. */
+const selectUnreviewedReports = createSelector(
+  [selectClosableReports, selectActionsBySourceId],
+  (reports, actionsBySourceId) =>
+    reports.filter(
+      ({ record }) =>
+        record.approval_chain.length === 0 &&
+        record.risk_score === null &&
+        !actionsBySourceId.has(record.id),
+    ),
+);
+
+export const selectReportsToReview = createSelector(
+  [selectReports, selectUnreviewedReports, selectUser],
+  (reports, unreviewedReports, user) =>
+    sortByWaitStart([
+      ...reports.filter(({ record }) => canTransition(user, record, REPORT_TRANSITIONS.approve)),
+      ...unreviewedReports,
+    ]),
+);
+
+export const selectReportsToClose = createSelector(
+  [selectClosableReports, selectUnreviewedReports],
+  (reports, unreviewedReports) => {
+    const unreviewedIds = new Set(unreviewedReports.map(({ record }) => record.id));
+    return reports.filter(({ record }) => !unreviewedIds.has(record.id));
+  },
 );
 
 /** Everything that awaits the user's decision, longest wait first. */
