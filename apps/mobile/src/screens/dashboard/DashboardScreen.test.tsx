@@ -104,6 +104,16 @@ describe('count tiles', () => {
     expect(screen.getByRole('heading', { name: 'Actions to verify' })).toBeOnTheScreen();
   });
 
+  it('say how many of the open actions are marked done', async () => {
+    const backend = createDemoBackend();
+    seedAction(backend);
+    seedAction(backend, { status: 'done_pending_verification' });
+
+    await renderApp({ backend });
+
+    expect(getTileLabels()).toContain('My open actions: 2, 1 marked done');
+  });
+
   it('show the overdue count in red', async () => {
     await renderWorkerWithActions([-1, 0, 1]);
 
@@ -181,12 +191,21 @@ describe('Up next', () => {
     const subtitles = screen.getAllByText(/^Due |days? overdue/).map(({ props }) => props.children);
 
     expect(subtitles).toEqual([
-      '9 days overdue',
-      '2 days overdue',
-      '1 day overdue',
+      '9\u00a0days overdue',
+      '2\u00a0days overdue',
+      '1\u00a0day overdue',
       'Due today',
       'Due tomorrow',
     ]);
+  });
+
+  it('names the site of an overdue inspection', async () => {
+    const backend = createDemoBackend();
+    seedScaffoldInspection(backend, { scheduled_for: getDateFromToday(-3) });
+
+    await renderApp({ backend });
+
+    expect(screen.getByText('North Yard · 3 days overdue')).toBeOnTheScreen();
   });
 
   it('lists the rest after Show more', async () => {

@@ -63,8 +63,10 @@ function useSubtitle(item: RecordItem): { subtitle: string; subtitleTone?: Tone 
       return { subtitle: t(`dashboard.upNext.${item.reason}`), subtitleTone: 'danger' };
     case 'due': {
       const count = countDaysSince(item.dueDate, today);
-      if (count > 0)
-        return { subtitle: t('common.daysOverdue', { count }), subtitleTone: 'danger' };
+      if (count > 0) {
+        const subtitle = joinDetails([siteName, t('common.daysOverdue', { count })]);
+        return { subtitle, subtitleTone: 'danger' };
+      }
       const date = formatDate(item.dueDate, { isInline: true });
       return { subtitle: joinDetails([siteName, t('common.due', { date })]) };
     }

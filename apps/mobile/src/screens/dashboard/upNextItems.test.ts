@@ -88,6 +88,15 @@ describe('selectUpNextItems', () => {
     expect(await listReasons(app)).toEqual(['due', 'unactioned_failure', 'to_review', 'due']);
   });
 
+  it('puts an incident to review before overdue work', async () => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    const owner_id = getUserId(app.backend, 'supervisor');
+    seedAction(app.backend, { owner_id, due_date: getDateFromToday(-3) });
+    seedReport(app.backend, { type: 'incident' });
+
+    expect(await listReasons(app)).toEqual(['to_review', 'due']);
+  });
+
   it('omits an action that its owner has marked done', async () => {
     const app = await startSignedInApp();
     seedAction(app.backend, { status: 'done_pending_verification' });

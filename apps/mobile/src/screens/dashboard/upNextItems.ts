@@ -92,6 +92,13 @@ const selectApprovalItems = createSelector(
   ],
 );
 
+const selectIncidentItems = createSelector([selectReportsToReview], (reports) =>
+  createStatusItems(
+    'to_review',
+    reports.filter(({ record }) => record.type === 'incident'),
+  ),
+);
+
 function keepFirstItemPerRecord(items: UpNextItem[]): UpNextItem[] {
   const itemsByRecordId = new Map<string, UpNextItem>();
   for (const item of items) {
@@ -104,15 +111,17 @@ function keepFirstItemPerRecord(items: UpNextItem[]): UpNextItem[] {
 export const selectUpNextItems = createSelector(
   [
     selectReturnedItems,
+    selectIncidentItems,
     selectDraftItems,
     selectDueItems,
     selectFailureItems,
     selectApprovalItems,
     (_state: RootState, today: string) => today,
   ],
-  (returnedItems, draftItems, dueItems, failureItems, approvalItems, today) =>
+  (returnedItems, incidentItems, draftItems, dueItems, failureItems, approvalItems, today) =>
     keepFirstItemPerRecord([
       ...returnedItems,
+      ...incidentItems,
       ...draftItems,
       ...dueItems.filter(({ dueDate }) => dueDate <= today),
       ...failureItems,

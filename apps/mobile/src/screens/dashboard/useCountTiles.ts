@@ -37,9 +37,15 @@ function useActionsTile(today: string): CountTileContent | null {
   if (!hasActionsModule) return null;
 
   const overdueCount = actions.filter(({ record }) => isActionOverdue(record, today)).length;
+  // Up next omits these actions, so the caption explains why they are still counted.
+  const doneActions = actions.filter(({ record }) => record.status === 'done_pending_verification');
+  const defaultCaption =
+    doneActions.length > 0
+      ? t('dashboard.actions.markedDone', { count: doneActions.length })
+      : t('dashboard.actions.noneOverdue');
   return {
     ...RECORD_APPEARANCE.action,
-    ...describeOverdueCount(t, overdueCount, t('dashboard.actions.noneOverdue')),
+    ...describeOverdueCount(t, overdueCount, defaultCaption),
     label: t('dashboard.actions.label', { actions: getInlineTerm('actions') }),
     count: actions.length,
     onPress: () => navigation.navigate('RecordList', { list: 'open_actions' }),
