@@ -37,6 +37,18 @@ function useExportOptions(): ExportOption[] {
   ];
 }
 
+function NoExportNotice({ reason }: { reason: 'offline' | 'nothing' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon={reason === 'offline' ? 'cloud-offline' : 'funnel'}
+      title={t(`sharing.csv.${reason}Title`)}
+      message={t(`sharing.csv.${reason}Message`)}
+    />
+  );
+}
+
 interface ShareCsvSheetProps {
   filter: RecordFilter;
   onClose: () => void;
@@ -56,30 +68,28 @@ export function ShareCsvSheet({ filter, onClose }: ShareCsvSheetProps): ReactEle
     search.tables.includes(getExportSource(table)),
   );
   const [failure, setFailure] = useState<'download' | 'storage' | null>(null);
+  const [isExportEmpty, setIsExportEmpty] = useState(false);
   const { isRunning, runTask } = useShareTask((error) =>
     setFailure(isExpectedError(error) ? 'download' : 'storage'),
   );
 
   function shareFile({ table, label }: ExportOption): void {
     setFailure(null);
-    runTask((signal) => dispatch(shareCsvExport({ table, label, filter: search.filter }, signal)));
+    setIsExportEmpty(false);
+    runTask(async (signal) => {
+      const csvExport = { table, label, filter: search.filter };
+      const outcome = await dispatch(shareCsvExport(csvExport, signal));
+      setIsExportEmpty(outcome === 'empty');
+    });
   }
 
   function renderContent(): ReactElement {
     if (isRunning) return <LoadingState message={t('sharing.csv.preparing')} />;
-    if (isOffline || options.length === 0) {
-      const reason = isOffline ? 'offline' : 'nothing';
-      return (
-        <Notice
-          tone="warning"
-          icon={isOffline ? 'cloud-offline' : 'funnel'}
-          title={t(`sharing.csv.${reason}Title`)}
-          message={t(`sharing.csv.${reason}Message`)}
-        />
-      );
-    }
+    if (isOffline) return <NoExportNotice reason="offline" />;
+    if (options.length === 0) return <NoExportNotice reason="nothing" />;
     return (
       <>
+        {isExportEmpty && <NoExportNotice reason="nothing" />}
         {failure && (
           <Notice
             tone="danger"

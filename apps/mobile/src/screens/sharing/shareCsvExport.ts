@@ -9,16 +9,22 @@ export interface CsvExport {
   label: string;
 }
 
-/** Downloads the server's export and opens the share sheet, unless `signal` aborts first. */
+function hasDataRows(csvText: string): boolean {
+  return csvText.trimEnd().includes('\n');
+}
+
+/** Downloads the server's export and opens the share sheet, unless it is empty or `signal` aborts. */
 export function shareCsvExport(
   { table, filter, label }: CsvExport,
   signal: AbortSignal,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<'shared' | 'empty' | 'aborted'>> {
   return async (dispatch, _getState, { clock, sharing }) => {
     const text = await dispatch(
       callBackend((backend, options) => backend.exportCsv(table, filter, options), signal),
     );
-    if (signal.aborted) return;
+    if (signal.aborted) return 'aborted';
+    if (!hasDataRows(text)) return 'empty';
     await sharing.shareCsv(buildFileName([label, getLocalDate(clock.getTimeMs())], 'csv'), text);
+    return 'shared';
   };
 }

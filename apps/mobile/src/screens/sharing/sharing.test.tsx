@@ -68,6 +68,16 @@ describe('Share as CSV', () => {
     expect(screen.getByRole('button', { name: /^Inspection answers/ })).toBeVisible();
   });
 
+  it('shows a notice instead of sharing a file without rows', async () => {
+    const { phone } = await openRecords();
+    await pressButton('Share as CSV');
+
+    await pressButton(/^Inspection answers/);
+
+    expect(await screen.findByText('Nothing to share')).toBeVisible();
+    expect(phone.sharing.files).toEqual([]);
+  });
+
   it('says why it needs a connection', async () => {
     const app = await openRecords();
     await app.setAirplaneMode(true);
