@@ -16,6 +16,7 @@ import { getWaitStartTime } from './workSelectors';
 
 const DUE_SOON_DAY_COUNT = 7;
 const RECENT_FAILURE_DAY_COUNT = 14;
+const RECENT_CANCELLATION_DAY_COUNT = 7;
 
 export type DueGroup = 'overdue' | 'today' | 'soon' | 'later';
 
@@ -76,6 +77,18 @@ export const selectPlannedInspections = createSelector(
 /** Most recently completed first. */
 export const selectCompletedInspections = createSelector([selectInspections], (inspections) =>
   inspections.filter(({ status }) => status === 'completed').sort(compareCompletionTimes),
+);
+
+/** The inspections cancelled in the last 7 days, most recent first. */
+export const selectRecentlyCancelledInspections = createSelector(
+  [selectInspections, (_state: RootState, today: string) => today],
+  (inspections, today) => {
+    const cutoff = dayjs(today).subtract(RECENT_CANCELLATION_DAY_COUNT, 'day').toISOString();
+    // `cancelled` is final, so `updated_at` is the time of the cancellation.
+    return inspections
+      .filter(({ status, updated_at }) => status === 'cancelled' && updated_at >= cutoff)
+      .sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at));
+  },
 );
 
 /** The latest version of each checklist that can be scheduled or run ad hoc. */

@@ -65,6 +65,36 @@ it('keeps a run reachable after its inspection is reassigned', async () => {
   expect(screen.getByText('1 of 3 answered')).toBeOnTheScreen();
 });
 
+describe('a cancelled inspection', () => {
+  it('stays listed for its assignee', async () => {
+    const { app, inspection } = await openInspectionsTab();
+
+    await receiveConflict(app, inspection, 'cancelled');
+
+    expect(screen.getByRole('heading', { name: 'Recently cancelled' })).toBeOnTheScreen();
+    expect(screen.getByText(CHECKLIST_NAME)).toBeOnTheScreen();
+  });
+
+  it('is listed once when it has an unfinished run', async () => {
+    const { app, inspection } = await openInspectionsTab();
+    await app.dispatch(startAnsweredRun(inspection, ['pass']));
+
+    await receiveConflict(app, inspection, 'cancelled');
+
+    expect(screen.getAllByText(CHECKLIST_NAME)).toHaveLength(1);
+  });
+
+  it('is omitted after 7 days', async () => {
+    const updated_at = `${addDays(TODAY, -9)}T12:00:00.000Z`;
+
+    await openInspectionsTab({
+      seed: (backend) => seedInspection(backend, { status: 'cancelled', updated_at }),
+    });
+
+    expect(screen.queryByText('Recently cancelled')).toBeNull();
+  });
+});
+
 describe('Ad hoc', () => {
   it('does not start without a site', async () => {
     await openInspectionsTab();
@@ -103,6 +133,12 @@ describe('scheduling', () => {
     await pressRadio('Everyone');
 
     expect(screen.getByText('North Yard · Due today · Demo Worker')).toBeOnTheScreen();
+  });
+
+  it('points a supervisor without inspections to Everyone', async () => {
+    await openInspectionsTab({ user: DEMO_USERS.supervisor });
+
+    expect(screen.getByText(/Choose Everyone to see/)).toBeOnTheScreen();
   });
 
   async function fillScheduleSheet() {

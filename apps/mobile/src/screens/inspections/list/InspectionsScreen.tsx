@@ -28,7 +28,7 @@ function InspectionListRow({ row }: { row: InspectionRow }): ReactElement {
       return (
         <ListHeading
           title={t(`inspections.list.section.${row.section}`)}
-          count={row.section === 'completed' ? undefined : row.rowCount}
+          count={['cancelled', 'completed'].includes(row.section) ? undefined : row.rowCount}
         />
       );
     case 'inspection':
@@ -94,7 +94,7 @@ export function InspectionsScreen({ navigation }: TabScreenProps<'Inspections'>)
             icon="clipboard"
             tone="success"
             title={t('inspections.list.emptyTitle', { inspections: getInlineTerm('inspections') })}
-            message={t(`inspections.list.emptyMessage.${scope}`)}
+            message={t(`inspections.list.emptyMessage.${canSchedule ? scope : 'worker'}`)}
           />
         }
       />

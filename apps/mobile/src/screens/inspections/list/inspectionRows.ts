@@ -5,6 +5,7 @@ import {
   getDueGroup,
   selectCompletedInspections,
   selectPlannedInspections,
+  selectRecentlyCancelledInspections,
   selectRefusedRuns,
   selectRunConflict,
   selectUnfinishedRuns,
@@ -16,7 +17,7 @@ import {
 } from '../../../store';
 import type { ListScope } from '../../filters/listScope';
 
-type Section = DueGroup | 'attention' | 'unfinished' | 'completed';
+type Section = DueGroup | 'attention' | 'unfinished' | 'cancelled' | 'completed';
 
 export type InspectionRow = { id: string } & (
   | { type: 'heading'; section: Section; rowCount: number }
@@ -27,8 +28,8 @@ export type InspectionRow = { id: string } & (
 
 const DUE_GROUPS: DueGroup[] = ['overdue', 'today', 'soon', 'later'];
 
-/** Older results are in My records. */
-const COMPLETED_ROW_COUNT = 5;
+/** Older completed and cancelled inspections are in My records. */
+const RECENT_ROW_COUNT = 5;
 
 function buildSection(section: Section, rows: InspectionRow[]): InspectionRow[] {
   if (rows.length === 0) return [];
@@ -56,6 +57,8 @@ const selectConflictingRuns = lruMemoize(
 export const selectInspectionRows = createSelector(
   [
     selectPlannedInspections,
+    (state: RootState, _scope: ListScope, today: string) =>
+      selectRecentlyCancelledInspections(state, today),
     selectCompletedInspections,
     selectUnfinishedRuns,
     selectConflictingRuns,
@@ -66,6 +69,7 @@ export const selectInspectionRows = createSelector(
   ],
   (
     plannedInspections,
+    cancelledInspections,
     completedInspections,
     runs,
     conflictingRuns,
@@ -82,12 +86,21 @@ export const selectInspectionRows = createSelector(
     const standaloneRuns = runs.filter(
       (run) => !conflictingRuns.includes(run) && !ownPlannedIds.has(run.record_id),
     );
+    const attentionIds = new Set([
+      ...conflictingRuns.map((run) => run.record_id),
+      ...refusedRuns.map(({ result }) => result.id),
+    ]);
 
     function buildDueSection(group: DueGroup): InspectionRow[] {
       const inspections = plannedInspections
         .filter(isInScope)
         .filter((inspection) => getDueGroup(inspection, today) === group);
       return buildSection(group, inspections.map(buildInspectionRow));
+    }
+
+    function buildRecentSection(section: Section, inspections: Inspection[]): InspectionRow[] {
+      const recentInspections = inspections.filter(isInScope).slice(0, RECENT_ROW_COUNT);
+      return buildSection(section, recentInspections.map(buildInspectionRow));
     }
 
     return [
@@ -97,13 +110,11 @@ export const selectInspectionRows = createSelector(
       ]),
       ...buildSection('unfinished', standaloneRuns.map(buildRunRow)),
       ...DUE_GROUPS.flatMap(buildDueSection),
-      ...buildSection(
-        'completed',
-        completedInspections
-          .filter(isInScope)
-          .slice(0, COMPLETED_ROW_COUNT)
-          .map(buildInspectionRow),
+      ...buildRecentSection(
+        'cancelled',
+        cancelledInspections.filter(({ id }) => !attentionIds.has(id)),
       ),
+      ...buildRecentSection('completed', completedInspections),
     ];
   },
 );
