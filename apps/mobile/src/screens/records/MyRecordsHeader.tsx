@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, ScreenHeader } from '../../components';
 import { spacing } from '../../theme';
+import type { ListScope } from '../filters/listScope';
 import { SHARE_ICON } from '../sharing/shareIcon';
 import { SearchField } from './SearchField';
 
 interface MyRecordsHeaderProps {
+  scope: ListScope;
   searchText: string;
   onChangeSearchText: (searchText: string) => void;
   onShare: () => void;
 }
 
 export function MyRecordsHeader({
+  scope,
   searchText,
   onChangeSearchText,
   onShare,
@@ -27,7 +30,7 @@ export function MyRecordsHeader({
 
   return (
     <ScreenHeader
-      title={t('records.title')}
+      title={t(`records.title.${scope}`)}
       trailing={
         <>
           <IconButton icon={SHARE_ICON} label={t('sharing.csv.share')} onPress={onShare} />

@@ -192,6 +192,14 @@ describe('filters in My records', () => {
     expect(screen.queryByText('Everyone')).not.toBeOnTheScreen();
   });
 
+  it('is headed All records under Everyone', async () => {
+    await renderMyRecords({ user: DEMO_USERS.office });
+
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Everyone' }));
+
+    expect(screen.getByRole('heading', { name: 'All records' })).toBeOnTheScreen();
+  });
+
   it("lets office staff list everyone's overdue work", async () => {
     const backend = createDemoBackend();
     seedAction(backend, { title: 'Record A', due_date: getDateFromToday(-1) });

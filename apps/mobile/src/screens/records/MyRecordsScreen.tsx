@@ -76,6 +76,7 @@ export function MyRecordsScreen({ navigation }: TabScreenProps<'Records'>): Reac
     <Screen
       header={
         <MyRecordsHeader
+          scope={filter.scope}
           searchText={filter.searchText}
           onChangeSearchText={(searchText) => changeFilter({ searchText })}
           onShare={() => setIsShareSheetOpen(true)}

@@ -24,6 +24,16 @@ describe('the list behind a Dashboard count', () => {
     expect(screen.queryByText('At office step')).not.toBeOnTheScreen();
   });
 
+  it("names the author of another user's report", async () => {
+    const backend = createDemoBackend();
+    seedReport(backend, { title: 'Loose board' });
+    await renderApp({ backend, user: DEMO_USERS.supervisor });
+
+    await pressButton(/Approvals waiting/);
+
+    expect(screen.getByRole('button', { name: /^Loose board/ })).toHaveTextContent(/Demo Worker/);
+  });
+
   it("lists only the user's open actions", async () => {
     const backend = createDemoBackend();
     for (const status of ['open', 'closed'] as const) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { joinDetails, useFormatters, useTerms } from '../../i18n';
-import { selectSitesById } from '../../store';
+import { selectSitesById, selectUser, selectUsersById } from '../../store';
 import { SyncStateLabel } from '../sync/SyncStateLabel';
 import { RecordCard } from './RecordCard';
 import { ReportStatusChip } from './ReportStatusChip';
@@ -17,12 +17,19 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const { formatTimeOrDate } = useFormatters();
   const navigation = useNavigation();
   const site = useAppSelector(selectSitesById).get(report.site_id);
+  const isAuthor = useAppSelector(selectUser).id === report.author_id;
+  const author = useAppSelector(selectUsersById).get(report.author_id);
   const severity = useSeverity(report);
   return (
     <RecordCard
       kind={report.type}
       title={report.title}
-      details={joinDetails([getTerm(report.type), site?.name, formatTimeOrDate(report.created_at)])}
+      details={joinDetails([
+        getTerm(report.type),
+        site?.name,
+        formatTimeOrDate(report.created_at),
+        !isAuthor && author?.name,
+      ])}
       chips={
         <>
           <ReportStatusChip status={report.status} />
