@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CONSTRUCTION_TENANT, DEMO_USERS, type TenantFile } from '../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { seedOldReport } from '../../../../../test/support/archiveFixtures';
-import { pressButton, renderApp, selectOption } from '../../../../../test/support/jest';
+import { pressButton, pressRadio, renderApp, selectOption } from '../../../../../test/support/jest';
 import { getDateFromToday, seedAction } from '../../../../../test/support/workFixtures';
 
 /** One incident in the default period, and a report and an overdue action from before it. */
@@ -39,7 +39,7 @@ it('filters by period', async () => {
   await pressButton('Insights');
 
   await pressButton('Period: Last 12 weeks');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'All time' }));
+  await pressRadio('All time');
 
   expect(await screen.findByLabelText('Reports: 2, In this period')).toBeVisible();
 });
@@ -48,7 +48,7 @@ it('shows an empty state for a site without records', async () => {
   await renderOfficeApp();
   await pressButton('Insights');
 
-  await selectOption('Site', 'Depot');
+  selectOption('Site', 'Depot');
 
   expect(await screen.findByText('Nothing in this period')).toBeVisible();
 });
@@ -113,7 +113,7 @@ describe('the list behind an action total', () => {
 
   it('keeps the site filter', async () => {
     await openInsights();
-    await selectOption('Site', 'Depot');
+    selectOption('Site', 'Depot');
 
     await pressButton(/^Open actions: 1/);
 

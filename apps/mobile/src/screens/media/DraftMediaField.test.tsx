@@ -1,6 +1,6 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MEBIBYTE } from '@toeboard/shared';
-import { createDraft, pressButton } from '../../../../../test/support/jest';
+import { createDraft, enterText, pressButton } from '../../../../../test/support/jest';
 import {
   createDelay,
   openMediaForm,
@@ -145,7 +145,7 @@ describe('limits', () => {
 
 describe('full storage', () => {
   it('reports the refused item and keeps the text and earlier media', async () => {
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Loose board');
+    await enterText('Title', 'Loose board');
     await form.pickPhotos(1);
     form.app.phone.files.availableBytes = 0;
 
@@ -170,7 +170,7 @@ describe('full storage', () => {
 
   it('stays on the form when the draft cannot be stored before the camera opens', async () => {
     form.app.phone.durableStore.injectFailure('multiSet');
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Loose board');
+    await enterText('Title', 'Loose board');
 
     await pressButton('Camera');
 
@@ -185,7 +185,7 @@ describe('when the app is killed', () => {
     async (source) => {
       await form.pickPhotos(1);
       form.devices.gallery.nextSelection = new Promise(() => {});
-      await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Loose board');
+      await enterText('Title', 'Loose board');
       await pressButton(source);
 
       await form.app.restartApp();

@@ -1,6 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../dev/demo';
-import { openTab, pressButton, renderApp } from '../../../../../test/support/jest';
+import { enterText, openTab, pressButton, renderApp } from '../../../../../test/support/jest';
 
 const { email, password: CURRENT_PASSWORD } = DEMO_USERS.worker;
 const NEW_PASSWORD = `${CURRENT_PASSWORD}-2`;
@@ -17,9 +17,9 @@ async function submitForm(
   newPassword = NEW_PASSWORD,
   confirmation = newPassword,
 ) {
-  await fireEventAsync.changeText(screen.getByLabelText('Current password'), currentPassword);
-  await fireEventAsync.changeText(screen.getByLabelText('New password'), newPassword);
-  await fireEventAsync.changeText(screen.getByLabelText('Repeat new password'), confirmation);
+  await enterText('Current password', currentPassword);
+  await enterText('New password', newPassword);
+  await enterText('Repeat new password', confirmation);
   await pressButton('Save new password');
 }
 

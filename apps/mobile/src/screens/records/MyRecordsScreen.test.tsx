@@ -5,8 +5,10 @@ import { createDemoBackend } from '../../../../../dev/fake-backend';
 import {
   createDraft,
   enqueueReport,
+  enterText,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   selectOption,
   type RenderAppOptions,
@@ -166,7 +168,7 @@ describe('filters in My records', () => {
 
   async function searchRecords(searchText: string) {
     await pressButton('Search');
-    await fireEventAsync.changeText(screen.getByLabelText('Search records'), searchText);
+    await enterText('Search records', searchText);
   }
 
   it('filters by search text', async () => {
@@ -195,7 +197,7 @@ describe('filters in My records', () => {
   it('is headed All records under Everyone', async () => {
     await renderMyRecords({ user: DEMO_USERS.office });
 
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Everyone' }));
+    await pressRadio('Everyone');
 
     expect(screen.getByRole('heading', { name: 'All records' })).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDemoBackend } from '../../../../../dev/fake-backend';
 import { openTab, pressButton, renderApp, selectOption } from '../../../../../test/support/jest';
+import { createDelay } from '../../../../../test/support/jest/mediaForm';
 import { seedReport } from '../../../../../test/support/workFixtures';
 
 async function openRecords() {
@@ -36,7 +37,7 @@ describe('Share as PDF', () => {
 describe('Share as CSV', () => {
   it('shares the filtered records with the byte-order mark', async () => {
     const { phone } = await openRecords();
-    await selectOption('Type', 'Incident');
+    selectOption('Type', 'Incident');
     await pressButton('Share as CSV');
 
     await pressButton(/^Reports/);
@@ -99,16 +100,13 @@ describe('Share as CSV', () => {
 
   it('shares nothing when the sheet is closed during the download', async () => {
     const { backend, phone } = await openRecords();
-    let finishDownload!: () => void;
-    backend.injectFault('exportCsv', {
-      type: 'delay',
-      until: new Promise<void>((resolve) => (finishDownload = resolve)),
-    });
+    const downloadDelay = createDelay();
+    backend.injectFault('exportCsv', { type: 'delay', until: downloadDelay.promise });
     await pressButton('Share as CSV');
     await pressButton(/^Reports/);
 
     await pressButton('Close');
-    await act(async () => finishDownload());
+    await downloadDelay.resolve();
 
     expect(phone.sharing.files).toEqual([]);
   });

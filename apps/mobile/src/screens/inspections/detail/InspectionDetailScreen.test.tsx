@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays, getLocalDate, type AnswerResult } from '@toeboard/shared';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import {
@@ -9,7 +9,12 @@ import {
   seedConflict,
   startAnsweredRun,
 } from '../../../../../../test/support/inspectionFixtures';
-import { pressButton, pressRadio, selectOption } from '../../../../../../test/support/jest';
+import {
+  enterText,
+  pressButton,
+  pressRadio,
+  selectOption,
+} from '../../../../../../test/support/jest';
 import {
   openInspectionsTab,
   pressInspectionCard,
@@ -80,7 +85,7 @@ describe('a planned inspection', () => {
     await app.setAirplaneMode(true);
 
     await pressButton('Cancel this inspection');
-    await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Hoist removed');
+    await enterText('Reason', 'Hoist removed');
     await pressButton('Cancel inspection');
 
     expect(screen.getByRole('alert', { name: /Why it was cancelled/ })).toHaveTextContent(

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Path } from 'react-native-svg';
-import { pressButton } from '../../../../../../test/support/jest';
+import { pressButton, pressRadio } from '../../../../../../test/support/jest';
 import {
   createDelay,
   openMediaForm,
@@ -20,7 +20,6 @@ const drawStroke = (y = 50) =>
     { x: 10, y },
     { x: 110, y },
   ]);
-const selectRadio = (name: string) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 function listStrokes() {
   return screen
@@ -46,8 +45,8 @@ describe('drawing', () => {
 
   it('applies the chosen tool and colour to later strokes only', async () => {
     await drawStroke();
-    await selectRadio('Circle');
-    await selectRadio('Yellow');
+    await pressRadio('Circle');
+    await pressRadio('Yellow');
 
     await drawStroke();
 

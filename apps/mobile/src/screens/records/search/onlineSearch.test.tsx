@@ -2,7 +2,13 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { DEMO_USERS } from '../../../../../../dev/demo';
 import { createDemoBackend } from '../../../../../../dev/fake-backend';
 import { seedOldAction, seedOldReport } from '../../../../../../test/support/archiveFixtures';
-import { openTab, pressButton, renderApp } from '../../../../../../test/support/jest';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '../../../../../../test/support/jest';
 import { seedAction, seedReport } from '../../../../../../test/support/workFixtures';
 import { enqueueUpdate } from '../../../store';
 
@@ -18,13 +24,13 @@ async function renderOfficeApp() {
 
 async function openEveryonesRecords() {
   await openTab('Records');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Everyone' }));
+  await pressRadio('Everyone');
 }
 
 async function searchRecords(searchText: string) {
   await openEveryonesRecords();
   await pressButton('Search');
-  await fireEventAsync.changeText(screen.getByLabelText('Search records'), searchText);
+  await enterText('Search records', searchText);
 }
 
 function listRowTexts() {
@@ -130,10 +136,7 @@ it("does not show one user's results to the next user", async () => {
     await screen.findByLabelText('E-mail'),
     DEMO_USERS.supervisor.email,
   );
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Password'),
-    DEMO_USERS.supervisor.password,
-  );
+  await enterText('Password', DEMO_USERS.supervisor.password);
   app.backend.injectFault('searchRecords', { type: 'timeout' }, 100);
   await pressButton('Sign in');
   await screen.findByText('Up next');

@@ -110,7 +110,7 @@ describe('Edit and resubmit', () => {
   it('lists the changed fields as one edit in the history', async () => {
     const app = await openEditForm();
     await enterText('Title', 'Coupler fell from bay 4');
-    await selectOption('Site', 'Depot');
+    selectOption('Site', 'Depot');
 
     await pressButton('Resubmit');
     await app.waitForSync();

@@ -5,6 +5,7 @@ import {
   renderApp,
   type RenderedApp,
 } from '../../../../../../test/support/jest';
+import { createDelay } from '../../../../../../test/support/jest/mediaForm';
 import {
   changeTenant,
   getSiteId,
@@ -16,25 +17,20 @@ import {
 import type { PickedMedia } from '../../../device/media/MediaDevices';
 import { selectDrafts, selectQueuedRecordCount } from '../../../store';
 
-/** `pressButton` would wait for the handler, which returns only after processing. */
-async function pressGalleryButton() {
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Gallery' })));
-}
-
 /** Picks a photo that stays in processing until the returned function is called. */
 async function pickSlowPhoto({ device: { media } }: RenderedApp) {
-  let finishProcessing: () => void;
-  media.processingDelay = new Promise<void>((resolve) => (finishProcessing = resolve));
+  const delay = createDelay();
+  media.processingDelay = delay.promise;
   media.gallery.nextSelection = [media.files.createPhoto('scaffold')];
-  await pressGalleryButton();
-  return () => act(async () => finishProcessing());
+  await pressButton('Gallery');
+  return delay.resolve;
 }
 
 /** Opens a gallery that returns its items only when the returned function is called. */
 async function startSlowPick({ device: { media } }: RenderedApp) {
   let finishPick: (items: PickedMedia[]) => void;
   media.gallery.pickMedia = () => new Promise((resolve) => (finishPick = resolve));
-  await pressGalleryButton();
+  await pressButton('Gallery');
   return (items: PickedMedia[]) => act(async () => finishPick(items));
 }
 
@@ -160,14 +156,13 @@ describe('Submit while a photo is processing', () => {
   it('submits a photo that is attached but whose write has not finished', async () => {
     const app = await renderFilledForm();
     const finishProcessing = await pickSlowPhoto(app);
-    let finishWrite: () => void;
-    const writeDelay = new Promise<void>((resolve) => (finishWrite = resolve));
-    app.phone.durableStore.injectDelay('multiSet', writeDelay);
+    const writeDelay = createDelay();
+    app.phone.durableStore.injectDelay('multiSet', writeDelay.promise);
     await finishProcessing();
     await screen.findByRole('button', { name: 'Photo 1 of 1' });
 
     await pressButton('Submit');
-    await act(async () => finishWrite());
+    await writeDelay.resolve();
 
     await screen.findByText('Report sent');
     expect(app.backend.listReports()).toMatchObject([{ media: [{ kind: 'photo' }] }]);

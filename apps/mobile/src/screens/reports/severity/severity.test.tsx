@@ -65,7 +65,7 @@ describe('the severity picker in New report', () => {
     const app = await renderApp({ user: supervisor });
     await openReportForm();
     await enterText('Title', REPORT_TITLE);
-    await selectOption('Site', 'Depot');
+    selectOption('Site', 'Depot');
     await selectHighSeverity();
     await pressButton('Save severity');
     await waitForDoubleTapGuard();
