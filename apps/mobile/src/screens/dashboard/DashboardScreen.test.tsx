@@ -90,7 +90,7 @@ describe('count tiles', () => {
     expect(getTileLabels()).toContain('Inspections due: 2, 1 overdue');
   });
 
-  it('lead a worker to an action that awaits their verification', async () => {
+  it('open the list of a worker with an action that awaits their verification', async () => {
     const backend = createDemoBackend();
     seedAction(backend, {
       status: 'done_pending_verification',
@@ -258,7 +258,7 @@ describe('a failed sync', () => {
   });
 });
 
-it('does not claim that nothing is assigned when the first load fails', async () => {
+it('shows no empty state when the first load fails', async () => {
   const backend = createDemoBackend();
   backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
 

@@ -46,7 +46,7 @@ function seedFailedInspection({ backend }: HeadlessApp) {
 }
 
 describe('selectUpNextItems', () => {
-  it('puts returned work first, then unfinished work, then work that is due', async () => {
+  it('sorts failed, rejected and reopened records first, then drafts, then due records', async () => {
     const app = await startSignedInApp();
     seedAction(app.backend, { due_date: getDateFromToday(-3) });
     await app.store.dispatch(startScaffoldRun(seedScaffoldInspection(app.backend)));
@@ -77,7 +77,7 @@ describe('selectUpNextItems', () => {
     expect(await listItems(app)).toMatchObject(expectedRecords.map(({ id }) => ({ recordId: id })));
   });
 
-  it("puts a reviewer's decisions between today's work and later work", async () => {
+  it("sorts a reviewer's decisions between today's work and later work", async () => {
     const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
     const owner_id = getUserId(app.backend, 'supervisor');
     seedAction(app.backend, { owner_id, due_date: getDateFromToday(1) });

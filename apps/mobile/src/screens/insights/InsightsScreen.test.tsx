@@ -62,7 +62,7 @@ it('omits the modules that the role lacks', async () => {
   expect(screen.queryByText(/actions|inspections/i)).toBeNull();
 });
 
-it('loads by itself when the connection returns', async () => {
+it('loads automatically on reconnect', async () => {
   const app = await renderOfficeApp();
   await app.setAirplaneMode(true);
   await pressButton('Insights');
@@ -73,7 +73,7 @@ it('loads by itself when the connection returns', async () => {
   expect(await screen.findByText('Reports per week')).toBeVisible();
 });
 
-it('offers another attempt after a failure', async () => {
+it('retries a failed load', async () => {
   const app = await renderOfficeApp();
   app.backend.injectFault('getInsights', { type: 'status', status: 500 });
   await pressButton('Insights');

@@ -16,7 +16,7 @@ const heatMap = buildHeatMap(MATRIX, [
   { likelihood: 5, consequence: 1, report_count: 7 },
 ]);
 
-it('keeps likelihood and consequence apart', () => {
+it('does not transpose likelihood and consequence', () => {
   expect([heatMap.getCell(2, 3).reportCount, heatMap.getCell(3, 2).reportCount]).toEqual([4, 0]);
 });
 

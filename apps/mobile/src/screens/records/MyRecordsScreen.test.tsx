@@ -252,7 +252,7 @@ describe('loading My records', () => {
     expect(screen.getByText('Loading your records…')).toBeOnTheScreen();
   });
 
-  it('does not claim that there are no records when offline before the first load', async () => {
+  it('shows the offline state before the first load', async () => {
     const app = await renderFailedFirstLoad();
 
     await app.setAirplaneMode(true);

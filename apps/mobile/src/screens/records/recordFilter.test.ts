@@ -111,7 +111,7 @@ describe('search', () => {
 });
 
 describe('order', () => {
-  it('places an inspection by its completion time, and a future one last', async () => {
+  it('sorts an inspection by its completion time, and a future one last', async () => {
     const app = await startSignedInApp();
     const expectedRecords = [
       seedScaffoldInspection(app.backend, {
@@ -126,7 +126,7 @@ describe('order', () => {
     expect(await listRows(app)).toMatchObject(expectedRecords.map(({ id }) => ({ id })));
   });
 
-  it('places a cancelled future inspection after the planned ones', async () => {
+  it('sorts a cancelled future inspection after the planned ones', async () => {
     const app = await startSignedInApp();
     seedScaffoldInspection(app.backend, {
       status: 'cancelled',

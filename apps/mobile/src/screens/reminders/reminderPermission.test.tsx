@@ -64,7 +64,7 @@ describe('the offer on the Dashboard', () => {
     expect(phone.notifications.getState().permission).toBe('granted');
   });
 
-  it('disappears after a refusal that the system would let the app ask about again', async () => {
+  it('disappears after a denial that leaves the permission undetermined', async () => {
     const { phone } = await renderWithPermission('undetermined', seedAction);
     phone.notifications.answerPrompt = () => 'undetermined';
 

@@ -60,7 +60,7 @@ describe('Share as CSV', () => {
     expect(await screen.findByRole('button', { name: /^Inspection answers/ })).toBeVisible();
   });
 
-  it('asks which file when the list mixes kinds', async () => {
+  it('offers one export per table when the list has several kinds', async () => {
     await openRecords();
 
     await pressButton('Share as CSV');

@@ -23,7 +23,7 @@ describe('a report that is refused closure for an open action', () => {
     expect(screen.getByText(/because it had open actions/)).toBeOnTheScreen();
   });
 
-  it('points to the administrator when the actions module is disabled', async () => {
+  it('says to contact the administrator when the actions module is disabled', async () => {
     await closeReportWithOpenAction(['reports']);
 
     await pressButton('Back');

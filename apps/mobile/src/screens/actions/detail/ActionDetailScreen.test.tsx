@@ -34,7 +34,7 @@ function seedActionFromReport() {
 }
 
 describe('an open action', () => {
-  it('says in words how overdue it is', async () => {
+  it('shows the number of days overdue', async () => {
     seedAction(backend, { due_date: getDateFromToday(-2) });
     await openAction(backend, worker);
     expect(screen.getByText('2 days overdue')).toBeOnTheScreen();

@@ -120,7 +120,7 @@ describe('raising an action on its own', () => {
 });
 
 describe("the tenant's configuration", () => {
-  it('names the form', async () => {
+  it('supplies the term in the form title', async () => {
     await openFormFromReport(createBackend({ terminology: { action: 'Task' } }));
     expect(screen.getByRole('heading', { name: 'New task' })).toBeOnTheScreen();
   });

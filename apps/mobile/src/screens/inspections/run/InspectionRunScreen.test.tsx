@@ -55,6 +55,15 @@ describe('answering', () => {
     expect(getResultButton(2, 'N/A')).toBeChecked();
   });
 
+  it('shows a notice when the inspection is reassigned', async () => {
+    const { app, inspection } = await openRun();
+    await pressResults('Pass');
+
+    await receiveConflict(app, inspection, 'reassigned');
+
+    expect(screen.getByText('This inspection is no longer assigned to you')).toBeOnTheScreen();
+  });
+
   it('shows a failed write until a retry succeeds', async () => {
     const { app } = await openRun();
     app.phone.durableStore.injectFailure('multiSet');
@@ -67,13 +76,20 @@ describe('answering', () => {
     expect(notice).not.toBeOnTheScreen();
   });
 
-  it('shows a prefilled action on the item that it was raised from', async () => {
+  it("prefills a raised action with the item's note", async () => {
     await openRun();
     await pressResults('Fail');
     await typeNote(1, FAIL_NOTE);
 
     await pressButton('Raise action');
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(FAIL_NOTE);
+  });
+
+  it('lists a raised action on its item', async () => {
+    await openRun();
+    await pressResults('Fail');
+
+    await pressButton('Raise action');
     selectOption('Owner', 'Demo Supervisor');
     await pressRadio('Tomorrow');
     await pressButton('Raise');
@@ -118,7 +134,6 @@ describe('Finish', () => {
     const { app, inspection } = await openRun();
     await pressResults('Pass', 'Pass', 'Pass');
     await receiveConflict(app, inspection, 'reassigned');
-    expect(screen.getByText('This inspection is no longer assigned to you')).toBeOnTheScreen();
 
     await pressFinish('Send as ad hoc');
     await screen.findByLabelText('Passed: 3');

@@ -66,7 +66,7 @@ describe('recording a video', () => {
     expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
   });
 
-  it('counts up while it records', async () => {
+  it('advances the timer while it records', async () => {
     await startRecording();
 
     expect(await screen.findByText(/^0:(?!00)\d\d \/ 1:00$/)).toBeOnTheScreen();

@@ -122,7 +122,7 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
-  it('closes at once when nothing is drawn', async () => {
+  it('closes without confirmation when nothing is drawn', async () => {
     await pressButton('Cancel');
 
     expect(screen.getByRole('heading', { name: '1 of 2' })).toBeOnTheScreen();

@@ -64,14 +64,24 @@ it('searches only the cache offline, and says so', async () => {
   expect(listRowTexts()).toEqual(['Recent sling failure']);
 });
 
-it('falls back to the cache when the search fails, until a retry succeeds', async () => {
+async function renderFailedSearch() {
   const { app } = await renderOfficeApp();
-  app.backend.injectFault('searchRecords', { type: 'status', status: 500 }, 100);
+  app.backend.injectFault('searchRecords', { type: 'status', status: 500 }, Infinity);
   await searchRecords('sling');
   await screen.findByText('Could not search online');
-  expect(listRowTexts()).toEqual(['Recent sling failure']);
+  return app;
+}
 
+it('falls back to the cache when the search fails', async () => {
+  await renderFailedSearch();
+
+  expect(listRowTexts()).toEqual(['Recent sling failure']);
+});
+
+it('retries a failed search', async () => {
+  const app = await renderFailedSearch();
   app.backend.clearFaults();
+
   await pressButton('Search again');
 
   expect(await screen.findByText('Old sling failure')).toBeVisible();
@@ -114,7 +124,7 @@ it('keeps the row of an opened record among the older records', async () => {
   expect(listRowTexts()).toEqual(['Recent sling failure', 'Older records', 'Old sling failure']);
 });
 
-it('offers another attempt when an older record fails to open', async () => {
+it('retries the failed load of an older record', async () => {
   const { app } = await renderOfficeApp();
   await searchRecords('sling');
   app.backend.injectFault('getWorkingSet', { type: 'timeout' });

@@ -43,7 +43,7 @@ it('lists a record once when two pages hold it', () => {
   expect(listMergedYears(pages)).toEqual([2025, 2024]);
 });
 
-it('requests the table that is loaded least far back', () => {
+it('requests the table whose oldest loaded record is newest', () => {
   const pages = [buildPage('reports', [2020], 'a'), buildPage('corrective_actions', [2024], 'b')];
 
   expect(findNextPageRequest(pages)).toEqual({ table: 'corrective_actions', cursor: 'b' });

@@ -144,7 +144,7 @@ describe('a failed sync in Report detail', () => {
     expect(screen.getByText(/not allowed to send this report/)).toBeOnTheScreen();
   });
 
-  it('leads to the Sync queue', async () => {
+  it('opens the Sync queue', async () => {
     await renderRefusedReport();
 
     await pressButton('Open Sync queue');

@@ -155,7 +155,7 @@ describe('rejecting', () => {
     });
   });
 
-  it('asks before closing the sheet over a typed reason', async () => {
+  it('asks for confirmation before it discards a typed reason', async () => {
     await openReport(supervisor);
     await pressButton('Reject');
     await enterText('Reason', 'Wrong site.');

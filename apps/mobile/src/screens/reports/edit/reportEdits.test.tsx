@@ -164,7 +164,7 @@ describe('Correct answers', () => {
     expect(await screen.findByText('Was work stopped? No → Yes')).toBeOnTheScreen();
   });
 
-  it('leaves a refused correction out of the history', async () => {
+  it('omits a refused correction from the history', async () => {
     const app = await openAnswersForm();
     app.backend.injectFault('upsertRecord', { type: 'status', status: 403 });
     await pressRadio('Yes');

@@ -54,16 +54,25 @@ describe('a number field', () => {
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
 
-  it('shows and submits a stored number unchanged in a decimal-comma region', async () => {
+  async function resumeDraftWithDecimalComma(answer: number) {
     const app = await renderApp();
     act(() => app.device.setSystemLocale({ decimalSeparator: ',' }));
     await changeNearMissTemplate(app, [buildField('number')]);
-    const values = { site_id: getSiteId(app, 'Depot'), answers: { answer: 1.125 } };
+    const values = { site_id: getSiteId(app, 'Depot'), answers: { answer } };
     await app.dispatch(updateReportDraft(await createDraft(app, REPORT_TITLE), values));
-
     await resumeDraft();
+    return app;
+  }
+
+  it('shows a stored number with the decimal comma', async () => {
+    await resumeDraftWithDecimalComma(1.125);
 
     expect(screen.getByLabelText('Question')).toHaveDisplayValue('1,125');
+  });
+
+  it('submits a stored number unchanged in a decimal-comma region', async () => {
+    const app = await resumeDraftWithDecimalComma(1.125);
+
     expect((await submitReport(app)).answers).toEqual({ answer: 1.125 });
   });
 });

@@ -19,7 +19,7 @@ import {
 const RIVERSIDE_FIX = { lat: 53.41, lng: -2.99, accuracyMeters: 10 };
 
 describe('the title', () => {
-  it('keeps a paste over the limit and shows the limit at once', async () => {
+  it('keeps a paste over the limit and shows the limit before Submit', async () => {
     await renderFilledForm();
 
     await enterText('Title', 'a'.repeat(130));

@@ -26,7 +26,7 @@ describe('findNearestSite', () => {
     expect(findNearestSite(sites, { lat: 0, lng: 179.99 })?.id).toBe('near');
   });
 
-  it('allows for the shorter degree of longitude at high latitudes', () => {
+  it('corrects for the shorter degree of longitude at high latitudes', () => {
     const sites = [buildSite('far', { lat: 70.01 }), buildSite('near', { lat: 70, lng: 0.02 })];
 
     expect(findNearestSite(sites, { lat: 70, lng: 0 })?.id).toBe('near');

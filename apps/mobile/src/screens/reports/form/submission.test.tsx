@@ -56,12 +56,17 @@ describe('Submit', () => {
     expect(await submitReport(app)).toMatchObject({ title: 'Coupler fell from level 4' });
   });
 
-  it('returns to the Dashboard with a haptic', async () => {
+  it('returns to the Dashboard', async () => {
+    await submitReport(await renderFilledForm());
+
+    expect(screen.getByRole('button', { name: 'New report' })).toBeVisible();
+  });
+
+  it('plays the success haptic', async () => {
     const app = await renderFilledForm();
 
     await submitReport(app);
 
-    expect(screen.getByRole('button', { name: 'New report' })).toBeVisible();
     expect(app.device.playedFeedback).toEqual(['success']);
   });
 

@@ -136,7 +136,7 @@ describe('typed coordinates', () => {
     await enterText('Longitude', '-2.9');
   }
 
-  it('are not dropped without a question when the sheet closes', async () => {
+  it('need a confirmation before the sheet discards them', async () => {
     await enterCoordinates();
 
     await pressButton('Close');

@@ -171,12 +171,19 @@ it('lists the failed items of an inspection first, then its actions and the othe
 });
 
 describe('photos', () => {
-  it('embeds local files offline, and mentions videos', async () => {
+  it('embeds only the photo among local files, offline', async () => {
     const app = await startSignedInApp({ isOnline: false });
 
     const pdf = await sharePdf(app, await app.submitReport({ media: ['photo', 'video'] }));
 
     expect(pdf.photoUris).toEqual([expect.stringMatching(/^data:,file:.*@1200$/)]);
+  });
+
+  it('counts the videos that it cannot embed', async () => {
+    const app = await startSignedInApp({ isOnline: false });
+
+    const pdf = await sharePdf(app, await app.submitReport({ media: ['photo', 'video'] }));
+
     expect(pdf.text).toContain('1 video is attached');
   });
 
