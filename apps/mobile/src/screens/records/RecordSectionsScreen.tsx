@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { TableRecord } from '@toeboard/shared';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Screen, ScreenHeader, SectionHeading } from '../../components';
-import { spacing } from '../../theme';
+import { Screen, ScreenHeader } from '../../components';
 import { CardList } from './CardList';
 import { EmptyRecordList } from './EmptyRecordList';
+import { ListHeading } from './ListHeading';
 import { RecordListNotices } from './RecordListNotices';
 import { TableRecordCard } from './TableRecordCard';
 
@@ -38,18 +37,7 @@ function listSectionRows({ heading, records }: RecordSection): Row[] {
 
 function renderRow(row: Row): ReactElement {
   if (row.type !== 'heading') return <TableRecordCard {...row.tableRecord} />;
-  return (
-    <View style={styles.heading}>
-      <SectionHeading
-        title={row.heading}
-        trailing={
-          <AppText variant="bodyStrong" tone="neutral">
-            {row.count}
-          </AppText>
-        }
-      />
-    </View>
-  );
+  return <ListHeading title={row.heading} count={row.count} />;
 }
 
 export function RecordSectionsScreen({
@@ -79,7 +67,3 @@ export function RecordSectionsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xs, paddingEnd: spacing.xs },
-});

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen, ScreenHeader, SectionHeading, StatusNotices } from '../../components';
+import { EmptyState, Screen, ScreenHeader, StatusNotices } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useIsTabScreen } from '../../hooks/useBottomInset';
 import { selectFailedRecordIds, selectPendingRecordIds } from '../../store';
-import { spacing } from '../../theme';
 import { CardList } from '../records/CardList';
+import { ListHeading } from '../records/ListHeading';
 import { DiscardDialog } from './DiscardDialog';
 import { EditAsDraftDialog } from './EditAsDraftDialog';
 import { QueueCard } from './QueueCard';
@@ -46,11 +45,7 @@ export function SyncScreen(): ReactElement {
   function renderRow({ type, id }: QueueRow): ReactElement {
     if (type === 'record')
       return <QueueCard recordId={id} onRequestConfirmation={setConfirmation} />;
-    return (
-      <View style={styles.heading}>
-        <SectionHeading title={t('sync.needsAttention')} />
-      </View>
-    );
+    return <ListHeading title={t('sync.needsAttention')} />;
   }
 
   return (
@@ -82,7 +77,3 @@ export function SyncScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xs },
-});

@@ -5,7 +5,7 @@ import { Button, Card, ListCard, Notice } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectChecklist, selectHasModule, selectUser } from '../../../store';
 import { CardList } from '../../records/CardList';
-import { ListHeading } from '../ListHeading';
+import { ListHeading } from '../../records/ListHeading';
 import { RaiseActionButton } from '../RaiseActionButton';
 import { ItemResultView } from './ItemResultView';
 import { buildResultRows, type ResultRow } from './resultRows';
@@ -41,7 +41,13 @@ export function InspectionResult({
   function renderRow(row: ResultRow | typeof FOOTER_ROW): ReactElement {
     switch (row.type) {
       case 'heading':
-        return <ListHeading title={t(`inspections.detail.${row.section}`)} count={row.itemCount} />;
+        return (
+          <ListHeading
+            isCompact
+            title={t(`inspections.detail.${row.section}`)}
+            count={row.itemCount}
+          />
+        );
       case 'failure':
         return (
           <Card>

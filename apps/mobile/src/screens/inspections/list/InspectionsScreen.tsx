@@ -12,9 +12,9 @@ import type { ListScope } from '../../filters/listScope';
 import { ScopeChips } from '../../filters/ScopeChips';
 import { CardList } from '../../records/CardList';
 import { EmptyRecordList } from '../../records/EmptyRecordList';
+import { ListHeading } from '../../records/ListHeading';
 import { RecordListNotices } from '../../records/RecordListNotices';
 import { InspectionCard } from '../InspectionCard';
-import { ListHeading } from '../ListHeading';
 import { RunCard } from '../RunCard';
 import { AdHocSheet } from '../sheets/AdHocSheet';
 import { ScheduleSheet } from '../sheets/ScheduleSheet';
@@ -27,6 +27,7 @@ function InspectionListRow({ row }: { row: InspectionRow }): ReactElement {
     case 'heading':
       return (
         <ListHeading
+          isCompact
           title={t(`inspections.list.section.${row.section}`)}
           count={['cancelled', 'completed'].includes(row.section) ? undefined : row.rowCount}
         />
