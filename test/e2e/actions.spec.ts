@@ -55,7 +55,7 @@ test('syncs the closing of the last action and then its report, both done offlin
   const supervisorPhone = await openPhone(await tenant.createUser('supervisor'));
   await supervisorPhone.getCard('Approvals waiting').click();
   await supervisorPhone.getCard(REPORT_TITLE).click();
-  await supervisorPhone.getButton('Approve').click();
+  await supervisorPhone.reportDetail.approveButton.click();
   await supervisorPhone.action.raiseAction(ACTION_TITLE, worker.name);
   await phone.openRecord(ACTION_TITLE);
   await phone.action.startCompletion(NOTE);
@@ -66,7 +66,7 @@ test('syncs the closing of the last action and then its report, both done offlin
   await supervisorPhone.setAirplaneMode(true);
   await supervisorPhone.action.verifyButton.click();
   await supervisorPhone.getCard('Raised from').click();
-  await supervisorPhone.getButton('Close report').click();
+  await supervisorPhone.reportDetail.closeButton.click();
   await expect(supervisorPhone.getText('Queued')).toBeVisible();
   expect(await tenant.listActions()).toMatchObject([{ status: 'done_pending_verification' }]);
   await supervisorPhone.setAirplaneMode(false);

@@ -51,14 +51,10 @@ test('restores an automatically saved draft after a restart', async ({ phone }) 
 
 test('shows a toast between the header and the main action', async ({ phone }) => {
   await phone.startNearMiss(TITLE);
-  const fileChooserPromise = phone.page.waitForEvent('filechooser');
-  await phone.reportForm.galleryButton.click();
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles({
-    name: 'notes.txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from('a'),
-  });
+
+  await phone.reportForm.pickFromGallery([
+    { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('a') },
+  ]);
 
   const toast = (await phone.page.getByRole('alert').boundingBox())!;
   const backButton = (await phone.getButton('Back').boundingBox())!;

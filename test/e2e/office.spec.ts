@@ -49,7 +49,7 @@ const archiveTest = test.extend({
 });
 
 archiveTest(
-  'an old record opens with its photo and action, and survives a refresh',
+  'an open old record keeps its photo and action through a refresh',
   async ({ phone }) => {
     await expect(phone.getText('Older records')).toBeVisible();
     await phone.getCard(TITLE).click();
@@ -65,13 +65,21 @@ archiveTest(
   },
 );
 
-archiveTest('the PDF shows markup as text and embeds a downscaled photo', async ({ phone }) => {
+archiveTest('the PDF shows markup in a title as text', async ({ phone }) => {
   await phone.getCard(TITLE).click();
 
   await phone.getButton('Share as PDF').click();
 
   const printFrame = phone.page.frameLocator('#print-frame');
   await expect(printFrame.locator('h1')).toHaveText(TITLE);
+});
+
+archiveTest('the PDF embeds a downscaled photo', async ({ phone }) => {
+  await phone.getCard(TITLE).click();
+
+  await phone.getButton('Share as PDF').click();
+
+  const printFrame = phone.page.frameLocator('#print-frame');
   await expect(printFrame.locator('img')).toHaveJSProperty('naturalWidth', 1200);
 });
 

@@ -64,7 +64,7 @@ test('acceptance 10: Closing a report with open actions', async ({
   await phone.action.submitCompletion();
   await supervisorPhone.getCard(actionTitle).click();
   await supervisorPhone.action.verifyButton.click();
-  await supervisorPhone.getButton('Back').click();
+  await supervisorPhone.goBack();
 
   await expect(closeButton).toBeEnabled();
   await closeButton.click();

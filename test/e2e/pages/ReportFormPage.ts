@@ -12,12 +12,18 @@ export class ReportFormPage extends PageObject {
   readonly galleryButton = this.getButton(this.t('media.openGallery'));
   readonly thumbnails = this.getThumbnails();
 
-  async attachFromGallery(files: GalleryFiles): Promise<void> {
+  async pickFromGallery(files: GalleryFiles): Promise<void> {
     const fileChooserPromise = this.page.waitForEvent('filechooser');
     await this.galleryButton.click();
     const fileChooser = await fileChooserPromise;
-    const initialCount = await this.thumbnails.count();
     await fileChooser.setFiles(files);
+  }
+
+  /** Resolves when every file has a thumbnail. */
+  async attachFromGallery(files: GalleryFiles): Promise<void> {
+    await expect(this.galleryButton).toBeVisible();
+    const initialCount = await this.thumbnails.count();
+    await this.pickFromGallery(files);
     await expect(this.thumbnails).toHaveCount(initialCount + files.length);
   }
 
