@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { test } from './support/tourFixtures';
 
-const UNKNOWN_USER = { email: 'unknown@example.com', password: 'wrong-password' };
+const UNKNOWN_USER = { email: 'unknown@example.com', password: randomUUID() };
 
 test('sign-in and its errors', async ({ openPhone, checkScene, t }) => {
   const phone = await openPhone();

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { PHONE_SIZE } from '../../../../dev/preview/phoneMetrics';
-import { forEachColorScheme, getSceneSelector, showWholeScreen } from './display';
+import { forEachColorScheme, getSceneSelector, fitViewportToContent } from './display';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -19,7 +19,7 @@ async function createAxeBuilder(page: Page): Promise<AxeBuilder> {
 
 /** Fails the test, without ending it, on each serious or critical accessibility violation. */
 export async function auditScene(page: Page, sceneName: string): Promise<void> {
-  await showWholeScreen(page, PHONE_SIZE);
+  await fitViewportToContent(page, PHONE_SIZE);
   await forEachColorScheme(page, async (colorScheme) => {
     const axeBuilder = await createAxeBuilder(page);
     // The themes differ only in colour.

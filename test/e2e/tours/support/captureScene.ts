@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PHONE_SIZE } from '../../../../dev/preview/phoneMetrics';
-import { forEachColorScheme, showWholeScreen } from './display';
+import { forEachColorScheme, fitViewportToContent } from './display';
 
 /** The same phone with Display Zoom on. */
 const SMALL_PHONE_SIZE = { width: 320, height: 693 };
@@ -13,7 +13,7 @@ export async function captureScene(
   language: string,
 ): Promise<void> {
   for (const phoneSize of [PHONE_SIZE, SMALL_PHONE_SIZE]) {
-    await showWholeScreen(page, phoneSize);
+    await fitViewportToContent(page, phoneSize);
     await forEachColorScheme(page, async (colorScheme) => {
       const fileName = `${language}-${phoneSize.width}-${colorScheme}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });

@@ -41,7 +41,7 @@ async function measureOverflowHeight(page: Page): Promise<number> {
 }
 
 /** Sets the viewport to `phoneSize`, and then lengthens it until nothing needs scrolling. */
-export async function showWholeScreen(page: Page, phoneSize: ViewportSize): Promise<void> {
+export async function fitViewportToContent(page: Page, phoneSize: ViewportSize): Promise<void> {
   let { height } = phoneSize;
   await page.setViewportSize(phoneSize);
   await waitUntilRendered(page);
