@@ -29,7 +29,9 @@ test("a supervisor's review", async ({ openDemoPhone, checkScene, t }) => {
   await phone.goBack();
   await phone.goBack();
 
-  await phone.openRecord('Excavator struck a buried lighting cable');
+  await phone.openTab('Records');
+  await phone.records.searchRecords('Excavator');
+  await phone.getCard('Excavator struck a buried lighting cable').click();
   await checkScene('report-approved', phone.reportDetail.closeButton);
 });
 
