@@ -8,7 +8,6 @@ import {
 } from '@toeboard/shared';
 import { sql } from 'kysely';
 import { buildInsert, buildUpdate, type BatchStatement } from '../db/batches';
-import type { Transaction } from '../db/database';
 import type { RecordLink, Tables } from '../db/tables';
 import { formatSearchVector } from '../reporting/textSearch';
 
