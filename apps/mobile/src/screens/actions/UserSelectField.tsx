@@ -1,9 +1,9 @@
-import { hasModule, type Module, type UserSummary } from '@toeboard/shared';
+import type { Module } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, type FormFieldProps } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectConfig } from '../../store';
+import { isAssignable, selectConfig } from '../../store';
 
 interface UserSelectFieldProps extends FormFieldProps {
   module: Module;
@@ -18,14 +18,10 @@ export function UserSelectField({ module, ...fieldProps }: UserSelectFieldProps)
   const users = config?.users ?? [];
   const selectedUser = users.find(({ id }) => id === fieldProps.value);
 
-  function hasAccess({ active, role }: UserSummary): boolean {
-    return active && config !== null && hasModule(config.tenant, role, module);
-  }
-
   const options = users
-    .filter((user) => hasAccess(user) || user === selectedUser)
+    .filter((user) => isAssignable(user, module, config) || user === selectedUser)
     .map(({ id, name }) => ({ value: id, label: name }));
-  const hasLostAccess = selectedUser !== undefined && !hasAccess(selectedUser);
+  const hasLostAccess = selectedUser !== undefined && !isAssignable(selectedUser, module, config);
   return (
     <SelectField
       {...fieldProps}

@@ -72,7 +72,8 @@ function useSubtitle(item: RecordItem): { subtitle: string; subtitleTone?: Tone 
     }
     case 'unactioned_failure': {
       const values = { count: item.itemCount, action: getInlineTerm('action') };
-      return { subtitle: t('dashboard.upNext.unactionedFailure', values), subtitleTone: 'warning' };
+      const subtitle = joinDetails([siteName, t('dashboard.upNext.unactionedFailure', values)]);
+      return { subtitle, subtitleTone: 'warning' };
     }
     default:
       return { subtitle: joinDetails([siteName, t(`dashboard.upNext.${item.reason}`)]) };

@@ -97,6 +97,20 @@ describe('selectUpNextItems', () => {
     expect(await listReasons(app)).toEqual(['to_review', 'due']);
   });
 
+  it.each([
+    ['open', ['to_reassign']],
+    ['done_pending_verification', ['to_verify']],
+    ['closed', []],
+  ] as const)("lists a disabled user's %s action as %j", async (status, expectedReasons) => {
+    const app = await startSignedInApp({ user: DEMO_USERS.supervisor });
+    seedAction(app.backend, { status });
+
+    app.backend.setUserActive(DEMO_USERS.worker.email, false);
+    await app.syncNow();
+
+    expect(await listReasons(app)).toEqual(expectedReasons);
+  });
+
   it('omits an action that its owner has marked done', async () => {
     const app = await startSignedInApp();
     seedAction(app.backend, { status: 'done_pending_verification' });

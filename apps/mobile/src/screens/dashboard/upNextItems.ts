@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isReviewer, type TableRecord } from '@toeboard/shared';
 import {
+  selectActionsToReassign,
   selectActionsToVerify,
   selectAssignments,
   selectDrafts,
@@ -16,7 +17,8 @@ import {
   type RootState,
 } from '../../store';
 
-type StatusReason = 'rejected' | 'reopened' | 'to_review' | 'to_verify' | 'to_close';
+type StatusReason =
+  'rejected' | 'reopened' | 'to_reassign' | 'to_review' | 'to_verify' | 'to_close';
 
 export type RecordItem = { recordId: string; tableRecord: TableRecord } & (
   | { reason: StatusReason }
@@ -83,9 +85,10 @@ const selectFailureItems = createSelector(
     })),
 );
 
-const selectApprovalItems = createSelector(
-  [selectReportsToReview, selectActionsToVerify, selectReportsToClose],
-  (reportsToReview, actionsToVerify, reportsToClose) => [
+const selectDecisionItems = createSelector(
+  [selectActionsToReassign, selectReportsToReview, selectActionsToVerify, selectReportsToClose],
+  (actionsToReassign, reportsToReview, actionsToVerify, reportsToClose) => [
+    ...createStatusItems('to_reassign', actionsToReassign),
     ...createStatusItems('to_review', reportsToReview),
     ...createStatusItems('to_verify', actionsToVerify),
     ...createStatusItems('to_close', reportsToClose),
@@ -115,17 +118,17 @@ export const selectUpNextItems = createSelector(
     selectDraftItems,
     selectDueItems,
     selectFailureItems,
-    selectApprovalItems,
+    selectDecisionItems,
     (_state: RootState, today: string) => today,
   ],
-  (returnedItems, incidentItems, draftItems, dueItems, failureItems, approvalItems, today) =>
+  (returnedItems, incidentItems, draftItems, dueItems, failureItems, decisionItems, today) =>
     keepFirstItemPerRecord([
       ...returnedItems,
       ...incidentItems,
       ...draftItems,
       ...dueItems.filter(({ dueDate }) => dueDate <= today),
       ...failureItems,
-      ...approvalItems,
+      ...decisionItems,
       ...dueItems.filter(({ dueDate }) => dueDate > today),
     ]),
 );

@@ -1,9 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { ACTION_TRANSITIONS, canTransition, type TableRecord } from '@toeboard/shared';
+import {
+  ACTION_TRANSITIONS,
+  canTransition,
+  hasModule,
+  type Module,
+  type TableRecord,
+  type TenantConfig,
+  type UserSummary,
+} from '@toeboard/shared';
 import type { RootState } from '../rootReducer';
 import { selectPlannedInspections } from './inspectionSelectors';
-import { selectHasModule, selectUser } from './sessionSelectors';
-import { selectMyOpenActions } from './workSelectors';
+import { selectConfig, selectHasModule, selectUser, selectUsersById } from './sessionSelectors';
+import { selectMyOpenActions, selectOpenActions } from './workSelectors';
 
 export interface Assignment {
   tableRecord: TableRecord;
@@ -30,4 +38,24 @@ export const selectAssignments = createSelector(
         dueDate: record.scheduled_for,
       })),
   ],
+);
+
+export function isAssignable(
+  user: UserSummary,
+  module: Module,
+  config: TenantConfig | null,
+): boolean {
+  return user.active && config !== null && hasModule(config.tenant, user.role, module);
+}
+
+/** The unfinished actions whose owner is disabled or lacks the module, so that nobody can do them. */
+export const selectActionsToReassign = createSelector(
+  [selectOpenActions, selectUsersById, selectConfig],
+  (actions, usersById, config) =>
+    actions
+      .filter(({ record }) => record.status !== 'done_pending_verification')
+      .filter(({ record }) => {
+        const owner = usersById.get(record.owner_id);
+        return owner !== undefined && !isAssignable(owner, 'actions', config);
+      }),
 );

@@ -40,6 +40,13 @@ describe('an open action', () => {
     expect(screen.getByText('2 days overdue')).toBeOnTheScreen();
   });
 
+  it('warns when its owner is disabled', async () => {
+    seedAction(backend);
+    backend.setUserActive(worker.email, false);
+    await openAction(backend, supervisor);
+    expect(screen.getByText('No longer has access')).toBeOnTheScreen();
+  });
+
   it('opens the report that it was raised from', async () => {
     seedActionFromReport();
     await openAction(backend, supervisor);
