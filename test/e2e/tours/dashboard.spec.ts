@@ -22,6 +22,11 @@ test("a supervisor's Dashboard, its lists and Insights", async ({
   await phone.pressButton('insights.title');
   await checkScene('insights', phone.getText(t('insights.weekly.title')));
 
+  const actions = t('terms.actions').toLowerCase();
+  await phone.getCard(t('insights.stats.overdue', { actions })).click();
+  await checkScene('insights-actions', phone.getText(t('actions.overdue')));
+  await phone.goBack();
+
   await phone.getCard(t('filters.period.lastWeeks', { count: 12 })).click();
   await checkScene('period-sheet', phone.getButton(t('filters.period.apply')));
   await phone.closeSheet();
