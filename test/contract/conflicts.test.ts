@@ -15,7 +15,7 @@ describe.each(BACKENDS)('conflicts on %s', (_name, setUpBackend) => {
     ({ worker, supervisor } = await createStaffedTenant(backend));
   });
 
-  it('answers a second approval with 409 and the server copy', async () => {
+  it('returns 409 with the server copy for a second approval', async () => {
     const report = await worker.reports.create();
     const approvedReport = await supervisor.reports.transition(report, 'approve');
 

@@ -29,7 +29,7 @@ describe.each(BACKENDS)('events on %s', (_name, setUpBackend) => {
     return { ...connection, events, waitForEvents };
   }
 
-  it('answers a ping', async () => {
+  it('sends a pong for a ping', async () => {
     const { worker } = await createTestTenant(backend);
     const { sendPing, waitForEvents } = await openConnection(worker.options);
 

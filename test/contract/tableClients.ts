@@ -21,20 +21,20 @@ export function createTableClients(
   config: TenantConfig,
 ) {
   function createTableClient<Table extends RecordTable>(table: Table) {
-    async function upsert(id: string, fields: object, idempotencyKey?: string) {
+    async function upsertRecord(id: string, fields: object, idempotencyKey?: string) {
       const { record } = await client.upsertRecord({ table, id, fields, idempotencyKey }, options);
       return record as RecordByTable[Table];
     }
 
-    function create({ id = generateId(), ...fields }: NewRecordFields = {}) {
-      return upsert(id, buildRecordInput({ id: user.id, config }, table, fields));
+    function createRecord({ id = generateId(), ...fields }: NewRecordFields = {}) {
+      return upsertRecord(id, buildRecordInput({ id: user.id, config }, table, fields));
     }
 
-    async function get(id: string) {
+    async function getRecord(id: string) {
       return (await client.getRecord(table, id, options)).record as RecordByTable[Table];
     }
 
-    async function transition(
+    async function transitionRecord(
       { id, status_version }: Pick<RecordBase, 'id' | 'status_version'>,
       name: RecordTransition['transition'],
       fields: object = {},
@@ -45,7 +45,12 @@ export function createTableClients(
       return record as RecordByTable[Table];
     }
 
-    return { create, upsert, get, transition };
+    return {
+      create: createRecord,
+      upsert: upsertRecord,
+      get: getRecord,
+      transition: transitionRecord,
+    };
   }
 
   return {

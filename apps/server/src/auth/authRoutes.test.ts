@@ -50,7 +50,7 @@ describe('POST /auth/login', () => {
     { isPasswordCorrect: true, expected: [403, 'account_disabled'] },
     { isPasswordCorrect: false, expected: [401, 'invalid_credentials'] },
   ])(
-    'answers $expected for a disabled account when isPasswordCorrect is $isPasswordCorrect',
+    'returns $expected for a disabled account when isPasswordCorrect is $isPasswordCorrect',
     async ({ isPasswordCorrect, expected }) => {
       const { worker } = await createTestTenant(server);
       await server.setUserActive(worker.email, false);
@@ -91,7 +91,7 @@ describe('an authenticated route', () => {
     ['POST', '/media/uploads'],
     ['HEAD', `/media/uploads/${id}`],
     ['PATCH', `/media/uploads/${id}`],
-  ])('answers 401 to %s %s without a token', async (method, path) => {
+  ])('returns 401 to %s %s without a token', async (method, path) => {
     expect((await sendRequest(server, method, path)).status).toBe(401);
   });
 

@@ -36,7 +36,7 @@ it("lists only the tenant's own users, without contact details", async () => {
   expect(worker.config.users).toEqual([expectedUser]);
 });
 
-it.each(['', 'W/'])('answers 304 to a current ETag with the prefix "%s"', async (prefix) => {
+it.each(['', 'W/'])('returns 304 to a current ETag with the prefix "%s"', async (prefix) => {
   const { worker } = await createTestTenant(server);
 
   expect((await getConfig(worker, prefix + (await getEtag(worker)))).status).toBe(304);

@@ -14,7 +14,7 @@ beforeAll(async () => {
   return server.stop;
 });
 
-it('answers 503 to a request whose statement stays blocked', async () => {
+it('returns 503 to a request whose statement stays blocked', async () => {
   const { worker } = await createTestTenant(server);
 
   const { status } = await server.database.transaction().execute(async (transaction) => {

@@ -14,7 +14,7 @@ it.each([
   ['HEAD', '/health'],
   ['GET', '/ready'],
   ['HEAD', '/ready'],
-])('answers %s %s with 204 without a token', async (method, path) => {
+])('returns 204 for %s %s without a token', async (method, path) => {
   expect((await sendRequest(server, method, path)).status).toBe(204);
 });
 

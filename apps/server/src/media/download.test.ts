@@ -80,7 +80,7 @@ describe('GET /media/{id}', () => {
     expect(bytes).toEqual(file.subarray(start, end + 1));
   });
 
-  it('answers 416 with the size for a range beyond the file', async () => {
+  it('returns 416 with the size for a range beyond the file', async () => {
     const { worker, id } = await createAttachedFile(generatePhotoBytes(100));
 
     const { status, headers, body } = await downloadFile(worker, id, { range: 'bytes=100-' });
@@ -125,13 +125,13 @@ describe('GET /media/{id}/thumbnail', () => {
     expect([second.status, second.bytes]).toEqual([200, first.bytes]);
   });
 
-  it('answers 415 for a photo that cannot be decoded', async () => {
+  it('returns 415 for a photo that cannot be decoded', async () => {
     const { worker, id } = await createAttachedFile(generatePhotoBytes());
 
     expect((await getThumbnail(worker, id)).status).toBe(415);
   });
 
-  it('answers 404 for a video', async () => {
+  it('returns 404 for a video', async () => {
     const { worker, id } = await createAttachedFile(generateVideoBytes(), 'video');
 
     expect((await getThumbnail(worker, id)).status).toBe(404);

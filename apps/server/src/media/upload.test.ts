@@ -103,7 +103,7 @@ describe('the size limit', () => {
   it.each([
     [LIMITS.photoBytes, 200],
     [LIMITS.photoBytes + 1, 413],
-  ])('answers a photo of %i bytes with %i', async (sizeBytes, expectedStatus) => {
+  ])('for a photo of %i bytes returns %i', async (sizeBytes, expectedStatus) => {
     const response = await uploadFile(worker, buildMediaUpload(), generatePhotoBytes(sizeBytes));
 
     expect(response.status).toBe(expectedStatus);

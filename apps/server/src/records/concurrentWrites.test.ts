@@ -34,7 +34,7 @@ it.each<[RecordTable, string, string]>([
   ['corrective_actions', 'complete', 'close'],
   ['inspections', 'complete', 'cancel'],
 ])(
-  'in %s, applies one of %s and %s, and answers the other with 409 and the server copy',
+  'in %s, applies one of %s and %s, and returns 409 with the server copy for the other',
   RACE_OPTIONS,
   async (table, transition, otherTransition) => {
     const record = await createRecord(supervisor, table);

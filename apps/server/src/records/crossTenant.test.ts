@@ -74,7 +74,7 @@ it.each<[RecordTable, string]>([
   ['corrective_actions', 'reopen'],
   ['inspections', 'complete'],
   ['inspections', 'cancel'],
-])("answers 404 without a copy to another tenant's %s %s", async (table, transition) => {
+])("returns 404 without a copy to another tenant's %s %s", async (table, transition) => {
   const record = await createRecord(foreignUser, table);
 
   const { status, body } = await postTransition(user, record, transition);

@@ -75,13 +75,13 @@ async function prepareInspection(state: State, assignee: TestUser) {
 }
 
 describe.each(MATRIX)('an inspection that is %s: %s', (state, name, assignee, otherUser) => {
-  it(`answers its assignee with ${assignee}`, async () => {
+  it(`returns ${assignee} to its assignee`, async () => {
     const prepareRecord = (actor: TestUser) => prepareInspection(state, actor);
 
     expect(await getStatusPerRole(users, prepareRecord, OPERATIONS[name])).toEqual(assignee);
   });
 
-  it(`answers another user with ${otherUser}`, async () => {
+  it(`returns ${otherUser} to another user`, async () => {
     const prepareRecord = () => prepareInspection(state, users.colleagues.worker);
 
     expect(await getStatusPerRole(users, prepareRecord, OPERATIONS[name])).toEqual(otherUser);
@@ -93,14 +93,17 @@ it.each([
   ['ad_hoc', 'a colleague', [403, 200, 200]],
   ['scheduled', 'the sender', [403, 200, 200]],
   ['scheduled', 'a colleague', [403, 200, 200]],
-])('answers a new %s inspection for %s with %j', async (kind, assigneeName, expectedStatuses) => {
-  const responses = await Promise.all(
-    Object.values(users.actors).map((actor) => {
-      const assignee = assigneeName === 'the sender' ? actor : users.colleagues.worker;
-      const fields = { kind, scheduled_for: '2099-03-15', assignee_id: assignee.id };
-      return putNewRecord(actor, 'inspections', fields);
-    }),
-  );
+])(
+  'for a new %s inspection assigned to %s returns %j',
+  async (kind, assigneeName, expectedStatuses) => {
+    const responses = await Promise.all(
+      Object.values(users.actors).map((actor) => {
+        const assignee = assigneeName === 'the sender' ? actor : users.colleagues.worker;
+        const fields = { kind, scheduled_for: '2099-03-15', assignee_id: assignee.id };
+        return putNewRecord(actor, 'inspections', fields);
+      }),
+    );
 
-  expect(responses.map(({ status }) => status)).toEqual(expectedStatuses);
-});
+    expect(responses.map(({ status }) => status)).toEqual(expectedStatuses);
+  },
+);

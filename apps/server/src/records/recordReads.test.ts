@@ -51,7 +51,7 @@ describe('GET /records/{table}/{id}', () => {
     },
   );
 
-  it('answers for a hidden record exactly as for a missing one', async () => {
+  it('returns the same error for a hidden record as for a missing one', async () => {
     const { worker, addUser } = await createTestTenant(server);
     const id = randomUUID();
     const missing = await sendRequest(worker, 'GET', `/records/reports/${id}`);
@@ -127,7 +127,7 @@ describe('GET /mine/manifest', () => {
     expect(body).toEqual({ entries: [{ table: 'reports', id, updated_at }] });
   });
 
-  it('answers 200 after the working set changes', async () => {
+  it('returns 200 after the working set changes', async () => {
     const { worker } = await createTestTenant(server);
     const headers = await getConditionalHeaders(worker);
     await createReport(worker);

@@ -116,13 +116,13 @@ async function prepareReport(state: State, author: TestUser) {
 describe.each(MATRIX)('a report that is %s: %s', (state, operationName, author, otherUser) => {
   const operation = OPERATIONS[operationName];
 
-  it(`answers its author with ${author}`, async () => {
+  it(`returns ${author} to its author`, async () => {
     const prepareRecord = (actor: TestUser) => prepareReport(state, actor);
 
     expect(await getStatusPerRole(users, prepareRecord, operation)).toEqual(author);
   });
 
-  it(`answers another user with ${otherUser}`, async () => {
+  it(`returns ${otherUser} to another user`, async () => {
     const prepareRecord = () => prepareReport(state, users.colleagues.worker);
 
     expect(await getStatusPerRole(users, prepareRecord, operation)).toEqual(otherUser);

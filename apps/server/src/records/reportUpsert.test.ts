@@ -114,7 +114,7 @@ describe('updating a report', () => {
   });
 
   it.each(['the same', 'another'])(
-    'answers 404 to a worker of %s tenant and changes nothing',
+    'returns 404 to a worker of %s tenant and changes nothing',
     async (relationship) => {
       const tenant = await createTestTenant(server);
       const report = await createReport(tenant.worker);

@@ -44,7 +44,7 @@ it.each([
   '/records/inspections',
   '/exports/corrective_actions.csv',
   '/insights',
-])('answers any query to %s with 200 or 400', async (path) => {
+])('returns 200 or 400 for any query to %s', async (path) => {
   const office = await (await createTestTenant(server)).addUser('office');
   const name = fc.constantFrom('cursor', ...Object.keys(searchFilterSchema.shape));
   const value = fc.oneof(fc.constantFrom(...EDGE_VALUES), fc.string({ unit: 'binary' }));
