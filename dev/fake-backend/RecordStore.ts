@@ -27,6 +27,7 @@ import { buildPage, selectWorkingSet } from './workingSet';
 
 const idParameterSchema = z.object({ id: idSchema });
 const idsQuerySchema = z.object({ ids: z.array(idSchema).max(LIMITS.idsPerRequest) });
+const cursorQuerySchema = z.object({ cursor: idSchema.optional() });
 
 export class RecordStore {
   private readonly recordsById = new Map<string, TableRecord>();
@@ -101,7 +102,7 @@ export class RecordStore {
       );
       return buildPage(tableRecords, null);
     }
-    const { cursor = '' } = query;
+    const { cursor = '' } = parseInput(cursorQuerySchema, query);
     const tableRecords = this.listWorkingSet(context).filter(({ record }) => record.id >= cursor);
     const nextCursor = tableRecords[WORKING_SET_PAGE_SIZE]?.record.id ?? null;
     return buildPage(tableRecords.slice(0, WORKING_SET_PAGE_SIZE), nextCursor);

@@ -15,7 +15,7 @@ import {
 } from '@toeboard/shared';
 import { getTimestamp, type FakeEnvironment } from './environment';
 import type { Account, TenantStore } from './TenantStore';
-import { decodeToken, encodeToken } from './tokens';
+import { decodeToken, encodeToken, type TokenClaims } from './tokens';
 
 function assertActive(user: User): void {
   if (!user.active) throw createApiError('account_disabled', `user ${user.id} is disabled`);
@@ -40,13 +40,12 @@ export class SessionStore {
   }
 
   refreshSession(refreshToken: string): AuthResponse {
-    const { account, sessionId } = this.verifyToken(refreshToken, 'refresh');
+    const { account, sessionId } = this.loadSession(refreshToken, 'refresh');
     return this.issueTokens(account.user, sessionId);
   }
 
   revokeSession(refreshToken: string): void {
-    const claims = decodeToken(refreshToken);
-    if (claims?.token_type === 'refresh') this.revokedSessionIds.add(claims.sid);
+    this.revokedSessionIds.add(this.verifyToken(refreshToken, 'refresh').sid);
   }
 
   revokeUserSessions(userId: string, excludedSessionId?: string): void {
@@ -57,7 +56,7 @@ export class SessionStore {
   }
 
   changePassword(accessToken: string, change: PasswordChange): void {
-    const { account, sessionId } = this.verifyToken(accessToken, 'access');
+    const { account, sessionId } = this.loadSession(accessToken, 'access');
     const { current_password, new_password } = parseInput(passwordChangeSchema, change);
     if (account.password !== current_password) throw createWrongCurrentPasswordError();
     account.password = new_password;
@@ -65,7 +64,7 @@ export class SessionStore {
   }
 
   authenticateRequest(accessToken: string): RuleContext {
-    const { account } = this.verifyToken(accessToken, 'access');
+    const { account } = this.loadSession(accessToken, 'access');
     return {
       actor: account.user,
       config: this.tenants.getConfig(account.tenantSlug),
@@ -74,12 +73,16 @@ export class SessionStore {
     };
   }
 
-  private verifyToken(token: string, type: TokenType): { account: Account; sessionId: string } {
+  private verifyToken(token: string, type: TokenType): TokenClaims {
     const claims = decodeToken(token);
-    const account = claims && this.tenants.findAccountById(claims.sub);
-    if (!account || claims.token_type !== type || claims.exp <= this.getTimeSeconds()) {
-      throw createApiError('invalid_token', `${type} token is invalid or expired`);
-    }
+    if (claims?.token_type === type && claims.exp > this.getTimeSeconds()) return claims;
+    throw createApiError('invalid_token', `${type} token is invalid or expired`);
+  }
+
+  private loadSession(token: string, type: TokenType): { account: Account; sessionId: string } {
+    const claims = this.verifyToken(token, type);
+    const account = this.tenants.findAccountById(claims.sub);
+    if (!account) throw createApiError('invalid_token', `no user with id ${claims.sub}`);
     assertActive(account.user);
     if (this.revokedSessionIds.has(claims.sid)) {
       throw createApiError('invalid_token', `session ${claims.sid} is revoked`);

@@ -122,6 +122,14 @@ describe.each(BACKENDS)('authentication on %s', (_name, setUpBackend) => {
     expect(await worker.getConfig()).toEqual(worker.config);
   });
 
+  it('refuses a sign-out with an access token', async () => {
+    const { worker } = await createTestTenant(backend);
+
+    const result = backend.client.signOut(worker.options.accessToken);
+
+    await expect(result).rejects.toMatchObject(INVALID_TOKEN);
+  });
+
   it('accepts a repeated sign-out', async () => {
     const { worker } = await createTestTenant(backend);
     await backend.client.signOut(worker.refreshToken);

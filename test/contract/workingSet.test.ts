@@ -78,6 +78,17 @@ describe.each(BACKENDS)('the working set on %s', (_name, setUpBackend) => {
     });
   });
 
+  it('refuses a cursor that no response returned', async () => {
+    const { worker } = await createTestTenant(backend);
+
+    const result = backend.client.getWorkingSet({ cursor: 'unknown' }, worker.options);
+
+    await expect(result).rejects.toMatchObject({
+      status: 400,
+      fields: { cursor: expect.any(String) },
+    });
+  });
+
   it('returns each of 101 records once across two pages', async () => {
     const { worker } = await createTestTenant(backend);
     const ids = Array.from({ length: 101 }, generateId);
