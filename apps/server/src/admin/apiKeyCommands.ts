@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { ApiKey } from '../db/owner/apiKeyRepository';
 import { createApiKey, listApiKeys, revokeApiKey } from './apiKeys';
+import { createTenantOption } from './commandParts';
 import { withDatabase } from './withDatabase';
 
 function formatApiKey({ id, name, created_at, revoked_at }: ApiKey): string {
@@ -32,20 +33,20 @@ export function addApiKeyCommands(program: Command): void {
   apiKeyCommand
     .command('create')
     .description("create a key that reads all of a tenant's records and media, and print it once")
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--name <name>', 'a label, such as the tool that uses the key')
     .action(runCreate);
 
   apiKeyCommand
     .command('list')
     .description("list a tenant's keys with their id, name and state")
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .action(runList);
 
   apiKeyCommand
     .command('revoke')
     .description('refuse every further request that uses a key')
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--id <id>', 'the id that api-key list shows')
     .action(runRevoke);
 }

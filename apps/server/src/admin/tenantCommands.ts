@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { stringify as stringifyYaml } from 'yaml';
 import { applyTenant, previewTenant } from './applyTenant';
+import { formatRedirectExample } from './commandParts';
 import { exportTenant } from './exportTenant';
 import { readTenantFile } from './readTenantFile';
 import { withDatabase } from './withDatabase';
@@ -38,10 +39,6 @@ export function addTenantCommands(program: Command): void {
     .command('export')
     .description("print a tenant's active configuration as a tenant file")
     .argument('<slug>', "the tenant's slug")
-    .addHelpText(
-      'after',
-      '\nExample (--silent keeps the lines that npm prints out of the file):\n' +
-        '  npm run --silent admin -- tenant export SLUG > tenant.yaml',
-    )
+    .addHelpText('after', formatRedirectExample('tenant export SLUG > tenant.yaml'))
     .action(runExport);
 }

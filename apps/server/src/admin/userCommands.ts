@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import { roleSchema, type Role } from '@toeboard/shared';
 import { Option, type Command } from 'commander';
 import { generatePassword } from '../auth/passwords';
+import { createTenantOption } from './commandParts';
 import { formatTable } from './formatTable';
 import { addUserImportCommand } from './userImportCommand';
 import {
@@ -72,7 +73,7 @@ export function addUserCommands(program: Command): void {
   userCommand
     .command('create')
     .description('create an account, and print its generated password once')
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--email <email>', 'the sign-in address, unique across all tenants')
     .requiredOption('--name <name>', 'the name that colleagues see')
     .addOption(createRoleOption())
@@ -84,7 +85,7 @@ export function addUserCommands(program: Command): void {
   userCommand
     .command('list')
     .description("list a tenant's accounts with their role and state")
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .action(runList);
 
   addAccountCommand('disable')

@@ -1,6 +1,7 @@
 import { formatCell } from '@toeboard/shared';
 import type { Command } from 'commander';
 import { stringify } from 'csv-stringify/sync';
+import { createTenantOption, formatRedirectExample } from './commandParts';
 import {
   importUsers,
   isUserChanged,
@@ -56,12 +57,11 @@ export function addUserImportCommand(userCommand: Command): void {
         'each existing one, whose password is kept. One invalid row stops the whole import. The ' +
         'generated passwords go to standard output once, as CSV, and progress to standard error.',
     )
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .argument('<file>', 'a UTF-8 CSV file with the columns name, email and role')
     .addHelpText(
       'after',
-      '\nExample (--silent keeps the lines that npm prints out of the file):\n' +
-        '  npm run --silent admin -- user import --tenant SLUG users.csv >> passwords.csv',
+      formatRedirectExample('user import --tenant SLUG users.csv >> passwords.csv'),
     )
     .action(runImport);
 }

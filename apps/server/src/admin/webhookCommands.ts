@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { createTenantOption } from './commandParts';
 import { formatTable } from './formatTable';
 import {
   addWebhook,
@@ -54,7 +55,7 @@ export function addWebhookCommands(program: Command): void {
   webhookCommand
     .command('add')
     .description('send every later record change to a URL, and print its signing secret once')
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--url <url>', "the receiver's https URL")
     .option('--allow-http', 'accept an http URL on another machine')
     .action(runAdd);
@@ -62,21 +63,21 @@ export function addWebhookCommands(program: Command): void {
   webhookCommand
     .command('list')
     .description("list a tenant's webhooks, with the deliveries whose last attempt failed")
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .option('--limit <count>', 'the number of deliveries to list for each, newest first', '20')
     .action(runList);
 
   webhookCommand
     .command('remove')
     .description('remove a webhook and its deliveries, sent or not')
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--id <id>', 'the id that webhook list shows')
     .action(runRemove);
 
   webhookCommand
     .command('redeliver')
     .description('enqueue again every delivery whose last attempt failed')
-    .requiredOption('--tenant <slug>', "the tenant's slug")
+    .addOption(createTenantOption())
     .requiredOption('--id <id>', 'the id that webhook list shows')
     .option('--event <id>', 'enqueue only this event, even if it was delivered')
     .action(runRedeliver);
