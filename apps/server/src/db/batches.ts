@@ -1,10 +1,11 @@
-import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
+import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Transaction } from './database';
 import { PREPARED } from './preparedStatements';
+import type { Sql } from './Sql';
 import type { Tables } from './tables';
 
 /** A select, or a write with a `returning` clause. Undefined when there is nothing to do. */
-export type BatchStatement = RawBuilder<unknown> | undefined;
+export type BatchStatement = Sql | undefined;
 
 const IDENTIFIER_LIST = /^\w+(,\w+)*$/;
 
@@ -25,14 +26,14 @@ export async function executeBatch<Name extends string>(
   return rows[0] ?? {};
 }
 
-function listColumns(row: object): RawBuilder<unknown> {
+function buildColumnList(row: object): Sql {
   const columns = Object.keys(row).join();
   if (!IDENTIFIER_LIST.test(columns)) throw new Error(`row has an invalid column name: ${columns}`);
   return sql.raw(columns);
 }
 
 /** With `rows` as one JSON parameter, a statement has the same text for any number of them. */
-function buildRowSource(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
+function buildRowSource(table: keyof Tables, rows: object[]): Sql {
   return sql`json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`;
 }
 
@@ -46,7 +47,7 @@ export function buildInsert<Table extends keyof Tables>(
   { skipConflicts = false } = {},
 ): BatchStatement {
   if (!rows[0]) return undefined;
-  const columns = listColumns(rows[0]);
+  const columns = buildColumnList(rows[0]);
   return sql`
     insert into ${sql.id(table)} (${columns})
     select ${columns} from ${buildRowSource(table, rows)}
@@ -60,7 +61,7 @@ export function buildUpdate<Table extends keyof Tables>(
   id: string,
   values: Updateable<Tables[Table]>,
 ): BatchStatement {
-  const columns = listColumns(values);
+  const columns = buildColumnList(values);
   return sql`
     update ${sql.id(table)}
     set (${columns}) = (select ${columns} from ${buildRowSource(table, [values])})

@@ -18,8 +18,8 @@ class ClientAdapter {
     }
     if (this.isBeginPending) {
       this.isBeginPending = false;
-      // Only a query without parameters can hold several statements. pg returns a result for each.
-      if (values.length === 0) return [await this.client.query(`begin; ${text}`)].flat().at(-1);
+      // Only a query without parameters can hold several statements.
+      if (values.length === 0) return this.queryWithBegin(text);
       await this.client.query('begin');
     }
     return this.client.query({ name: getStatementName(text), text, values });
@@ -27,6 +27,12 @@ class ClientAdapter {
 
   release(shouldDiscard?: boolean): void {
     this.client.release(shouldDiscard);
+  }
+
+  /** pg returns an array with a result for each statement, and Kysely expects only the last. */
+  private async queryWithBegin(text: string): Promise<unknown> {
+    const results = await this.client.query(`begin; ${text}`);
+    return Array.isArray(results) ? results.at(-1) : results;
   }
 }
 
