@@ -9,7 +9,7 @@ import {
   getRecordTime,
   isRaisedFrom,
   isRecordOverdue,
-  listRecordTerms,
+  formatRecordTerms,
   matchesSearchPattern,
   MODULE_BY_TABLE,
   parseInput,
@@ -96,7 +96,7 @@ export function filterRecords(
     .filter(
       (tableRecord) => tableRecord.table === table && matchesFields(tableRecord, filter, context),
     )
-    .filter((tableRecord) => matchesSearchPattern(listRecordTerms(tableRecord), pattern))
+    .filter((tableRecord) => matchesSearchPattern(formatRecordTerms(tableRecord), pattern))
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 

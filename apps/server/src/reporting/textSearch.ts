@@ -1,4 +1,9 @@
-import { listRecordTerms, type SearchPattern, type TableRecord } from '@toeboard/shared';
+import {
+  formatRecordTerms,
+  splitTerms,
+  type SearchPattern,
+  type TableRecord,
+} from '@toeboard/shared';
 
 // PostgreSQL takes the lexemes of a tsvector or tsquery literal as they are, so neither its parser
 // nor the database's locale affects what matches.
@@ -9,7 +14,7 @@ function quoteLexeme(term: string): string {
 
 /** The value of a record's `search_terms` column. */
 export function formatSearchVector(tableRecord: TableRecord): string {
-  return listRecordTerms(tableRecord).map(quoteLexeme).join(' ');
+  return splitTerms(formatRecordTerms(tableRecord)).map(quoteLexeme).join(' ');
 }
 
 /** The tsquery that is equivalent to `matchesSearchPattern`. No list in `pattern` may be empty. */

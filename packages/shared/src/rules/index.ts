@@ -23,7 +23,7 @@ export * from './reportUpsert';
 export * from './reportValidation';
 export * from './riskScore';
 export * from './searchTerms';
-export { splitWords } from './searchWords';
+export * from './searchWords';
 export * from './templates';
 export * from './transitionChanges';
 export * from './transitionPermissions';

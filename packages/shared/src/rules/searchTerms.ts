@@ -1,7 +1,7 @@
 import type { TenantConfig } from '../schemas/config';
 import type { TableRecord } from '../schemas/records';
 import { getOwnerId } from './recordAccessors';
-import { splitWords } from './searchWords';
+import { formatWords, hasTermWithPrefix, splitWords } from './searchWords';
 
 // A record's terms are its words, its reference after `#`, and the ids of its site, owner and
 // checklist after `@`. A search resolves names to those ids, so a rename needs no new index.
@@ -39,15 +39,15 @@ function listIdTerms(tableRecord: TableRecord): string[] {
   return terms;
 }
 
-/** The terms of a reference and of the strings among `values`. */
-export function listTextTerms(recordId: string, values: unknown[]): string[] {
+/** The terms of a reference and of the strings among `values`, each after a space. */
+export function formatTextTerms(recordId: string, values: unknown[]): string {
   const text = values.filter((value) => typeof value === 'string').join(' ');
-  return [`#${recordId.slice(0, 8)}`, `#${recordId.slice(4, 8)}`, ...splitWords(text)];
+  return ` #${recordId.slice(0, 8)} #${recordId.slice(4, 8)}${formatWords(text)}`;
 }
 
-export function listRecordTerms(tableRecord: TableRecord): string[] {
-  const textTerms = listTextTerms(tableRecord.record.id, listTextValues(tableRecord));
-  return [...textTerms, ...listIdTerms(tableRecord)];
+export function formatRecordTerms(tableRecord: TableRecord): string {
+  const textTerms = formatTextTerms(tableRecord.record.id, listTextValues(tableRecord));
+  return [textTerms, ...listIdTerms(tableRecord)].join(' ');
 }
 
 function listNames({ sites, users, checklists }: TenantConfig): { term: string; name: string }[] {
@@ -57,10 +57,6 @@ function listNames({ sites, users, checklists }: TenantConfig): { term: string; 
   ];
 }
 
-function hasPrefix(terms: string[], prefix: string): boolean {
-  return terms.some((term) => term.startsWith(prefix));
-}
-
 /** Blank text matches every record, and text that holds only punctuation matches none. */
 export function parseSearchPattern(searchText: string, config: TenantConfig | null): SearchPattern {
   if (searchText.trim() === '') return [];
@@ -68,15 +64,15 @@ export function parseSearchPattern(searchText: string, config: TenantConfig | nu
   if (words.length === 0) return [[]];
   const names = (config ? listNames(config) : []).map(({ term, name }) => ({
     term,
-    nameWords: splitWords(name),
+    nameWords: formatWords(name),
   }));
   return words.map((word) => [
     word,
     ...(REFERENCE_PART.test(word) ? [`#${word}`] : []),
-    ...names.filter(({ nameWords }) => hasPrefix(nameWords, word)).map(({ term }) => term),
+    ...names.filter(({ nameWords }) => hasTermWithPrefix(nameWords, word)).map(({ term }) => term),
   ]);
 }
 
-export function matchesSearchPattern(terms: string[], pattern: SearchPattern): boolean {
-  return pattern.every((prefixes) => prefixes.some((prefix) => hasPrefix(terms, prefix)));
+export function matchesSearchPattern(terms: string, pattern: SearchPattern): boolean {
+  return pattern.every((prefixes) => prefixes.some((prefix) => hasTermWithPrefix(terms, prefix)));
 }

@@ -20,14 +20,15 @@ const PLAIN_FORM_BY_CHARACTER: Record<string, string> = {
 };
 const UNDECOMPOSED_CHARACTERS = new RegExp(Object.keys(PLAIN_FORM_BY_CHARACTER).join('|'), 'g');
 
-/** A run of letters and digits, or one symbol such as an emoji. */
-const WORDS = /[\p{L}\p{M}\p{N}]+|\p{So}/gu;
+// A word is a run of letters and digits, or one symbol such as an emoji.
+const SEPARATORS = /[^\p{L}\p{M}\p{N}\p{So} ]+/gu;
+const SYMBOLS = /\p{So}/gu;
 
 const ASCII_TEXT = /^[\t\n\r -~]*$/;
 
 /** Thai and Lao, Myanmar, Khmer, kana and Han, which are written without spaces. */
-const UNSPACED_RUN =
-  /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{323af}]+)/u;
+const UNSPACED_RUNS =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{323af}]+/gu;
 
 function normalizeText(text: string): string {
   if (ASCII_TEXT.test(text)) return text.toLowerCase();
@@ -44,21 +45,34 @@ function truncateWord(word: string): string {
 }
 
 /** In a script without spaces a word can begin at any character, so each one starts an n-gram. */
-function splitRun(run: string): string[] {
-  if (!UNSPACED_RUN.test(run)) return [run];
+function formatNgrams(run: string): string {
   const characters = [...run];
-  return characters.map((_, index) => characters.slice(index, index + NGRAM_LENGTH).join(''));
+  const ngrams = characters.map((_, index) =>
+    characters.slice(index, index + NGRAM_LENGTH).join(''),
+  );
+  return ` ${ngrams.join(' ')} `;
 }
 
-function splitUnspacedRuns(words: string[]): string[] {
-  const runs = words.flatMap((word) => word.split(UNSPACED_RUN)).filter(Boolean);
-  return runs.flatMap(splitRun);
+/** The words of `text`, each after a space, in lower case and without accents or punctuation. */
+export function formatWords(text: string): string {
+  const words = normalizeText(text)
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(SEPARATORS, ' ')
+    .replace(SYMBOLS, ' $& ')
+    .replace(UNSPACED_RUNS, formatNgrams);
+  return ` ${words}`;
 }
 
-/** The distinct words of `text`, in lower case and without accents or punctuation. */
+/** The distinct terms of a string from `formatWords` or `formatRecordTerms`. */
+export function splitTerms(terms: string): string[] {
+  return [...new Set(terms.split(' ').filter(Boolean).map(truncateWord))];
+}
+
 export function splitWords(text: string): string[] {
-  const normalizedText = normalizeText(text).slice(0, MAX_TEXT_LENGTH);
-  const matches = normalizedText.match(WORDS) ?? [];
-  const words = UNSPACED_RUN.test(normalizedText) ? splitUnspacedRuns(matches) : matches;
-  return [...new Set(words.map(truncateWord))];
+  return splitTerms(formatWords(text));
+}
+
+/** Searches a string from `formatWords` or `formatRecordTerms` without the cost of splitting it. */
+export function hasTermWithPrefix(terms: string, prefix: string): boolean {
+  return terms.includes(` ${prefix}`);
 }

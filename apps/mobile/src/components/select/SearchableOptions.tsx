@@ -1,4 +1,4 @@
-import { splitWords } from '@toeboard/shared';
+import { formatWords, hasTermWithPrefix, splitWords } from '@toeboard/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,8 +13,8 @@ const MAX_ROW_COUNT = 100;
 
 /** Matches word prefixes and ignores case and accents, as the record search does. */
 function containsAllWords(label: string, searchWords: string[]): boolean {
-  const labelWords = splitWords(label);
-  return searchWords.every((prefix) => labelWords.some((word) => word.startsWith(prefix)));
+  const labelWords = formatWords(label);
+  return searchWords.every((prefix) => hasTermWithPrefix(labelWords, prefix));
 }
 
 export function SearchableOptions<Value extends string>({

@@ -10,7 +10,7 @@ import type { ListScope } from '../filters/listScope';
 import { ALL_TIME, isSamePeriod } from '../filters/periods';
 import { createPeriodMatcher } from './createPeriodMatcher';
 import type { RecordRow, RecordStatus } from './recordRows';
-import { listRowTerms } from './searchText';
+import { formatRowTerms } from './searchText';
 
 /** A null value matches every row. */
 export interface RecordFilter {
@@ -76,6 +76,6 @@ export function filterRecordRows(
       (severityLabel === null || row.severityLabel === severityLabel) &&
       (siteId === null || row.siteId === siteId) &&
       (isSamePeriod(period, ALL_TIME) || isInPeriod(row)) &&
-      (pattern.length === 0 || matchesSearchPattern(listRowTerms(row, config), pattern)),
+      (pattern.length === 0 || matchesSearchPattern(formatRowTerms(row, config), pattern)),
   );
 }

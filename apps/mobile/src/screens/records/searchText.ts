@@ -1,17 +1,17 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { listRecordTerms, listTextTerms, type TenantConfig } from '@toeboard/shared';
+import { formatRecordTerms, formatTextTerms, type TenantConfig } from '@toeboard/shared';
 import { findDraftTitle } from '../../store';
 import type { RecordRow } from './recordRows';
 
-/** Memoised, so a record is split into terms on its first search and not on each keystroke. */
-const getRecordTerms = weakMapMemoize(listRecordTerms);
+/** Memoised, so that a record's text is normalised once and not on each keystroke. */
+const getRecordTerms = weakMapMemoize(formatRecordTerms);
 
-function listDraftTerms(
+function formatDraftTerms(
   { draft, target, siteId }: Extract<RecordRow, { type: 'draft' }>,
   config: TenantConfig | null,
-): string[] {
+): string {
   const fields: Record<string, unknown> = 'values' in draft ? draft.values : draft;
-  return listTextTerms(draft.record_id, [
+  return formatTextTerms(draft.record_id, [
     findDraftTitle(draft, target, config),
     config?.sites.find((site) => site.id === siteId)?.name,
     fields.description,
@@ -19,6 +19,6 @@ function listDraftTerms(
   ]);
 }
 
-export function listRowTerms(row: RecordRow, config: TenantConfig | null): string[] {
-  return row.type === 'draft' ? listDraftTerms(row, config) : getRecordTerms(row.tableRecord);
+export function formatRowTerms(row: RecordRow, config: TenantConfig | null): string {
+  return row.type === 'draft' ? formatDraftTerms(row, config) : getRecordTerms(row.tableRecord);
 }
