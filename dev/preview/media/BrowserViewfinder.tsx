@@ -18,7 +18,10 @@ function stopStream(stream: MediaStream): void {
   stream.getTracks().forEach((track) => track.stop());
 }
 
-function recordUntilStopped(recorder: MediaRecorder): Promise<CapturedVideo> {
+function recordUntilStopped(
+  recorder: MediaRecorder,
+  stopRequest: Promise<void>,
+): Promise<CapturedVideo> {
   const startTimeMs = performance.now();
   const timer = setTimeout(() => recorder.stop(), LIMITS.videoDurationMs);
 
@@ -30,6 +33,8 @@ function recordUntilStopped(recorder: MediaRecorder): Promise<CapturedVideo> {
       const durationMs = Math.min(elapsedMs, LIMITS.videoDurationMs);
       resolve({ kind: 'video', uri: URL.createObjectURL(data), durationMs });
     };
+    // On a busy machine the first frame can arrive after the stop request.
+    recorder.onstart = () => void stopRequest.then(() => recorder.stop());
     recorder.start();
   }).finally(() => clearTimeout(timer));
 }
@@ -43,7 +48,7 @@ export function BrowserViewfinder({
   onError,
 }: ViewfinderProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
-  const recorderRef = useRef<MediaRecorder>(null);
+  const requestStopRef = useRef<() => void>(null);
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
@@ -67,17 +72,18 @@ export function BrowserViewfinder({
     async recordVideo() {
       const cameraStream = videoRef.current?.srcObject;
       if (!(cameraStream instanceof MediaStream)) throw new Error('camera stream is not open');
+      const stopRequest = new Promise<void>((resolve) => (requestStopRef.current = resolve));
       const audioStream = isMuted
         ? new MediaStream()
         : await navigator.mediaDevices.getUserMedia({ audio: true });
       const tracks = [...cameraStream.getTracks(), ...audioStream.getTracks()];
-      recorderRef.current = new MediaRecorder(new MediaStream(tracks), {
+      const recorder = new MediaRecorder(new MediaStream(tracks), {
         mimeType: 'video/webm',
         videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
       });
-      return recordUntilStopped(recorderRef.current).finally(() => stopStream(audioStream));
+      return recordUntilStopped(recorder, stopRequest).finally(() => stopStream(audioStream));
     },
-    stopRecording: () => recorderRef.current?.stop(),
+    stopRecording: () => requestStopRef.current?.(),
   }));
 
   return <video ref={videoRef} autoPlay muted playsInline onPlaying={onReady} style={videoStyle} />;
