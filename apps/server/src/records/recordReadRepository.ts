@@ -1,25 +1,26 @@
 import { tableRecordSchema, type RecordTable, type TableRecord } from '@toeboard/shared';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../db/database';
 import { PREPARED } from '../db/preparedStatements';
+import type { Sql } from '../db/Sql';
 
 /** The rows of `childTable` that meet `condition`, as a JSON array in insertion order. */
-function selectChildRows(childTable: string, condition: RawBuilder<unknown>): RawBuilder<unknown> {
+function buildChildArray(childTable: string, condition: Sql): Sql {
   return sql`array(
     select to_jsonb(child) from ${sql.table(childTable)} as child
     where ${condition} order by sequence_number
   )`;
 }
 
-function selectChildLists(table: RecordTable): RawBuilder<unknown> {
+function buildChildLists(table: RecordTable): Sql {
   const isLinked = sql`child.record_type = ${table} and child.record_id = record.id`;
   const commonLists = sql`jsonb_build_object(
-    'media', ${selectChildRows('media', isLinked)},
-    'status_events', ${selectChildRows('status_events', isLinked)},
-    'field_changes', ${selectChildRows('field_changes', isLinked)}
+    'media', ${buildChildArray('media', isLinked)},
+    'status_events', ${buildChildArray('status_events', isLinked)},
+    'field_changes', ${buildChildArray('field_changes', isLinked)}
   )`;
   if (table !== 'inspections') return commonLists;
-  const answers = selectChildRows('inspection_answers', sql`child.inspection_id = record.id`);
+  const answers = buildChildArray('inspection_answers', sql`child.inspection_id = record.id`);
   return sql`${commonLists} || jsonb_build_object('answers', ${answers})`;
 }
 
@@ -27,10 +28,10 @@ function selectChildLists(table: RecordTable): RawBuilder<unknown> {
 async function selectMatchingRecords<Table extends RecordTable>(
   transaction: Transaction,
   table: Table,
-  condition: RawBuilder<unknown>,
+  condition: Sql,
 ): Promise<TableRecord<Table>[]> {
   const { rows } = await sql<{ record: unknown }>`
-    select (to_jsonb(record) - 'search_terms') || ${selectChildLists(table)} as record
+    select (to_jsonb(record) - 'search_terms') || ${buildChildLists(table)} as record
     from ${sql.table(table)} as record
     where ${condition}
     order by id
