@@ -2,11 +2,11 @@ import type { Inspection } from '@toeboard/shared';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { enqueueUpdate, type ScheduleFields } from '../../../store';
 import { AssigneeField, ScheduledDateField } from './scheduleFields';
+import { ScheduleFormSheet } from './ScheduleFormSheet';
 
 const FIELD_BY_OPERATION = {
   reassign: { name: 'assignee_id', Field: AssigneeField },
@@ -44,21 +44,14 @@ export function EditScheduleSheet({
   });
 
   return (
-    <BottomSheet
-      isVisible
+    <ScheduleFormSheet
       title={t(`inspections.${operation}.label`)}
       onClose={onClose}
       isSaving={isRunning}
       failureMessage={failureMessage}
-      footer={
-        <Button
-          label={t('inspections.form.save')}
-          isLoading={isRunning}
-          onPress={() => void saveChange()}
-        />
-      }
+      onSave={() => void saveChange()}
     >
       <Field control={control} />
-    </BottomSheet>
+    </ScheduleFormSheet>
   );
 }

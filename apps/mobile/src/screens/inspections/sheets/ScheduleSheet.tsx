@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button } from '../../../components';
 import { useQueueCommand } from '../../../hooks';
 import { useTerms } from '../../../i18n';
 import { scheduleInspection } from '../../../store';
 import { AssigneeField, ChecklistAndSiteFields, ScheduledDateField } from './scheduleFields';
+import { ScheduleFormSheet } from './ScheduleFormSheet';
 import { useNewInspectionForm } from './useNewInspectionForm';
 
 interface ScheduleSheetProps {
@@ -24,23 +24,16 @@ export function ScheduleSheet({ onScheduled, onClose }: ScheduleSheetProps): Rea
   });
 
   return (
-    <BottomSheet
-      isVisible
+    <ScheduleFormSheet
       title={t('inspections.form.scheduleTitle', { inspection: getInlineTerm('inspection') })}
       onClose={onClose}
       isSaving={isRunning}
       failureMessage={failureMessage}
-      footer={
-        <Button
-          label={t('inspections.form.save')}
-          isLoading={isRunning}
-          onPress={() => void saveSchedule()}
-        />
-      }
+      onSave={() => void saveSchedule()}
     >
       <ChecklistAndSiteFields control={control} />
       <AssigneeField control={control} />
       <ScheduledDateField control={control} />
-    </BottomSheet>
+    </ScheduleFormSheet>
   );
 }
