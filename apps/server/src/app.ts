@@ -15,6 +15,7 @@ import { eventRoutes, WEBSOCKET_OPTIONS } from './events/eventRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { createCorsOptions } from './http/cors';
 import { handleError, handleInvalidUrl, handleUnknownRoute } from './http/errorHandlers';
+import { registerJsonParser } from './http/jsonParser';
 import { createLoggerOptions } from './http/logging';
 import { compileValidator } from './http/validation';
 import { registerJobs } from './jobs/registerJobs';
@@ -48,6 +49,7 @@ async function createHttpApp(options: AppOptions): Promise<FastifyInstance> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.removeContentTypeParser('text/plain');
+  registerJsonParser(app);
   // Phones are shared, so no response may stay in an HTTP cache after sign-out.
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');

@@ -3,6 +3,8 @@ export const MEBIBYTE = 1024 * 1024;
 /** Input limits. The server refuses anything larger, and the phone applies them as the user types. */
 export const LIMITS = {
   jsonBodyBytes: 4 * MEBIBYTE,
+  /** Array items and object keys in a JSON body. The largest inspection has about 23,000. */
+  jsonEntryCount: 50_000,
   titleMinLength: 3,
   titleMaxLength: 120,
   descriptionLength: 20_000,

@@ -35,7 +35,7 @@ function countKeys(value: unknown): number {
   return typeof value === 'object' && value !== null ? Object.keys(value).length : 0;
 }
 
-/** The keys are counted first, because validating 300,000 entries would take seconds. */
+/** The keys are counted first, so that an oversized object is refused without validating them. */
 const answersInputSchema = z
   .custom<Answers>((value) => countKeys(value) <= LIMITS.templateFieldCount, {
     error: `must have at most ${LIMITS.templateFieldCount} keys`,
