@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components';
-import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
+import { useAppDispatch, useAppSelector, useIsNarrowWindow, useToast } from '../../hooks';
 import { flushDrafts } from '../../store';
 import { selectHasDraftContent } from './selectHasDraftContent';
 
@@ -15,6 +15,7 @@ interface SaveDraftButtonProps {
 export function SaveDraftButton({ draftId, style }: SaveDraftButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const hasContent = useAppSelector((state) => selectHasDraftContent(state, draftId));
@@ -41,7 +42,8 @@ export function SaveDraftButton({ draftId, style }: SaveDraftButtonProps): React
   return (
     <Button
       variant="tinted"
-      label={t('forms.draft.save')}
+      label={t(isNarrowWindow ? 'forms.draft.shortSave' : 'forms.draft.save')}
+      aria-label={t('forms.draft.save')}
       onPress={() => void saveDraft()}
       style={style}
     />
