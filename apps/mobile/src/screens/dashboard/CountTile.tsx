@@ -5,7 +5,8 @@ import { spacing } from '../../theme';
 
 export interface CountTileContent extends IconAppearance {
   label: string;
-  count: number;
+  /** Null while it is unknown. */
+  count: number | null;
   caption: string;
   /** Shows the caption in red. */
   isUrgent?: boolean;
@@ -30,7 +31,7 @@ export function CountTile({
   const iconDisc = <IconDisc icon={icon} tone={tone} />;
   const countText = (
     <AppText variant="count" style={styles.count}>
-      {count}
+      {count ?? '–'}
     </AppText>
   );
   const description = (
@@ -44,7 +45,8 @@ export function CountTile({
       </AppText>
     </View>
   );
-  const accessibilityLabel = `${label}: ${count}, ${caption}`;
+  const accessibilityLabel =
+    count === null ? `${label}: ${caption}` : `${label}: ${count}, ${caption}`;
 
   if (isWide) {
     return (

@@ -258,14 +258,22 @@ describe('a failed sync', () => {
   });
 });
 
-it('shows no empty state when the first load fails', async () => {
-  const backend = createDemoBackend();
-  backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
+describe('when the first load fails', () => {
+  beforeEach(async () => {
+    const backend = createDemoBackend();
+    backend.injectFault('getManifest', { type: 'status', status: 500 }, Infinity);
+    await renderApp({ backend });
+  });
 
-  await renderApp({ backend });
+  it('shows no empty state', () => {
+    expect(screen.getByText('Could not load your records')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing assigned to you.')).toBeNull();
+  });
 
-  expect(screen.getByText('Could not load your records')).toBeOnTheScreen();
-  expect(screen.queryByText('Nothing assigned to you.')).toBeNull();
+  it('shows a count only for the queue', () => {
+    expect(screen.getByLabelText('My open actions: Not loaded yet')).toBeOnTheScreen();
+    expect(getTileLabels()).toEqual(['Sync queue: 0, Nothing to send']);
+  });
 });
 
 describe('pull to refresh', () => {

@@ -17,6 +17,7 @@ import {
   type RootState,
 } from '../../store';
 import { countDaysSince } from '../records/countDaysSince';
+import { selectLoadState } from '../records/loadState';
 import type { CountTileContent } from './CountTile';
 
 function describeOverdueCount(
@@ -119,12 +120,17 @@ function useQueueTile(): CountTileContent {
 
 /** The tiles for the modules that the user's role has. */
 export function useCountTiles(): CountTileContent[] {
+  const { t } = useTranslation();
   const today = useToday();
-  const tiles = [
-    useActionsTile(today),
-    useApprovalsTile(today),
-    useInspectionsTile(today),
-    useQueueTile(),
-  ];
-  return tiles.filter((tile) => tile !== null);
+  const areRecordsLoaded = useAppSelector((state) => selectLoadState(state) === 'loaded');
+  const recordTiles = [useActionsTile(today), useApprovalsTile(today), useInspectionsTile(today)];
+  const queueTile = useQueueTile();
+
+  /** Until the records have loaded, a count of 0 does not mean that there is no work. */
+  function markUnknownCount(tile: CountTileContent): CountTileContent {
+    if (areRecordsLoaded || tile.count !== 0) return tile;
+    return { ...tile, count: null, caption: t('dashboard.notLoaded') };
+  }
+
+  return [...recordTiles.filter((tile) => tile !== null).map(markUnknownCount), queueTile];
 }
