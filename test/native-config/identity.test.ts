@@ -39,3 +39,15 @@ describe('APP_BUILD_NUMBER', () => {
     expect(getConfig).toThrow('APP_BUILD_NUMBER');
   });
 });
+
+describe('EXPO_PUBLIC_API_URL', () => {
+  it.each([undefined, 'http://toeboard.example.com'])(
+    'fails a release build if it is %s',
+    (url) => {
+      vi.stubEnv('NODE_ENV', 'production');
+      vi.stubEnv('EXPO_PUBLIC_API_URL', url);
+
+      expect(getConfig).toThrow('EXPO_PUBLIC_API_URL');
+    },
+  );
+});
