@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable, AppText } from '../../../components';
+import { AppPressable, AppText, Icon } from '../../../components';
 import { useIsShortWindow } from '../../../hooks';
-import { createThemedStyles, radii, sizes, useTheme } from '../../../theme';
+import { createThemedStyles, iconSizes, radii, sizes, useTheme } from '../../../theme';
 import type { SeverityRating } from './findRating';
 import { getRatingColors } from './getRatingColors';
 
@@ -18,11 +18,13 @@ export const MAX_GRID_FONT_SCALE = 1.5;
 
 const CELL_HEIGHT = 54;
 const RING_OFFSET = 4;
+const CHECKMARK_SIZE = 20;
 
 export function SeverityCell({ rating, isSelected, onPress }: SeverityCellProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { foreground, background } = getRatingColors(useTheme(), rating);
+  const theme = useTheme();
+  const { foreground, background } = getRatingColors(theme, rating);
   const height = useIsShortWindow() ? sizes.touchTarget : CELL_HEIGHT;
   return (
     <AppPressable
@@ -39,7 +41,13 @@ export function SeverityCell({ rating, isSelected, onPress }: SeverityCellProps)
       >
         {rating.score}
       </AppText>
-      {isSelected && <View style={styles.ring} />}
+      {isSelected && (
+        <View style={styles.ring}>
+          <View style={styles.checkmark}>
+            <Icon name="checkmark-sharp" color={theme.colors.onPrimary} size={iconSizes.xs} />
+          </View>
+        </View>
+      )}
     </AppPressable>
   );
 }
@@ -54,5 +62,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.text,
     borderRadius: radii.input + RING_OFFSET,
     pointerEvents: 'none',
+  },
+  // The dark theme's ring is as light as the cells. At the top left, no later cell covers this badge.
+  checkmark: {
+    position: 'absolute',
+    top: -2 * RING_OFFSET,
+    left: -2 * RING_OFFSET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: CHECKMARK_SIZE,
+    height: CHECKMARK_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
   },
 }));
