@@ -34,7 +34,7 @@ describe('ProfileScreen', () => {
     ['name', 'Quarry Supervisor'],
     ['role', 'Shift boss'],
     ['tenant', 'Example Quarries'],
-    ['app version and build number', /^Toeboard \d+\.\d+\.\d+ \(build 42\)$/],
+    ['app version and build number', /^\d+\.\d+\.\d+ \(build 42\)$/],
     ['last configuration refresh', /^Today, \d\d:\d\d$/],
   ])('shows the %s', async (_fieldName, expectedText) => {
     await renderApp({ user: QUARRY_USERS.supervisor });

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, IconDisc, ListCard, ListRow, Screen, ScreenHeader } from '../../components';
+import { IconDisc, ListCard, ListRow, Screen, ScreenHeader } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useFormatters, useTerms } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/types';
 import { selectConfig, selectMetadata, selectUser } from '../../store';
-import { AppVersion } from './AppVersion';
+import { AppVersionRow } from './AppVersionRow';
 import { PreferencesCard } from './PreferencesCard';
 import { ProfileRow } from './ProfileRow';
 import { SignOutButton } from './SignOutButton';
@@ -32,11 +31,6 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
             value={config.tenant.name}
           />
         )}
-        <ProfileRow
-          icon="cloud-download"
-          label={t('profile.configRefreshed')}
-          value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
-        />
       </ListCard>
       <PreferencesCard />
       <ListCard>
@@ -46,14 +40,14 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </ListCard>
-      <AppVersion />
-      <AppText variant="caption" tone="neutral" style={styles.signOutHint}>
-        {t('profile.signOutHint')}
-      </AppText>
+      <ListCard>
+        <ProfileRow
+          icon="cloud-download"
+          label={t('profile.configRefreshed')}
+          value={refreshedAt ? formatDateTime(refreshedAt) : t('profile.neverRefreshed')}
+        />
+        <AppVersionRow />
+      </ListCard>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  signOutHint: { marginTop: 'auto', textAlign: 'center' },
-});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog } from '../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, ConfirmDialog } from '../../components';
 import { useRuntime, useToast } from '../../hooks';
 import { useUnsentWork } from './useUnsentWork';
 
@@ -24,6 +25,9 @@ export function SignOutButton(): ReactElement {
 
   return (
     <>
+      <AppText variant="caption" tone="neutral" style={styles.hint}>
+        {t('profile.signOutHint')}
+      </AppText>
       <Button
         variant="danger"
         icon="log-out-outline"
@@ -44,3 +48,7 @@ export function SignOutButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
+});
