@@ -54,6 +54,19 @@ describe('taking photos', () => {
     expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   });
 
+  it('shows the same count in the heading and the badge while a photo is processed', async () => {
+    await pressButton('Take photo');
+    await screen.findByRole('heading', { name: '1 of 10' });
+    const delay = createDelay();
+    form.devices.processingDelay = delay.promise;
+
+    await pressButton('Take photo');
+
+    expect(screen.getByRole('heading', { name: '1 of 10' })).toBeOnTheScreen();
+    expect(screen.getByText('1', { includeHiddenElements: true })).toBeOnTheScreen();
+    await delay.resolve();
+  });
+
   it('continues to process a photo after the camera has closed', async () => {
     const delay = createDelay();
     form.devices.processingDelay = delay.promise;

@@ -18,8 +18,7 @@ export function CaptureSummary({ draftId, isCapturing }: CaptureSummaryProps): R
   const navigation = useNavigation();
   const { media, processingCount } = useDraftMedia(draftId);
   const latestItem = media.at(-1);
-  const itemCount = media.length + processingCount;
-  if (itemCount === 0) return null;
+  if (!latestItem && processingCount === 0) return null;
 
   function openViewer(): void {
     // The viewer unmounts the viewfinder, which would lose the capture.
@@ -47,11 +46,13 @@ export function CaptureSummary({ draftId, isCapturing }: CaptureSummaryProps): R
             />
           )}
         </View>
-        <View aria-hidden style={styles.badge}>
-          <AppText variant="chip" style={styles.count}>
-            {itemCount}
-          </AppText>
-        </View>
+        {latestItem && (
+          <View aria-hidden style={styles.badge}>
+            <AppText variant="chip" style={styles.count}>
+              {media.length}
+            </AppText>
+          </View>
+        )}
       </View>
       <Button
         icon="checkmark"
