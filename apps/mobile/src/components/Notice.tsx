@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.input,

@@ -50,7 +50,7 @@ export function WeeklyReportsCard({
       title={t('insights.weekly.title')}
       subtitle={t('insights.weekly.subtitle', { count: weekStarts.length })}
     >
-      {series.map(renderSeries)}
+      <View style={styles.seriesList}>{series.map(renderSeries)}</View>
       <View aria-hidden style={[styles.axis, axisLabels.length === 1 && styles.centeredAxis]}>
         {axisLabels.map((label) => (
           <AppText
@@ -68,6 +68,7 @@ export function WeeklyReportsCard({
 }
 
 const styles = StyleSheet.create({
+  seriesList: { gap: spacing.xl },
   seriesHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   seriesName: { flex: 1 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.sm },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonRow, Card, IconDisc, ListRow } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../hooks';
 import {
@@ -7,6 +8,7 @@ import {
   requestReminderPermission,
   selectShouldOfferReminders,
 } from '../../store';
+import { spacing } from '../../theme';
 
 /** Explains reminders before the system's prompt, which iOS shows only once. */
 export function ReminderOfferCard(): ReactElement | null {
@@ -16,7 +18,7 @@ export function ReminderOfferCard(): ReactElement | null {
   if (!shouldOfferReminders) return null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         title={t('reminders.offer.title')}
         subtitle={t('reminders.offer.message')}
@@ -38,3 +40,7 @@ export function ReminderOfferCard(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../../components';
 import { formatDuration } from '../../../i18n';
-import { mediaColors, spacing } from '../../../theme';
+import { iconSizes, mediaColors, spacing } from '../../../theme';
 import type { MediaItem } from '../display/mediaItem';
 import { UnavailableMedia } from '../display/UnavailableMedia';
 import { useMediaLocation } from '../display/useMediaLocation';
@@ -22,7 +22,11 @@ export function VideoThumbnail({ item, displaySize }: VideoThumbnailProps): Reac
 
   return (
     <View style={styles.thumbnail}>
-      <Icon name="videocam" color={mediaColors.foregroundSecondary} size={26} />
+      <Icon
+        name="videocam"
+        color={mediaColors.foregroundSecondary}
+        size={displaySize === 'tile' ? iconSizes.xl : iconSizes.sm}
+      />
       {location.type === 'local' && (
         <VideoPosterImage key={location.uri} videoUri={location.uri} contentFit="cover" />
       )}
@@ -43,7 +47,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     backgroundColor: mediaColors.control,
   },
   badge: {
