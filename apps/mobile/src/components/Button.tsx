@@ -62,8 +62,9 @@ export function Button({
   const colors = isDisabled ? theme.tones.neutral : getVariantColors(theme, variant);
   const { foreground, background } = colors;
   const isTinted = variant === 'tinted' || variant === 'danger';
-  // Compact buttons come in pairs, whose labels need the room in a narrow window.
-  const visibleIcon = isLoading || (isCompact && isNarrowWindow) ? undefined : icon;
+  // Filled compact buttons come in pairs, whose labels need the room in a narrow window.
+  const hasRoomForIcon = !isNarrowWindow || !isCompact || variant === 'text';
+  const visibleIcon = hasRoomForIcon && !isLoading ? icon : undefined;
 
   return (
     <View style={[styles.container, style]}>

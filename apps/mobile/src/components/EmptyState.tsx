@@ -26,7 +26,7 @@ export function EmptyState({
   const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={isShortWindow ? 48 : 72} />
+      <IconDisc icon={icon} tone={tone} size={isShortWindow ? 48 : 72} isOutlined />
       <View style={styles.textBlock}>
         <AppText role="heading" variant="heading" style={styles.text}>
           {title}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, useTheme, type Tone } from '../theme';
+import { getOutlineColor, radii, sizes, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 export interface IconAppearance {
@@ -10,12 +10,25 @@ export interface IconAppearance {
 
 interface IconDiscProps extends IconAppearance {
   size?: number;
+  /** For a disc that sits on the page instead of a card. */
+  isOutlined?: boolean;
 }
 
-export function IconDisc({ icon, tone, size = sizes.iconDisc }: IconDiscProps): ReactElement {
-  const backgroundColor = useTheme().tones[tone].background;
+export function IconDisc({
+  icon,
+  tone,
+  size = sizes.iconDisc,
+  isOutlined = false,
+}: IconDiscProps): ReactElement {
+  const toneColors = useTheme().tones[tone];
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: toneColors.background },
+        isOutlined && { borderWidth: 1, borderColor: getOutlineColor(toneColors) },
+      ]}
+    >
       <Icon name={icon} tone={tone} size={size / 2} />
     </View>
   );
