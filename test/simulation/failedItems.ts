@@ -14,6 +14,9 @@ import type { Simulation } from './model/Simulation';
 /** What the server answers when someone else closed, reassigned or transitioned a record first. */
 const LOST_RACE_CODES = ['record_conflict', 'forbidden', 'not_found'];
 
+/** More than any scenario has records, so reaching it means that a resolution repeats for ever. */
+const MAX_RESOLUTION_COUNT = 500;
+
 /** Sends a refused run as ad hoc, and discards any other refused change. */
 function resolveFailedRecord(simulation: Simulation, store: AppStore, recordId: string): void {
   const { ledger, statistics } = simulation;
@@ -44,10 +47,12 @@ function resolveFailedRecord(simulation: Simulation, store: AppStore, recordId: 
 
 /** Deals with each record that the Sync screen lists as failed, as its user would. */
 export async function resolveFailedRecords(simulation: Simulation, store: AppStore): Promise<void> {
-  while (true) {
+  for (let count = 0; count < MAX_RESOLUTION_COUNT; count += 1) {
     const [recordId] = selectFailedRecordIds(store.getState());
     if (!recordId) return;
     resolveFailedRecord(simulation, store, recordId);
     await simulation.runEvents();
   }
+  const recordIds = selectFailedRecordIds(store.getState()).join(', ');
+  assert.fail(`records ${recordIds} still fail after ${MAX_RESOLUTION_COUNT} resolutions`);
 }

@@ -65,6 +65,17 @@ async function expectDeliveredOnce(app: HeadlessApp, expectedInspection: object)
   expect([app.queueItems, selectDrafts(app.state)]).toEqual([[], []]);
 }
 
+/** The ad hoc inspection arrives, and is cancelled before its completion does. */
+async function sendAsAdHocAndCancel(app: HeadlessApp, inspectionId: string) {
+  app.backend.injectFault('transitionRecord', { type: 'status', status: 503 });
+  const adHocId = await app.store.dispatch(sendAsAdHoc(inspectionId));
+  await flushPromises();
+  const inspection = listServerInspections(app.backend, 'ad_hoc').find(({ id }) => id === adHocId)!;
+  seedConflict(app.backend, inspection, 'cancelled');
+  await app.syncNow();
+  return inspection.id;
+}
+
 describe('finishRunAsAdHoc', () => {
   it.each(['reassigned', 'cancelled', 'completed'] as const)(
     'delivers a run whose inspection is known to be %s',
@@ -181,6 +192,21 @@ describe('sendAsAdHoc', () => {
     await flushPromises();
 
     expect(listServerInspections(app.backend, 'ad_hoc')).toMatchObject([expectedInspection]);
+  });
+
+  it('delivers a run after two of its ad hoc inspections were cancelled', async () => {
+    const { app, inspection, runId, expectedInspection } = await startConflictingRun();
+    await finishAndReconnect(app, runId);
+    const firstId = await sendAsAdHocAndCancel(app, inspection.id);
+    const secondId = await sendAsAdHocAndCancel(app, firstId);
+
+    const thirdId = await app.store.dispatch(sendAsAdHoc(secondId));
+    await flushPromises();
+
+    const inspections = listServerInspections(app.backend, 'ad_hoc');
+    expect(inspections.filter(({ status }) => status !== 'cancelled')).toMatchObject([
+      { ...expectedInspection, id: thirdId },
+    ]);
   });
 
   it('delivers once when it is called twice', async () => {

@@ -12,7 +12,7 @@ import { CommandError } from './CommandError';
 import { finishInspectionRun } from './inspectionRunCommands';
 import type { SubmitOutcome } from './recordCommands';
 
-// Both commands derive the ad hoc inspection's id from the run's own ids, and replace rows under their
+// Both commands give a run's first ad hoc inspection the id of its draft, and replace rows under their
 // existing keys in one write. An interruption therefore leaves the whole run on one id or the other,
 // and a repeated conversion cannot create a second inspection.
 
@@ -29,7 +29,8 @@ export function finishRunAsAdHoc(runId: string): AppThunk<Promise<SubmitOutcome>
 /** The run's items in their present order, with an upsert inserted before the completion. */
 function insertCreationItem(
   runItems: QueueItem[],
-  { completionItem, adHocId, adHocInput }: RefusedRun,
+  { completionItem, adHocInput }: RefusedRun,
+  adHocId: string,
   creationItemId: string,
 ): QueueItem[] {
   const retriedItem = { ...completionItem, attempts: 0, last_error: null };
@@ -51,13 +52,14 @@ export function sendAsAdHoc(inspectionId: string): AppThunk<Promise<string | nul
   return async (dispatch, getState, { persistence, generateId }) => {
     const refusedRun = selectRefusedRun(getState(), inspectionId);
     if (!refusedRun) return null;
-    const { adHocId, completionItem } = refusedRun;
+    const { unusedDraftId, completionItem } = refusedRun;
+    const adHocId = unusedDraftId ?? generateId();
     const runItems = selectRecordQueueItems(getState(), inspectionId).filter(
       (item) => item.draft_id === completionItem.draft_id,
     );
     const firstSequenceNumber = selectNextSequenceNumber(getState());
     const creationItemId = generateId();
-    const movedItems = insertCreationItem(runItems, refusedRun, creationItemId).map(
+    const movedItems = insertCreationItem(runItems, refusedRun, adHocId, creationItemId).map(
       (item, index) => ({
         ...item,
         record_id: adHocId,

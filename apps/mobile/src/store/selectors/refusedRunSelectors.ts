@@ -19,8 +19,8 @@ import { selectUser } from './sessionSelectors';
 export interface RefusedRun {
   conflict: RunConflict;
   completionItem: TransitionItem;
-  /** The id of the run's draft, or that of its completion if the refused inspection has that id. */
-  adHocId: string;
+  /** The id of the run's draft, or null if an ad hoc inspection has taken that id already. */
+  unusedDraftId: string | null;
   adHocInput: InspectionInput;
   /** The run's answers and media, under the id of the refused inspection. */
   result: Inspection;
@@ -71,8 +71,9 @@ export const selectRefusedRuns = createSelector(
       // The server holds these answers already if a restored draft was finished a second time.
       if (inspection?.answers.some(({ id }) => id === adHocRun.result.answers[0]?.id)) return [];
 
-      const adHocId = draft_id === record_id ? completionItem.id : draft_id;
-      return [{ ...adHocRun, conflict: classifyRunConflict(inspection), completionItem, adHocId }];
+      const isAdHoc = draft_id === record_id || inspection?.kind === 'ad_hoc';
+      const conflict = classifyRunConflict(inspection);
+      return [{ ...adHocRun, conflict, completionItem, unusedDraftId: isAdHoc ? null : draft_id }];
     }),
   STABLE_LIST,
 );

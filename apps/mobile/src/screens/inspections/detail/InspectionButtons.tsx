@@ -54,10 +54,11 @@ export function InspectionButtons({
   }
 
   async function sendRefusedRun(): Promise<void> {
-    const adHocId = selectRefusedRun(store.getState(), inspectionId)?.adHocId;
-    if (adHocId && (await runCommand(sendAsAdHoc(inspectionId), t('inspections.queuedAsAdHoc')))) {
-      navigation.setParams({ inspectionId: adHocId });
-    }
+    if (!selectRefusedRun(store.getState(), inspectionId)) return;
+    await runCommand(async (dispatch) => {
+      const adHocId = await dispatch(sendAsAdHoc(inspectionId));
+      if (adHocId) navigation.setParams({ inspectionId: adHocId });
+    }, t('inspections.queuedAsAdHoc'));
   }
 
   return (
