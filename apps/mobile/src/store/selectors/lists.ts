@@ -19,13 +19,14 @@ export function compareOldestFirst(first: RecordBase, second: RecordBase): numbe
 /** Returns a copy by ascending key, then newest first. Each key is computed once. */
 export function sortRecordsByKey<Item extends TableRecord>(
   items: Item[],
-  getKey: (item: Item) => number,
+  getKey: (item: Item) => number | string,
 ): Item[] {
   return items
     .map((item) => ({ item, key: getKey(item) }))
-    .sort(
-      (first, second) =>
-        first.key - second.key || compareNewestFirst(first.item.record, second.item.record),
-    )
+    .sort((first, second) => {
+      if (first.key === second.key)
+        return compareNewestFirst(first.item.record, second.item.record);
+      return first.key < second.key ? -1 : 1;
+    })
     .map(({ item }) => item);
 }

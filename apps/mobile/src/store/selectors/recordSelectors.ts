@@ -66,10 +66,16 @@ export function selectInspection(state: RootState, inspectionId: string): Inspec
   return tableRecord?.table === 'inspections' ? tableRecord.record : undefined;
 }
 
-export const selectActionsBySourceId = createSelector([selectRecords], (records) => {
+const selectActionRecords = createSelector(
+  [selectRecords],
+  (records) => records.filter((tableRecord) => tableRecord.table === 'corrective_actions'),
+  STABLE_LIST,
+);
+
+export const selectActionsBySourceId = createSelector([selectActionRecords], (records) => {
   const actionsBySourceId = new Map<string, CorrectiveAction[]>();
-  for (const { table, record } of records) {
-    if (table !== 'corrective_actions' || record.source_id === null) continue;
+  for (const { record } of records) {
+    if (record.source_id === null) continue;
     const otherActions = actionsBySourceId.get(record.source_id) ?? [];
     actionsBySourceId.set(record.source_id, [...otherActions, record]);
   }

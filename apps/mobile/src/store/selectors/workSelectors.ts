@@ -53,14 +53,14 @@ export function getWaitStartTime({ status_events, received_at }: RecordBase): st
 }
 
 function sortByWaitStart<Item extends TableRecord>(records: Item[]): Item[] {
-  return sortRecordsByKey(records, ({ record }) => Date.parse(getWaitStartTime(record)));
+  return sortRecordsByKey(records, ({ record }) => getWaitStartTime(record));
 }
 
 /** Earliest due date first. */
 export const selectOpenActions = createSelector([selectActions], (actions) =>
   sortRecordsByKey(
     actions.filter(({ record }) => record.status !== 'closed'),
-    ({ record }) => Date.parse(record.due_date),
+    ({ record }) => record.due_date,
   ),
 );
 
